@@ -1,0 +1,43 @@
+import { accuracyOf } from '../numbers';
+import { fisherBelow, withoutWorstDay } from '../significance';
+import { scoreOf } from '../tally';
+import { readTimeline } from '../timeline';
+import { goalsAsHits, levelFit } from './common';
+
+const NEEDS = 10;
+const GAP = 15;
+const CLEAR_LEVEL = 0.01;
+
+function look(history) {
+  const pressure = scoreOf(history.total, 'pressure');
+  const normal = scoreOf(history.total, 'normal');
+  return {
+    pressure,
+    normal,
+    pressureNeeded: Math.max(0, NEEDS - pressure.shots),
+    normalNeeded: Math.max(0, NEEDS - normal.shots),
+  };
+}
+
+// A timeout may be a slow walk back to the phone, so it is no evidence of nerves.
+const kicked = ({ goals, shots, timedOut }) => ({ goals, shots: shots - timedOut });
+
+export default {
+  type: 'pressure_drop',
+
+  find(history) {
+    const { pressure, normal, pressureNeeded, normalNeeded } = look(history);
+    const margin = accuracyOf(normal) - accuracyOf(pressure) - GAP;
+    if (pressureNeeded > 0 || normalNeeded > 0 || margin < 0) return [];
+    const days = readTimeline(history, 'pressure').everyDay().map(kicked);
+    const tested = withoutWorstDay(kicked(pressure), days, normal);
+    const clear = fisherBelow(tested, normal) <= CLEAR_LEVEL;
+    return [{ subject: null, pressure, normal, margin, clear }];
+  },
+
+  watch: look,
+  measure: (tally) => goalsAsHits(scoreOf(tally, 'pressure')),
+  evidenceSpan: () => null,
+  fit: levelFit,
+  lessonFor: () => 'building-a-routine',
+};

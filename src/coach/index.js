@@ -1,0 +1,15 @@
+export { combineDigests, digestShots } from './digest';
+export { drillsFor, hintedZone, recommendDrill, shotsPerZone } from './drills';
+export { createHistory } from './history';
+export { lessonFor, reviewInsights, stillWatching, usableInsights, insightId } from './insights';
+export { KEEPER_LIMIT, KEEPER_MEMORY, keeperView } from './keeper';
+export { MILESTONES, newlyEarned } from './milestones';
+export { accuracyOf } from './numbers';
+export { PROFILE_CHOICES, PROFILE_NUMBERS, parseProfileNumber } from './profile';
+export { drillOutcome, progressOf } from './progress';
+export { COMPARISONS, COMPARISON_NEEDS, spreadOf } from './spread';
+export { MODES, PERIODS, summarise, tallyOfPeriod } from './stats';
+export { DAYS_A_WEEK, streakOf } from './streak';
+export { lostTo, scoreOf, subtractTally, sumTallies, tallyShots } from './tally';
+export { trendOf } from './trend';
+export { DIRECTIONS, directionOf, heightOf, zonesOf } from './zones';
