@@ -1,0 +1,3 @@
+export { createEngine } from './engine';
+export { EMPTY_DATA } from './format';
+export { sessionLog, shotLog, shotSpanOf } from './log';
