@@ -1,0 +1,13 @@
+export { selectLessonIsRead } from './lessonReadsSlice';
+export { selectOpenSession } from './openSessionSlice';
+export { selectProfile } from './profileSlice';
+export {
+  noticeExpired,
+  selectNotice,
+  selectStalled,
+  selectStatus,
+  selectToday,
+} from './runtimeSlice';
+export * from './selectors';
+export { createStore } from './store';
+export * from './thunks';
