@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog as PaperDialog, Portal } from 'react-native-paper';
+
+import { RADIUS, SPACE, themedStyles } from '../theme';
+import { Button } from './Button';
+import { Inline } from './Stack';
+import { Heading } from './Text';
+
+/**
+ * Open for as long as it is mounted. `actions` are Button props, shown after Cancel. With `typing`,
+ * a stray tap outside does not close it and lose the text.
+ */
+export function Dialog({ title, actions = [], cancelLabel, onCancel, typing, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+        <View role="dialog" aria-modal aria-label={title} style={styles.fill}>
+          <PaperDialog
+            visible
+            dismissable={!typing}
+            dismissableBackButton
+            onDismiss={onCancel}
+            style={styles.dialog}
+          >
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              <Heading variant="title">{title}</Heading>
+              {children}
+            </ScrollView>
+            <Inline wrap gap="xs" style={styles.actions}>
+              <Button
+                kind="plain"
+                testID="cancel"
+                label={cancelLabel ?? t('common.cancel')}
+                onPress={onCancel}
+              />
+              {actions.map((action) => (
+                <Button key={action.label} kind="plain" {...action} />
+              ))}
+            </Inline>
+          </PaperDialog>
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const useStyles = themedStyles((roles) => ({
+  fill: { flex: 1 },
+  dialog: {
+    alignSelf: 'center',
+    width: '90%',
+    maxWidth: 440,
+    maxHeight: '90%',
+    marginHorizontal: 0,
+    marginVertical: 0,
+    borderRadius: RADIUS.tile,
+    borderWidth: 1,
+    borderColor: roles.line,
+    backgroundColor: roles.surface,
+  },
+  content: { padding: SPACE.xl, paddingBottom: SPACE.s, gap: SPACE.m },
+  actions: { justifyContent: 'flex-end', padding: SPACE.s },
+}));

@@ -1,0 +1,111 @@
+import { memo, useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
+
+import { themedStyles, useRoles } from '../theme';
+
+const ROWS = [
+  [1, 2, 3],
+  [4, 5, 6],
+  [7, 8, 9],
+];
+const third = (count) => `${(count * 100) / 3}%`;
+
+const Net = memo(function Net() {
+  const id = `net${useId().replace(/\W/g, '')}`;
+  return (
+    <>
+      <Defs>
+        <Pattern id={id} patternUnits="userSpaceOnUse" width={14} height={14}>
+          <Path d="M0 0L14 14M14 0L0 14" stroke={useRoles().net} strokeWidth={0.8} />
+        </Pattern>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${id})`} />
+    </>
+  );
+});
+
+const Cell = memo(function Cell({ zone, fill, stroke, strokeWidth }) {
+  const place = { x: third((zone - 1) % 3), y: third(Math.floor((zone - 1) / 3)) };
+  return <Rect {...place} width={third(1)} height={third(1)} {...{ fill, stroke, strokeWidth }} />;
+});
+
+/**
+ * The goal as the shooter sees it. `fillOf(zone)` gives a zone's colour, if it has one, and
+ * `renderZone(zone)` what lies over it. `size` is 'thumb', 'plain', or 'pitch' with the spot.
+ */
+export function Goal({ fillOf, renderZone, size = 'plain', style, ...props }) {
+  const styles = useStyles();
+  const { line } = useRoles();
+  const thumb = size === 'thumb';
+  return (
+    <View style={style} {...props}>
+      <View style={[styles.frame, thumb && styles.thumbFrame]}>
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          <Svg width="100%" height="100%">
+            {!thumb && <Net />}
+            {ROWS.flat().map((zone) => (
+              <Cell
+                key={zone}
+                zone={zone}
+                fill={fillOf(zone) || 'none'}
+                stroke={line}
+                strokeWidth={thumb ? 1 : 2}
+              />
+            ))}
+          </Svg>
+        </View>
+        {renderZone &&
+          ROWS.map((zones) => (
+            <View key={zones[0]} style={styles.row}>
+              {zones.map(renderZone)}
+            </View>
+          ))}
+      </View>
+      <View style={[styles.grass, styles[size]]}>
+        {size === 'pitch' && <View style={styles.spot} />}
+      </View>
+    </View>
+  );
+}
+
+/** A small goal with some zones filled in a colour role. It is decoration beside words. */
+export function GoalThumb({ zones, color = 'primary' }) {
+  const fill = useRoles()[color];
+  const fillOf = (zone) => zones.includes(zone) && fill;
+  return <Goal aria-hidden size="thumb" fillOf={fillOf} style={useStyles().thumbBox} />;
+}
+
+export const zoneBox = { flex: 1, alignItems: 'center', justifyContent: 'center' };
+
+const useStyles = themedStyles((roles) => ({
+  frame: {
+    flex: 1,
+    marginHorizontal: 8,
+    borderWidth: 7,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: 3,
+    borderTopRightRadius: 3,
+    borderColor: roles.frame,
+    backgroundColor: roles.surface,
+  },
+  thumbFrame: { borderWidth: 3 },
+  thumbBox: { width: 80, height: 50 },
+  row: { flex: 1, flexDirection: 'row' },
+  grass: {
+    backgroundColor: roles.grass,
+    borderRadius: 3,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  thumb: { height: 3 },
+  plain: { height: 10 },
+  pitch: { height: 20, borderRadius: 0 },
+  spot: {
+    width: 7,
+    height: 7,
+    borderRadius: 4,
+    backgroundColor: roles.spot,
+    transform: [{ scaleX: 2.6 }],
+  },
+}));

@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { Appbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BAR_HEIGHT, SPACE, themedStyles } from '../theme';
+import { IconButton } from './Button';
+import { Text } from './Text';
+
+function Header({ title, onBack, action, covered }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Appbar.Header style={styles.bar}>
+      {onBack && (
+        <IconButton
+          testID={covered ? undefined : 'back'}
+          icon="arrow-left"
+          color="onBar"
+          label={t('common.back')}
+          onPress={onBack}
+        />
+      )}
+      <Text
+        variant="title"
+        color="onBar"
+        role="heading"
+        aria-level={1}
+        numberOfLines={1}
+        tight
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      {action}
+    </Appbar.Header>
+  );
+}
+
+/**
+ * A header, a body and an optional `top` and `footer` that stay put. The body scrolls unless it is
+ * `fixed`. It holds tiles on the tinted ground, or with `sheet` runs edge to edge on the surface.
+ * A page that is `covered` by another gives up the test id of its Back button.
+ */
+export function Page({ title, onBack, action, top, footer, sheet, fixed, covered, children }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    // Edge to edge, Android no longer shrinks the window for the keyboard, so both platforms pad.
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, sheet ? styles.sheet : styles.ground]}
+    >
+      <Header title={title} onBack={onBack} action={action} covered={covered} />
+      <View testID="page-body" style={[styles.fill, { paddingBottom: bottom }]}>
+        {top}
+        {fixed ? (
+          children
+        ) : (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.body, !sheet && styles.tiles]}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((roles) => ({
+  fill: { flex: 1 },
+  ground: { backgroundColor: roles.background },
+  sheet: { backgroundColor: roles.surface },
+  bar: { height: BAR_HEIGHT, backgroundColor: roles.bar },
+  title: { flex: 1, marginLeft: SPACE.m },
+  body: { flexGrow: 1, paddingBottom: SPACE.l },
+  tiles: { padding: SPACE.s, gap: SPACE.s },
+  footer: { padding: SPACE.s, paddingBottom: SPACE.m },
+}));

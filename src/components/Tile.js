@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+
+import { RADIUS, SPACE, themedStyles } from '../theme';
+import { Heading, Text } from './Text';
+
+/** A rounded surface on the tinted ground. `flush` leaves the padding to its rows. */
+export function Tile({ flush, style, ...props }) {
+  const styles = useStyles();
+  return <View style={[styles.tile, !flush && styles.padded, style]} {...props} />;
+}
+
+/** The small capitals over a group of tiles. */
+export const Caption = (props) => (
+  <Heading variant="caption" color="quiet" style={useStyles().caption} {...props} />
+);
+
+/** A tinted card: an empty state that says what to do next, or a note. `inset` is for a sheet. */
+export function Note({ title, text, inset, children, ...props }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.note, styles.padded, inset && styles.inset]} {...props}>
+      {title && <Text variant="strong">{title}</Text>}
+      {text && <Text>{text}</Text>}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((roles) => ({
+  tile: { backgroundColor: roles.surface, borderRadius: RADIUS.tile, overflow: 'hidden' },
+  padded: { padding: SPACE.l, gap: SPACE.s },
+  caption: { paddingHorizontal: SPACE.l, paddingTop: SPACE.m },
+  note: {
+    backgroundColor: roles.tint,
+    borderColor: roles.line,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+  },
+  inset: { margin: SPACE.l },
+}));

@@ -1,0 +1,7 @@
+export { BarLegend } from './BarLegend';
+export { DirectionBars } from './DirectionBars';
+export { HeatLegend, Heatmap } from './Heatmap';
+export { HeightBars } from './HeightBars';
+export { KeeperStrip } from './KeeperStrip';
+export { TrendChart } from './TrendChart';
+export { usePlots } from './usePlots';

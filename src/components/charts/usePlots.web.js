@@ -1,0 +1,31 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb';
+import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
+import { useEffect, useState } from 'react';
+
+// On the web Skia is 8 MB of WebAssembly, which has to be running before victory-native is
+// imported, and it needs WebGL.
+
+let loading = null;
+let loaded = { plots: null, unavailable: false };
+
+async function loadPlots() {
+  const [, probe] = await Promise.all([
+    LoadSkiaWeb({ locateFile: () => canvasKitUrl }),
+    new OffscreenCanvas(1, 1).getContext('webgl2'),
+  ]);
+  if (!probe) throw new Error('No WebGL');
+  return import('./plots');
+}
+
+/** { plots, unavailable }. `plots` is null until they have loaded, and for good if they cannot. */
+export function usePlots() {
+  const [state, setState] = useState(loaded);
+  useEffect(() => {
+    loading ??= loadPlots().then(
+      (plots) => (loaded = { plots, unavailable: false }),
+      () => (loaded = { plots: null, unavailable: true }),
+    );
+    loading.then(setState);
+  }, []);
+  return state;
+}

@@ -1,0 +1,46 @@
+import { KEYS, blue, coral, mint, sage, slate } from './palettes';
+
+const INK = '#090C11';
+const CHALK = '#DDE4EE';
+
+export default {
+  primary: KEYS.sky,
+  onPrimary: INK,
+  bar: '#1A2433',
+  onBar: CHALK,
+  background: INK,
+  surface: '#111822',
+  tint: KEYS.slate,
+  text: CHALK,
+  quiet: slate(77),
+  line: slate(24),
+  track: slate(26),
+  good: KEYS.sage,
+  error: KEYS.coral,
+  onError: INK,
+  toast: CHALK,
+  onToast: INK,
+  toastIcon: mint(30),
+  selector: sage(28),
+  onSelector: CHALK,
+
+  frame: slate(72),
+  net: slate(17),
+  grass: mint(26),
+  spot: CHALK,
+
+  goalButton: KEYS.sage,
+  savedButton: KEYS.sky,
+  missButton: KEYS.coral,
+  onOutcome: INK,
+
+  goalBar: sage(76),
+  savedBar: blue(46),
+  missBar: coral(63),
+  chosenBar: slate(18),
+  trend: KEYS.sage,
+
+  heat: [mint(15), mint(25), mint(44), mint(72)],
+  onHeat: [CHALK, CHALK, INK, INK],
+  noHeat: '#24272C',
+};

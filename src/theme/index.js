@@ -1,0 +1,49 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { MD2DarkTheme, MD2LightTheme, useTheme } from 'react-native-paper';
+
+import dark from './dark';
+import light from './light';
+import { FONTS } from './type';
+
+export { FONTS, FONT_FILES, TYPE } from './type';
+
+export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
+export const RADIUS = { tile: 15, control: 8 };
+export const TOUCH = 48;
+export const BAR_HEIGHT = 56;
+export const COLUMN_WIDTH = 560;
+/** How far text may grow where it sits in a drawing or in a control of fixed size. */
+export const TIGHT_TEXT = 1.3;
+
+function paperTheme(base, roles) {
+  const font = (weight) => ({ fontFamily: FONTS[weight], fontWeight: 'normal' });
+  const [regular, medium] = [font('regular'), font('medium')];
+  const { primary, background, surface, text, error, quiet } = roles;
+  const colors = { primary, background, surface, text, error, onSurface: text, placeholder: quiet };
+  return {
+    ...base,
+    mode: 'exact',
+    roundness: RADIUS.control,
+    fonts: { regular, medium, light: regular, thin: regular },
+    colors: { ...base.colors, ...colors },
+    roles,
+  };
+}
+
+export const THEMES = {
+  light: paperTheme(MD2LightTheme, light),
+  dark: paperTheme(MD2DarkTheme, dark),
+};
+
+export const useRoles = () => useTheme().roles;
+
+/** Makes a hook for a style sheet that depends on the colour roles. */
+export function themedStyles(build) {
+  const sheets = new Map([light, dark].map((roles) => [roles, StyleSheet.create(build(roles))]));
+  return function useStyles() {
+    return sheets.get(useRoles());
+  };
+}
+
+/** Whether the window is too short for the roomy layouts. */
+export const useCompact = () => useWindowDimensions().height < 740;
