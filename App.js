@@ -1,0 +1,34 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+
+import { createTracker } from './src/analytics';
+import { systemClock } from './src/clock';
+import { DoubleTapGuard, ThemeProvider } from './src/components';
+import './src/i18n';
+import { Root } from './src/navigation';
+import { createStore } from './src/redux';
+
+preventAutoHideAsync();
+
+const postEvent = createTracker(process.env.EXPO_PUBLIC_ANALYTICS_URL);
+
+export default function App({ storage = AsyncStorage, clock = systemClock, track = postEvent }) {
+  const [store] = useState(() => createStore({ storage, clock, track }));
+  return (
+    <Provider store={store}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <DoubleTapGuard>
+            <ThemeProvider>
+              <Root />
+            </ThemeProvider>
+          </DoubleTapGuard>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </Provider>
+  );
+}

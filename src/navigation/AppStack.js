@@ -1,0 +1,38 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { OnboardingScreen, SCREENS } from '../screens';
+import { useRoles } from '../theme';
+import { WhileShown } from './WhileShown';
+
+const Stack = createStackNavigator();
+
+// The goal's left column lies where iOS starts its back swipe, and a tap there can drift.
+const NO_BACK_SWIPE = ['Session', 'Shot'];
+
+const whileShown = ({ navigation, children }) => (
+  <WhileShown navigation={navigation}>{children}</WhileShown>
+);
+
+export function AppStack({ onboarded }) {
+  const { background } = useRoles();
+  const still = useReducedMotion();
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } };
+  const screens = onboarded ? SCREENS : { Onboarding: OnboardingScreen };
+  const options = ({ route }) => ({
+    headerShown: false,
+    cardStyle: { flex: 1 },
+    ...(still && { animation: 'none' }),
+    ...(NO_BACK_SWIPE.includes(route.name) && { gestureEnabled: false }),
+  });
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={options} screenLayout={whileShown}>
+        {Object.entries(screens).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { Button, Heading, Note, Stack, Text } from '../components';
+import { findLesson, paragraphsOf } from '../content';
+import { markLessonRead, selectLessonIsRead } from '../redux';
+import { SPACE } from '../theme';
+import { Screen } from './parts';
+
+export function LessonScreen({ route }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { id, title, category, body } = findLesson(route.params.lessonId);
+  const read = useSelector((state) => selectLessonIsRead(state, id));
+  const paragraphs = paragraphsOf(body);
+  const toTry = paragraphs.pop();
+  const footer = (
+    <Button
+      testID="mark-read"
+      icon="check"
+      label={t(read ? 'lessons.read' : 'lessons.markRead')}
+      disabled={read}
+      onPress={() => dispatch(markLessonRead(id))}
+    />
+  );
+  return (
+    <Screen sheet title={t(`lessons.categories.${category}`)} footer={footer}>
+      <Stack gap="m" style={{ padding: SPACE.l }}>
+        <Heading variant="headline">{title}</Heading>
+        {paragraphs.map((paragraph, index) => (
+          <Text key={index}>{paragraph}</Text>
+        ))}
+        <Note text={toTry} />
+      </Stack>
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { PROFILE_CHOICES } from '../../coach';
+import { Caption, Row, SwitchRow, Text, Tile } from '../../components';
+import { editProfile, selectProfile } from '../../redux';
+import { Screen } from '../parts';
+import { ChoiceDialog, NumberDialog, ResetDialog } from './dialogs';
+
+const GROUPS = {
+  profile: { foot: 'shoe-cleat', level: 'stairs-up', goal: 'bullseye-arrow' },
+  training: { dailyTarget: 'calendar-check', pressureSeconds: 'timer-outline' },
+};
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const profile = useSelector(selectProfile);
+  const [editing, setEditing] = useState(null);
+  const close = () => setEditing(null);
+  const save = async (value) => (await dispatch(editProfile({ [editing]: value }))) && close();
+  const EditDialog = editing in PROFILE_CHOICES ? ChoiceDialog : NumberDialog;
+
+  function settingRow([field, icon]) {
+    const value = profile[field];
+    const shown = t(
+      field in PROFILE_CHOICES ? `profile.${field}.${value}.title` : `profile.${field}.value`,
+      { value },
+    );
+    return (
+      <Row
+        key={field}
+        testID={`setting-${field}`}
+        icon={icon}
+        title={t(`profile.${field}.name`)}
+        description={t(`settings.about.${field}`)}
+        trailing={
+          <Text variant="label" color="primary" tight>
+            {shown}
+          </Text>
+        }
+        onPress={() => setEditing(field)}
+      />
+    );
+  }
+
+  return (
+    <Screen title={t('settings.title')}>
+      {Object.entries(GROUPS).flatMap(([group, fields]) => [
+        <Caption key={group}>{t(`settings.groups.${group}`)}</Caption>,
+        <Tile key={`${group}-rows`} flush>
+          {Object.entries(fields).map(settingRow)}
+        </Tile>,
+      ])}
+      <Caption>{t('settings.groups.data')}</Caption>
+      <Tile flush>
+        <SwitchRow
+          testID="analytics"
+          icon="chart-box-outline"
+          title={t('settings.analytics')}
+          description={t('settings.about.analytics')}
+          value={profile.analyticsOptIn}
+          onChange={(analyticsOptIn) => dispatch(editProfile({ analyticsOptIn }))}
+        />
+        <Row
+          testID="reset"
+          icon="delete-forever-outline"
+          iconColor="error"
+          title={t('settings.reset')}
+          description={t('settings.about.reset')}
+          onPress={() => setEditing('reset')}
+        />
+      </Tile>
+      {editing === 'reset' ? (
+        <ResetDialog onCancel={close} />
+      ) : (
+        editing && (
+          <EditDialog field={editing} initial={profile[editing]} onSave={save} onCancel={close} />
+        )
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { DrillScreen } from './DrillScreen';
+import { DrillsScreen } from './DrillsScreen';
+import { HistoryScreen } from './HistoryScreen';
+import { HomeScreen } from './HomeScreen';
+import { InsightsScreen } from './InsightsScreen';
+import { LessonScreen } from './LessonScreen';
+import { LessonsScreen } from './LessonsScreen';
+import { MilestonesScreen } from './MilestonesScreen';
+import { PastSessionScreen } from './PastSessionScreen';
+import { SessionScreen } from './SessionScreen';
+import { SettingsScreen } from './SettingsScreen';
+import { ShotScreen } from './ShotScreen';
+import { StatsScreen } from './StatsScreen';
+import { SummaryScreen } from './SummaryScreen';
+
+export { OnboardingScreen } from './OnboardingScreen';
+export { CrashScreen, LoadErrorScreen, LoadingScreen } from './RecoveryScreens';
+
+/** The stack's routes. The first is its root. */
+export const SCREENS = {
+  Home: HomeScreen,
+  Session: SessionScreen,
+  Summary: SummaryScreen,
+  Stats: StatsScreen,
+  Insights: InsightsScreen,
+  Drills: DrillsScreen,
+  Drill: DrillScreen,
+  Lessons: LessonsScreen,
+  Lesson: LessonScreen,
+  Milestones: MilestonesScreen,
+  History: HistoryScreen,
+  PastSession: PastSessionScreen,
+  Shot: ShotScreen,
+  Settings: SettingsScreen,
+};

@@ -1,0 +1,27 @@
+import { VirtualizedList } from 'react-native';
+
+import { Tile } from '../../components';
+import { SPACE } from '../../theme';
+
+/** `count` rows, each fetched with `at(index)` only as it nears the screen. Items have an `id`. */
+export function LongList({ count, at, renderRow, header, empty }) {
+  return (
+    <VirtualizedList
+      tabIndex={0}
+      data={at}
+      getItemCount={() => count}
+      getItem={(_, index) => at(index)}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => (
+        <Tile flush style={{ marginBottom: SPACE.xs }}>
+          {renderRow(item, index)}
+        </Tile>
+      )}
+      initialNumToRender={12}
+      windowSize={5}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      contentContainerStyle={{ padding: SPACE.s }}
+    />
+  );
+}

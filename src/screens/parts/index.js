@@ -1,0 +1,9 @@
+export { DrillRow, LessonRow, StrengthBadge, TotalsTile } from './cards';
+export { LongList } from './LongList';
+export { Notice } from './Notice';
+export { ProfileChoices, ProfileNumberField } from './profileFields';
+export { showOverHome, useGoBack } from './routes';
+export { Screen } from './Screen';
+export { useFreshInsights } from './useFreshInsights';
+export { useSessionStart } from './useSessionStart';
+export { measureRow, sessionTitle, zoneName } from './words';
