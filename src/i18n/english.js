@@ -130,7 +130,7 @@ export default {
       name: 'Pressure timer',
       label: 'Seconds for each shot',
       value: '{{value}} s',
-      hint: 'From {{min}} to {{max}}. If you train alone, 10–15 s suits better: it leaves time to walk back.',
+      hint: 'From {{min}} to {{max}}. If you train alone, 10–15\u00a0s suits better: it leaves time to walk back.',
     },
     outOfRange: 'Enter a whole number from {{min}} to {{max}}.',
   },
@@ -195,7 +195,7 @@ export default {
     pickOutcome: 'Zone {{zone}}. What happened?',
     zoneFirst: 'Pick a zone first',
     beforeReady: 'Pick a zone, then tap Ready',
-    alone: 'Training alone? 10–15 s suits better: see Settings.',
+    alone: 'Training alone? 10–15\u00a0s suits better: see Settings.',
     ready: 'Ready',
     breathe: 'Breathe, pick your spot, strike',
     secondsLeft_one: '{{count}} second left',
@@ -556,7 +556,7 @@ export default {
     title: 'Edit shot',
     delete: 'Delete shot',
     timedOut:
-      'This shot timed out. If you kicked in time, tap what happened. If you train alone, a timer of 10–15 s suits better.',
+      'This shot timed out. If you kicked in time, tap what happened. If you train alone, a timer of 10–15\u00a0s suits better.',
   },
 
   settings: {
@@ -567,7 +567,7 @@ export default {
       level: 'Picks drills that suit you',
       goal: 'Picks your next drill',
       dailyTarget: 'A change applies from today',
-      pressureSeconds: 'Training alone? 10–15 s suits better',
+      pressureSeconds: 'Training alone? 10–15\u00a0s suits better',
       analytics: 'Shares counts of finished sessions and milestones. Never zones, times or ids.',
       reset: 'Erases everything on this device',
     },

@@ -3,6 +3,7 @@ export { selectOpenSession } from './openSessionSlice';
 export { selectProfile } from './profileSlice';
 export {
   noticeExpired,
+  noticeScreenLeft,
   selectNotice,
   selectStalled,
   selectStatus,

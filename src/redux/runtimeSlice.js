@@ -8,7 +8,7 @@ const slice = createSlice({
     // 'loading', 'ready', or why the data could not be opened: 'unreadable', 'damaged' or 'newer'.
     status: 'loading',
     today: null,
-    // The toast: { id, message, cause }. Both are keys in the strings file.
+    // The toast: { id, message, cause, failed, follows }. `message` and `cause` name strings.
     notice: null,
     noticesShown: 0,
     // A write has been waiting on storage for a long time.
@@ -28,6 +28,10 @@ const slice = createSlice({
     noticeExpired(runtime, { payload: id }) {
       if (runtime.notice?.id === id) runtime.notice = null;
     },
+    // A toast belongs to its screen, unless it `follows` a change that closes that screen.
+    noticeScreenLeft(runtime) {
+      runtime.notice = runtime.notice?.follows ? { ...runtime.notice, follows: false } : null;
+    },
     stallSeen(runtime, { payload }) {
       runtime.stalled = payload;
     },
@@ -39,7 +43,8 @@ const slice = createSlice({
     }),
 });
 
-export const { daySeen, loadingBegan, noticeExpired, noticeShown, stallSeen } = slice.actions;
+export const { daySeen, loadingBegan, noticeExpired, noticeScreenLeft, noticeShown, stallSeen } =
+  slice.actions;
 export const runtimeReducer = slice.reducer;
 
 export const selectStatus = (state) => state.runtime.status;

@@ -27,7 +27,7 @@ export const checkDay = () => (dispatch, getState, services) => {
 };
 
 /** A thunk that resolves to whether `write` was stored, and tells the player if it was not. */
-function announced(write, { done, failed = 'changeFailed' } = {}) {
+function announced(write, { done, follows, failed = 'changeFailed' } = {}) {
   return (input) => async (dispatch, _getState, services) => {
     dispatch(checkDay());
     try {
@@ -37,7 +37,7 @@ function announced(write, { done, failed = 'changeFailed' } = {}) {
       return false;
     }
     const message = done?.(input);
-    if (message) dispatch(noticeShown({ message }));
+    if (message) dispatch(noticeShown({ message, follows }));
     return true;
   };
 }
@@ -54,11 +54,14 @@ export const logShot = stored(changes.logShot, {
   failed: 'shotFailed',
 });
 export const undoShot = stored(changes.undoShot, { done: () => 'shotUndone' });
-export const editShot = stored(changes.editShot, { done: () => 'shotEdited' });
-export const deleteShot = stored(changes.deleteShot, { done: () => 'shotDeleted' });
+export const editShot = stored(changes.editShot, { done: () => 'shotEdited', follows: true });
+export const deleteShot = stored(changes.deleteShot, { done: () => 'shotDeleted', follows: true });
 export const startSession = stored(changes.startSession);
 export const endSession = stored(changes.endSession);
-export const deleteSession = stored(changes.deleteSession, { done: () => 'sessionDeleted' });
+export const deleteSession = stored(changes.deleteSession, {
+  done: () => 'sessionDeleted',
+  follows: true,
+});
 export const createProfile = stored(changes.createProfile);
 export const editProfile = stored(changes.editProfile);
 export const reviewInsights = stored(changes.review, { failed: 'reviewFailed' });

@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { MD2DarkTheme, MD2LightTheme, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import dark from './dark';
 import light from './light';
@@ -14,6 +15,8 @@ export const BAR_HEIGHT = 56;
 export const COLUMN_WIDTH = 560;
 /** How far text may grow where it sits in a drawing or in a control of fixed size. */
 export const TIGHT_TEXT = 1.3;
+
+const ROOMY_HEIGHT = 720;
 
 function paperTheme(base, roles) {
   const font = (weight) => ({ fontFamily: FONTS[weight], fontWeight: 'normal' });
@@ -46,4 +49,7 @@ export function themedStyles(build) {
 }
 
 /** Whether the window is too short for the roomy layouts. */
-export const useCompact = () => useWindowDimensions().height < 740;
+export function useCompact() {
+  const { top, bottom } = useSafeAreaInsets();
+  return useWindowDimensions().height - top - bottom < ROOMY_HEIGHT;
+}

@@ -12,7 +12,7 @@ const ART = {
 
 /** A goal that fills up as the steps go by. */
 export function StepArt({ field }) {
-  const { heat } = useRoles();
+  const { heat, primary } = useRoles();
   const { zones, icon } = ART[field];
   return (
     <View aria-hidden style={styles.art}>
@@ -21,12 +21,15 @@ export function StepArt({ field }) {
         fillOf={(zone) => zones.includes(zone) && heat[1 + (zone % 2)]}
         style={styles.goal}
       />
-      <Icon name={icon} size={40} />
+      <View style={[styles.badge, { backgroundColor: primary }]}>
+        <Icon name={icon} size={32} color="onPrimary" />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  art: { alignItems: 'center', gap: SPACE.s, paddingTop: SPACE.m },
-  goal: { width: 250, height: 130 },
+  art: { alignItems: 'center', paddingTop: SPACE.xl },
+  badge: { marginTop: -36, padding: SPACE.m, borderRadius: 28 },
+  goal: { width: 250, height: 140 },
 });

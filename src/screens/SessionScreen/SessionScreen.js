@@ -62,7 +62,7 @@ export function SessionScreen({ navigation }) {
     <Button kind="plain" testID="end" color="onBar" tight label={t('session.end')} onPress={end} />
   );
   return (
-    <Screen fixed ownNotice={!compact} title={sessionTitle(t, session)} action={action}>
+    <Screen fixed ownNotice title={sessionTitle(t, session)} action={action}>
       {focused && <KeepAwake />}
       <TotalsTile
         name="shot"
@@ -72,7 +72,9 @@ export function SessionScreen({ navigation }) {
         style={styles.totals}
       />
       <View style={[styles.stage, compact && styles.compactStage]}>
-        <View style={styles.notice}>{focused && !compact && <Notice inline />}</View>
+        <View style={styles.notice}>
+          {focused && <Notice inline={!compact && entry.unsaved.length === 0} />}
+        </View>
         {entry.unsaved.length > 0 && !entry.countdown.run && (
           <Unsaved shots={entry.unsaved} onRetry={entry.retry} />
         )}

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Toast } from '../../components';
-import { noticeExpired, selectNotice, selectStalled } from '../../redux';
+import { noticeExpired, noticeScreenLeft, selectNotice, selectStalled } from '../../redux';
 import { BAR_HEIGHT, COLUMN_WIDTH, SPACE } from '../../theme';
 
 const SHOWN_MS = 2500;
@@ -14,17 +14,19 @@ const FAILURE_SHOWN_MS = 6000;
 const STALL = { id: 'stall', message: 'stalled', failed: true };
 
 // Over the header's title, clear of its buttons, and above any dialog.
-function OverHeader({ children }) {
+function OverHeader({ noBack, children }) {
   const { top } = useSafeAreaInsets();
   return (
     <Portal>
-      <View style={[styles.header, { marginTop: top }]}>{children}</View>
+      <View style={[styles.header, { marginTop: top, paddingLeft: noBack ? SPACE.s : BAR_HEIGHT }]}>
+        {children}
+      </View>
     </Portal>
   );
 }
 
 /** The current toast: over the header, or `inline` where a screen keeps room for it. */
-export function Notice({ inline }) {
+export function Notice({ inline, noBack }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const latest = useSelector(selectNotice);
@@ -37,6 +39,8 @@ export function Notice({ inline }) {
     return () => clearTimeout(timer);
   }, [dispatch, latest]);
 
+  useEffect(() => () => void dispatch(noticeScreenLeft()), [dispatch]);
+
   if (!notice) return null;
   const { id, message, cause, failed } = notice;
   const toast = (
@@ -48,7 +52,13 @@ export function Notice({ inline }) {
     />
   );
   // A portal stacks by the order it mounted in, so each failure gets a new one, over the dialog.
-  return inline ? toast : <OverHeader key={failed && id}>{toast}</OverHeader>;
+  return inline ? (
+    toast
+  ) : (
+    <OverHeader key={failed && id} noBack={noBack}>
+      {toast}
+    </OverHeader>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -59,7 +69,6 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: COLUMN_WIDTH,
     minHeight: BAR_HEIGHT,
-    paddingLeft: BAR_HEIGHT,
     paddingRight: BAR_HEIGHT + SPACE.m,
   },
 });

@@ -11,7 +11,7 @@ export function Screen({ noBack, ownNotice, ...props }) {
   return (
     <>
       <Page onBack={noBack ? undefined : goBack} covered={!focused} {...props} />
-      {focused && !ownNotice && <Notice />}
+      {focused && !ownNotice && <Notice noBack={noBack} />}
     </>
   );
 }
