@@ -1,10 +1,14 @@
 import { parseMoment } from '../src/clock';
 import { PROFILE_CHOICES, PROFILE_NUMBERS, parseProfileNumber } from '../src/coach';
-import { createProfile, endSession, logShot, review, startSession } from '../src/redux/changes';
+import { closeSession, createProfile, logShot, review, startSession } from '../src/redux/changes';
 import { EMPTY_DATA, createEngine } from '../src/storage';
 import { contentOf, memoryStorage } from '../test/adapters';
 
 // Plays a history file through the app's own changes. docs/development.md gives the file's shape.
+
+// Reviewing insights after every one of 100,000 sessions would take most of the run. Skipping the
+// older reviews changes only the date on which a long-standing insight is said to have appeared.
+const SESSIONS_REVIEWED = 5000;
 
 function check(holds, where, problem) {
   if (!holds) throw new Error(`${where}: ${problem}`);
@@ -48,7 +52,8 @@ export function replay({ profile, sessions = [] }) {
       now = readTime(shot.takenAt, `${where}.shots[${number}]`);
       data = logShot(data, now, readShot(shot, `${where}.shots[${number}]`));
     });
-    data = endedAt === null ? review(data, now) : endSession(data, readTime(endedAt, where));
+    if (endedAt !== null) data = closeSession(data, (now = readTime(endedAt, where)));
+    if (sessions.length - index <= SESSIONS_REVIEWED) data = review(data, now);
   });
   return data;
 }

@@ -5,7 +5,6 @@ import { addShot, emptyTally, sumTallies } from './tally';
 // its runs of goals. Digests of neighbouring stretches combine without a second look at the shots.
 
 export function digestShots(shots) {
-  const total = emptyTally();
   const days = new Map();
   const run = { opening: 0, best: 0, closing: 0, unbroken: true };
   for (const shot of shots) {
@@ -13,7 +12,6 @@ export function digestShots(shots) {
     let tally = days.get(day);
     if (!tally) days.set(day, (tally = emptyTally()));
     addShot(tally, shot);
-    addShot(total, shot);
     if (shot.outcome === 'goal') {
       run.closing += 1;
       if (run.closing > run.best) run.best = run.closing;
@@ -23,7 +21,7 @@ export function digestShots(shots) {
       run.unbroken = false;
     }
   }
-  return { total, days, run };
+  return { total: sumTallies(days.values()), days, run };
 }
 
 export function joinRuns(a, b) {

@@ -45,15 +45,16 @@ export function fisherBelow(a, b) {
 /**
  * The score without its worst day, so that one bad afternoon cannot make a pattern. The worst day
  * is the most goals short of what the other group's rate predicts; on a tie, the latest.
- * `days` run oldest first.
+ * `days` run oldest first, and `shotsOf` says how many of a score's shots count.
  */
-export function withoutWorstDay(score, days, other) {
-  const shortfall = (day) => day.shots * other.goals - day.goals * other.shots;
-  let worst = null;
+export function withoutWorstDay(score, days, other, shotsOf = ({ shots }) => shots) {
+  let worst = { goals: 0, shots: 0, shortfall: -Infinity };
   for (const day of days) {
-    if (day.shots > 0 && (!worst || shortfall(day) >= shortfall(worst))) worst = day;
+    const shots = shotsOf(day);
+    const shortfall = shots * other.goals - day.goals * other.shots;
+    if (shots > 0 && shortfall >= worst.shortfall) worst = { goals: day.goals, shots, shortfall };
   }
-  return worst ? withoutScore(score, worst) : score;
+  return withoutScore({ goals: score.goals, shots: shotsOf(score) }, worst);
 }
 
 /** Wilson's 95% interval for a score, in whole percents. */

@@ -2,30 +2,36 @@ import { ZONES } from './zones';
 
 // A tally counts shots by mode, drill or not, zone and result, in one flat array. Tallies add and
 // subtract, so every statistic is read from a few of them and never from the shots.
+//
+// There is a group of cells for each mode and drill-or-not. A group opens with its shots, goals and
+// timeouts, so an empty one is skipped and a walk over thousands of days reads little from each.
 
+const [SHOTS, GOALS, TIMEOUTS] = [0, 1, 2];
+const FIRST_ZONE = 3;
 const RESULTS = { goal: 0, saved: 1, miss: 2 };
-const TIMED_OUT = 3;
-const PER_ZONE = 4;
-const PER_GROUP = 10 * PER_ZONE;
-// After the four groups come shots, goals and timeouts for each mode, so that a walk over
-// thousands of days reads three numbers from each.
-const NORMAL_TOTALS = 4 * PER_GROUP;
-const PRESSURE_TOTALS = NORMAL_TOTALS + 3;
-const SIZE = PRESSURE_TOTALS + 3;
+const PER_ZONE = 3;
+const PER_GROUP = FIRST_ZONE + 10 * PER_ZONE;
+
+const GROUPS = [false, true].flatMap((pressure) =>
+  [false, true].map((drill) => ({ drill, start: groupStart(pressure, drill) })),
+);
+const GROUPS_IN = { all: GROUPS, normal: GROUPS.slice(0, 2), pressure: GROUPS.slice(2) };
 
 const NO_ZONE = 0;
 const EVERY_ZONE = [NO_ZONE, ...ZONES];
 
-export const emptyTally = () => new Int32Array(SIZE);
+function groupStart(pressure, drill) {
+  return ((pressure ? 2 : 0) + (drill ? 1 : 0)) * PER_GROUP;
+}
+
+export const emptyTally = () => new Int32Array(GROUPS.length * PER_GROUP);
 
 export function addShot(tally, { zone, outcome, pressure, drill, timedOut }) {
-  const group = (pressure ? 2 : 0) + (drill ? 1 : 0);
-  const result = timedOut && outcome === 'miss' ? TIMED_OUT : RESULTS[outcome];
-  const totals = pressure ? PRESSURE_TOTALS : NORMAL_TOTALS;
-  tally[group * PER_GROUP + (zone ?? NO_ZONE) * PER_ZONE + result] += 1;
-  tally[totals] += 1;
-  if (result === RESULTS.goal) tally[totals + 1] += 1;
-  if (result === TIMED_OUT) tally[totals + 2] += 1;
+  const start = groupStart(pressure, drill);
+  tally[start + FIRST_ZONE + (zone ?? NO_ZONE) * PER_ZONE + RESULTS[outcome]] += 1;
+  tally[start + SHOTS] += 1;
+  if (outcome === 'goal') tally[start + GOALS] += 1;
+  else if (timedOut) tally[start + TIMEOUTS] += 1;
 }
 
 export function tallyShots(shots) {
@@ -34,10 +40,14 @@ export function tallyShots(shots) {
   return tally;
 }
 
-export function sumTallies(tallies) {
-  const sum = emptyTally();
-  for (const tally of tallies) {
-    if (tally) for (let cell = 0; cell < SIZE; cell += 1) sum[cell] += tally[cell];
+/** A missing tally counts as an empty one. */
+export function sumTallies([first, ...rest]) {
+  const sum = first?.slice() ?? emptyTally();
+  for (const tally of rest) {
+    for (let start = 0; tally && start < sum.length; start += PER_GROUP) {
+      const end = tally[start + SHOTS] > 0 ? start + PER_GROUP : start;
+      for (let cell = start; cell < end; cell += 1) sum[cell] += tally[cell];
+    }
   }
   return sum;
 }
@@ -46,29 +56,29 @@ export const subtractTally = (whole, part) => whole.map((count, cell) => count -
 
 /** Shots, goals and timeouts in a mode: 'all', 'normal' or 'pressure'. A missing tally is zero. */
 export function scoreOf(tally, mode = 'all') {
-  const read = (cell) =>
-    (mode === 'pressure' ? 0 : tally[NORMAL_TOTALS + cell]) +
-    (mode === 'normal' ? 0 : tally[PRESSURE_TOTALS + cell]);
-  return tally
-    ? { shots: read(0), goals: read(1), timedOut: read(2) }
-    : { shots: 0, goals: 0, timedOut: 0 };
+  const score = { shots: 0, goals: 0, timedOut: 0 };
+  if (!tally) return score;
+  for (const { start } of GROUPS_IN[mode]) {
+    score.shots += tally[start + SHOTS];
+    score.goals += tally[start + GOALS];
+    score.timedOut += tally[start + TIMEOUTS];
+  }
+  return score;
 }
 
 /** Outcomes of the shots that match. `drill` picks drill shots (true) or free ones (false). */
 export function countOf(tally, { zones = EVERY_ZONE, mode = 'all', drill } = {}) {
-  const count = { shots: 0, goals: 0, saved: 0, missed: 0 };
-  for (let group = 0; group < 4; group += 1) {
-    if (mode === (group >= 2 ? 'normal' : 'pressure')) continue;
-    if (drill !== undefined && drill !== (group % 2 === 1)) continue;
+  let [goals, saved, missed] = [0, 0, 0];
+  for (const group of GROUPS_IN[mode]) {
+    if (tally[group.start + SHOTS] === 0 || group.drill !== (drill ?? group.drill)) continue;
     for (const zone of zones) {
-      const cell = group * PER_GROUP + zone * PER_ZONE;
-      count.goals += tally[cell + RESULTS.goal];
-      count.saved += tally[cell + RESULTS.saved];
-      count.missed += tally[cell + RESULTS.miss] + tally[cell + TIMED_OUT];
+      const cell = group.start + FIRST_ZONE + zone * PER_ZONE;
+      goals += tally[cell + RESULTS.goal];
+      saved += tally[cell + RESULTS.saved];
+      missed += tally[cell + RESULTS.miss];
     }
   }
-  count.shots = count.goals + count.saved + count.missed;
-  return count;
+  return { shots: goals + saved + missed, goals, saved, missed };
 }
 
 /** What the goals that did not come were lost to: 'saves', 'misses', 'both' or 'nothing'. */

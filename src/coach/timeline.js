@@ -5,23 +5,42 @@ import { scoreOf } from './tally';
 const byDay = bisector((entry) => entry.day);
 const built = new WeakMap();
 
-function buildTimeline(digest, mode) {
-  const entries = [];
-  digest.days.forEach((tally, day) => {
-    const { shots, goals, timedOut } = scoreOf(tally, mode);
-    if (shots > 0) entries.push({ day, shots, goals, timedOut, shotsSoFar: 0, goalsSoFar: 0 });
+function extend(entries, day, shots, goals, timedOut) {
+  if (shots === 0) return;
+  const last = entries[entries.length - 1];
+  const shotsSoFar = shots + (last?.shotsSoFar ?? 0);
+  entries.push({
+    day,
+    shots,
+    goals,
+    timedOut,
+    shotsSoFar,
+    goalsSoFar: goals + (last?.goalsSoFar ?? 0),
   });
-  entries.sort((a, b) => a.day - b.day);
-  entries.forEach((entry, index) => {
-    entry.shotsSoFar = entry.shots + (entries[index - 1]?.shotsSoFar ?? 0);
-    entry.goalsSoFar = entry.goals + (entries[index - 1]?.goalsSoFar ?? 0);
-  });
-  return entries;
+}
+
+// All three modes in one walk, so that changing the filter never has to walk the days again.
+function buildTimelines({ days }) {
+  const timelines = { all: [], normal: [], pressure: [] };
+  for (const day of Int32Array.from(days.keys()).sort()) {
+    const { shots, goals, timedOut } = scoreOf(days.get(day));
+    const pressure = scoreOf(days.get(day), 'pressure');
+    extend(timelines.all, day, shots, goals, timedOut);
+    extend(
+      timelines.normal,
+      day,
+      shots - pressure.shots,
+      goals - pressure.goals,
+      timedOut - pressure.timedOut,
+    );
+    extend(timelines.pressure, day, pressure.shots, pressure.goals, pressure.timedOut);
+  }
+  return timelines;
 }
 
 function timelineOf(digest, mode) {
-  if (!built.has(digest)) built.set(digest, {});
-  return (built.get(digest)[mode] ??= buildTimeline(digest, mode));
+  if (!built.has(digest)) built.set(digest, buildTimelines(digest));
+  return built.get(digest)[mode];
 }
 
 /** The days with shots in a mode, with running totals, so any span of days costs two searches. */

@@ -6,9 +6,15 @@ export const HEIGHTS = ['high', 'mid', 'low'];
 export const directionOf = (zone) => DIRECTIONS[(zone - 1) % 3];
 export const heightOf = (zone) => HEIGHTS[Math.floor((zone - 1) / 3)];
 
+const BAND_ZONES = Object.fromEntries(
+  [...DIRECTIONS, ...HEIGHTS].map((band) => [
+    band,
+    ZONES.filter((zone) => directionOf(zone) === band || heightOf(zone) === band),
+  ]),
+);
+
 /** A band is a column of the goal (a direction) or a row (a height). */
-export const zonesOf = (band) =>
-  ZONES.filter((zone) => directionOf(zone) === band || heightOf(zone) === band);
+export const zonesOf = (band) => BAND_ZONES[band];
 
 const SIDES = {
   right: { left: 'natural', right: 'open' },

@@ -50,7 +50,7 @@ export function Countdown({ seconds, msLeft, compact }) {
         {whole}
       </Text>
       <View style={styles.track}>
-        <Animated.View style={[styles.fill, drain]} />
+        <Animated.View testID="countdown-bar" style={[styles.fill, drain]} />
       </View>
     </View>
   );

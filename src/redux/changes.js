@@ -44,8 +44,10 @@ function unlockMilestones(data, now) {
 
 export function review(data, now) {
   const current = reviewInsights(data.insights, historyOf(data.shots), data.profile, now);
-  const reviewed = apply(data, insightsReviewed(current));
-  return JSON.stringify(reviewed.insights) === JSON.stringify(data.insights) ? data : reviewed;
+  const { changedOn, current: known } = data.insights;
+  // Showing a screen writes nothing unless there is news.
+  const same = changedOn === null && JSON.stringify(current) === JSON.stringify(known);
+  return same ? data : apply(data, insightsReviewed(current));
 }
 
 const settle = (data, now) => review(unlockMilestones(data, now), now);
@@ -57,19 +59,21 @@ export const editProfile = (data, now, edits) =>
   settle(apply(data, profileEdited({ edits, today: dayOfMoment(now) })), now);
 
 /** Files the open session, or discards it if it has no shots. */
-export function endSession(data, now) {
+export function closeSession(data, now) {
   if (!data.openSession) return data;
   const { insightIds, purpose, ...session } = data.openSession;
   const { from, to } = shotSpanOf(data.shots, session.id);
   const closed = apply(data, sessionClosed());
   if (from === to) return closed;
   const filed = sessionFiled({ ...session, endedAt: now.at, status: 'finished' });
-  return review(changeShots(closed, now, filed), now);
+  return changeShots(closed, now, filed);
 }
+
+export const endSession = (data, now) => review(closeSession(data, now), now);
 
 /** Ends any open session first. `insightId` names the insight that the drill was reached from. */
 export function startSession(before, now, { drillId = null, pressure, insightId }) {
-  const data = endSession(before, now);
+  const data = before.openSession ? endSession(before, now) : before;
   const { current } = data.insights;
   const purpose =
     current.find(({ id }) => id === insightId) ?? current.find((one) => one.drillId === drillId);

@@ -20,7 +20,7 @@ function look(history) {
 }
 
 // A timeout may be a slow walk back to the phone, so it is no evidence of nerves.
-const kicked = ({ goals, shots, timedOut }) => ({ goals, shots: shots - timedOut });
+const kicked = ({ shots, timedOut }) => shots - timedOut;
 
 export default {
   type: 'pressure_drop',
@@ -29,8 +29,8 @@ export default {
     const { pressure, normal, pressureNeeded, normalNeeded } = look(history);
     const margin = accuracyOf(normal) - accuracyOf(pressure) - GAP;
     if (pressureNeeded > 0 || normalNeeded > 0 || margin < 0) return [];
-    const days = readTimeline(history, 'pressure').everyDay().map(kicked);
-    const tested = withoutWorstDay(kicked(pressure), days, normal);
+    const days = readTimeline(history, 'pressure').everyDay();
+    const tested = withoutWorstDay(pressure, days, normal, kicked);
     const clear = fisherBelow(tested, normal) <= CLEAR_LEVEL;
     return [{ subject: null, pressure, normal, margin, clear }];
   },

@@ -1,0 +1,41 @@
+process.env.TZ = 'UTC';
+
+// Packages that ship as modules or as untransformed React Native source.
+const UNBUILT = [
+  '(@?react-native|@?expo|@react-navigation|standard-navigation)',
+  '(@shopify/react-native-skia|victory-native|d3-|internmap)',
+  '(@reduxjs|immer|redux|reselect|react-redux|react-error-boundary|color)',
+].join('|');
+
+const shared = {
+  transform: { '\\.m?js$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNBUILT})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  setupFiles: ['<rootDir>/test/hermesIntl.js'],
+};
+const ON_SCREEN = '<rootDir>/src/(screens|navigation|components|i18n)/';
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'rules',
+      testMatch: ['<rootDir>/**/*.test.js'],
+      testPathIgnorePatterns: ['/node_modules/', ON_SCREEN],
+      transformIgnorePatterns: ['/node_modules/(?!d3-|internmap)'],
+    },
+    {
+      ...shared,
+      displayName: 'screens',
+      preset: 'jest-expo',
+      testMatch: [`${ON_SCREEN.replace('(', '@(')}**/*.test.js`],
+      testEnvironment: '<rootDir>/test/skiaEnvironment.js',
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFiles: [...shared.setupFiles, 'react-native-gesture-handler/jestSetup.js'],
+      setupFilesAfterEnv: ['<rootDir>/test/nativeModules.js'],
+    },
+  ],
+};

@@ -1,0 +1,21 @@
+// Stand-ins for the native side. Tests hand App its storage, so AsyncStorage itself goes unused.
+
+jest.mock('@react-native-async-storage/async-storage', () => ({}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@shopify/react-native-skia', () =>
+  require('@shopify/react-native-skia/lib/module/mock').Mock(global.CanvasKit),
+);
+jest.mock('expo-keep-awake', () => {
+  const { useEffect } = require('react');
+  const holders = { count: 0 };
+  function useKeepAwake() {
+    useEffect(() => {
+      holders.count += 1;
+      return () => void (holders.count -= 1);
+    }, []);
+  }
+  return { holders, useKeepAwake };
+});

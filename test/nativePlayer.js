@@ -1,0 +1,86 @@
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { AppState, Dimensions } from 'react-native';
+
+import App from '../App';
+import { seed } from '../scripts/replay';
+import { failingStorage } from './adapters';
+import { NOW } from './histories';
+
+// Drives the native components under fake timers. e2e/player.js does the same in Chromium.
+
+// Long enough for the double-tap guard, and for a screen to slide in.
+const BETWEEN_TAPS_MS = 700;
+
+const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** `path` is a test id, or several from the outside in. */
+function findAll(path) {
+  const ids = [path].flat();
+  const scope = ids.slice(0, -1).reduce((outer, id) => within(outer.getByTestId(id)), screen);
+  return scope.queryAllByTestId(ids.at(-1));
+}
+
+function find(path, index = 0) {
+  const element = findAll(path)[index];
+  if (!element) throw new Error(`Nothing on screen has the test id ${path}`);
+  return element;
+}
+
+const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
+
+/** Starts the app on `history`, or on a `storage` of the test's own. */
+export async function launch(history, { storage, window = { width: 390, height: 844 } } = {}) {
+  jest.useFakeTimers({ now: Date.parse(NOW) });
+  Dimensions.set({ window: { ...window, scale: 3, fontScale: 1 } });
+  const appStateListeners = new Set();
+  AppState.addEventListener.mockImplementation((_event, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+  const device = storage ?? failingStorage(history && (await seed(history)));
+  const events = [];
+  async function open() {
+    render(<App storage={device} track={(...event) => events.push(event)} />);
+    await wait(0);
+    await wait(100);
+  }
+  await open();
+
+  const player = {
+    storage: device,
+    events,
+    find,
+    wait,
+    /** Presses with no time between. */
+    press: (...paths) => paths.forEach((path) => fireEvent.press(find(path))),
+    async tap(...paths) {
+      for (const path of paths) await player.tapNth(path, 0);
+    },
+    async tapNth(path, index) {
+      fireEvent.press(find(path, index));
+      await wait(0);
+      await wait(BETWEEN_TAPS_MS);
+    },
+    type: async (id, text) => fireEvent.changeText(find(id), text),
+    sees: async (path, text) => expect(textOf(find(path))).toMatch(text),
+    hears: async (path, label) => expect(find(path)).toHaveAccessibleName(label),
+    counts: async (path, count) => expect(findAll(path)).toHaveLength(count),
+    findsEnabled: async (path, enabled) =>
+      (enabled ? expect(find(path)) : expect(find(path)).not).toBeEnabled(),
+    findsRingAt: async (percent) => expect(find('ring')).toHaveAccessibilityValue({ now: percent }),
+    findsNothingStored: async () => expect([...device.values.keys()]).toEqual([]),
+    async restart() {
+      screen.unmount();
+      await open();
+    },
+    setAppState: (state) =>
+      act(async () => [...appStateListeners].forEach((listener) => listener(state))),
+    /** Cuts the network. The function that it returns checks that nothing tried to use it. */
+    async goOffline() {
+      const request = jest.fn(() => Promise.reject(new TypeError('Network request failed')));
+      global.fetch = request;
+      return () => expect(request).not.toHaveBeenCalled();
+    },
+  };
+  return player;
+}
