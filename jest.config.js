@@ -15,6 +15,8 @@ const shared = {
   ],
   setupFiles: ['<rootDir>/test/hermesIntl.js'],
 };
+// Components are tested as they ship: through React Compiler.
+const AS_METRO = { name: 'metro', bundler: 'metro', platform: 'ios', supportsReactCompiler: true };
 const ON_SCREEN = '<rootDir>/src/(screens|navigation|components|i18n)/';
 
 module.exports = {
@@ -31,6 +33,7 @@ module.exports = {
       ...shared,
       displayName: 'screens',
       preset: 'jest-expo',
+      transform: { '\\.(m?js|[jt]sx?)$': ['babel-jest', { caller: AS_METRO }] },
       testMatch: [`${ON_SCREEN.replace('(', '@(')}**/*.test.js`],
       testEnvironment: '<rootDir>/test/skiaEnvironment.js',
       resolver: 'react-native-worklets/jest/resolver.js',

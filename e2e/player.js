@@ -7,6 +7,9 @@ import { NOW } from '../test/histories';
 // Drives the web export. test/nativePlayer.js does the same for the native components.
 
 function createPlayer(page) {
+  const chartsLoaded = new Promise((resolve) => {
+    page.on('requestfinished', (request) => request.url().includes('/plots-') && resolve());
+  });
   /** `path` is a test id, or several from the outside in. */
   const findAll = (path) =>
     [path]
@@ -34,10 +37,7 @@ function createPlayer(page) {
 
     /** Cuts the network once the app has loaded. The function that it returns checks for requests. */
     async goOffline() {
-      await page.waitForFunction(() =>
-        performance.getEntriesByType('resource').some(({ name }) => name.includes('plots-')),
-      );
-      await page.waitForLoadState('networkidle');
+      await chartsLoaded;
       await page.context().setOffline(true);
       const requests = [];
       page.on('request', (request) => requests.push(request.url()));
@@ -71,8 +71,9 @@ export const test = base.extend({
     await provide(async (history) => {
       const page = await context.newPage();
       if (history) await preload(page, await seed(history));
+      const player = createPlayer(page);
       await page.goto(exportUrl);
-      return createPlayer(page);
+      return player;
     });
     expect(problems).toEqual([]);
   },

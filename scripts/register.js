@@ -1,5 +1,5 @@
 // Lets Node run the scripts and benchmarks, and the parts of src/ that they import.
 require('@babel/register')({
   configFile: false,
-  plugins: ['@babel/plugin-transform-modules-commonjs'],
+  plugins: [require.resolve('@babel/plugin-transform-modules-commonjs')],
 });

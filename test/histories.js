@@ -66,7 +66,7 @@ export const historyWith = (sessions, profile) => ({
 });
 
 /** A player who leans left, struggles top right and scores less under pressure. */
-export function randomShot(random, pressure) {
+function randomShot(random, pressure) {
   if (pressure && random() < 0.05) return { zone: null, outcome: 'miss', timedOut: true };
   const zone = pickFrom(random, [1, 1, 2, 3, 4, 4, 4, 5, 6, 6, 7, 7, 7, 7, 8, 9, 9]);
   const chance = (zone === 3 ? 0.4 : 0.78) - (pressure ? 0.2 : 0);

@@ -22,7 +22,7 @@ export function openStore(storage, { clock = testClock(), track = () => {} } = {
 }
 
 /** Stored data as plain records, whatever pages they are in. */
-export const recordsIn = ({ shots, sessions, ...rest }) => ({
+const recordsIn = ({ shots, sessions, ...rest }) => ({
   ...rest,
   shots: shotLog.slice(shots, 0, Infinity),
   sessions: sessionLog.slice(sessions, 0, Infinity),

@@ -19,7 +19,7 @@ export const recordsFrom = (shots) =>
     ...shot,
   }));
 
-export const logFrom = (shots) => recordsFrom(shots).reduce(shotLog.append, shotLog.empty);
+const logFrom = (shots) => recordsFrom(shots).reduce(shotLog.append, shotLog.empty);
 
 /** The history that the coach reads, by way of a real paged log. */
 export const historyFrom = (shots) => historyOf(logFrom(shots));

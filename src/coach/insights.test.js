@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { PLAYERS, simulate } from '../../bench/simulation';
 import { anyShots, seeded } from '../../test/arbitraries';

@@ -2,7 +2,7 @@ import { percent } from './numbers';
 import { DIRECTIONS, directionOf } from './zones';
 
 export const KEEPER_MEMORY = 30;
-export const KEEPER_NEEDS = 20;
+const KEEPER_NEEDS = 20;
 export const KEEPER_LIMIT = 60;
 
 /**

@@ -2,7 +2,7 @@ import { DETECTORS } from './detectors';
 import { percent } from './numbers';
 import { fisherBelow } from './significance';
 
-export const PROGRESS_NEEDS = 18;
+const PROGRESS_NEEDS = 18;
 const IMPROVING_LEVEL = 0.05;
 
 function measureBetween(history, { type, detail }, from, to, match) {

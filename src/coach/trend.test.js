@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { anyShots, seeded } from '../../test/arbitraries';
 import { NOW, kicks } from '../../test/histories';

@@ -22,17 +22,13 @@ export function Countdown({ seconds, msLeft, compact }) {
   const drain = useAnimatedStyle(() => ({ transform: [{ scaleX: left.get() }] }));
 
   useEffect(() => {
-    let timer;
-    (function tick() {
-      const ms = msLeft();
-      setWhole(Math.max(1, Math.ceil(ms / 1000)));
-      // With reduced motion the bar steps down once a second.
-      if (still) left.set(ms / 1000 / seconds);
-      if (ms > 0) timer = setTimeout(tick, ms % 1000 || 1000);
-    })();
-    if (!still) left.set(withTiming(0, { duration: msLeft(), easing: Easing.linear }));
+    const ms = msLeft();
+    // With reduced motion the bar steps down once a second.
+    left.set(still ? whole / seconds : withTiming(0, { duration: ms, easing: Easing.linear }));
+    const showNext = () => setWhole(Math.max(1, Math.min(whole - 1, Math.ceil(msLeft() / 1000))));
+    const timer = setTimeout(showNext, ms - (whole - 1) * 1000);
     return () => clearTimeout(timer);
-  }, [left, msLeft, seconds, still]);
+  }, [left, msLeft, seconds, still, whole]);
 
   return (
     <View

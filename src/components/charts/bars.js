@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { RADIUS, themedStyles, useRoles } from '../../theme';
@@ -70,7 +70,7 @@ export function BarCanvas({ sizes, level, thickness, height, style, testID }) {
   );
 }
 
-/** A bar's whole column or row, so that even an empty bar is a large target. */
+/** A button over a bar's whole column or row, so that even an empty bar is a large target. */
 export function BarButton({ bar, chosen, onChoose, style, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -81,16 +81,17 @@ export function BarButton({ bar, chosen, onChoose, style, children }) {
     goals: t('common.goals', { count: bar.goals }),
   });
   return (
-    <Tappable
-      rapid
-      testID={`bar-${bar.band}`}
-      aria-label={label}
-      aria-expanded={chosen}
-      style={[styles.button, chosen && styles.chosen, style]}
-      onPress={() => onChoose(bar.band)}
-    >
+    <View style={[styles.button, chosen && styles.chosen, style]}>
       {children}
-    </Tappable>
+      <Tappable
+        rapid
+        testID={`bar-${bar.band}`}
+        aria-label={label}
+        aria-expanded={chosen}
+        style={StyleSheet.absoluteFill}
+        onPress={() => onChoose(bar.band)}
+      />
+    </View>
   );
 }
 

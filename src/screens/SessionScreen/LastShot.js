@@ -11,7 +11,7 @@ function lastShotLine(t, shot) {
   return t('session.last', { zone: zoneName(t, shot.zone), result: t(`outcome.${shot.outcome}`) });
 }
 
-export function LastShot({ shot, onFix, onUndo }) {
+export function LastShot({ shot, compact, onFix, onUndo }) {
   const { t } = useTranslation();
   const timedOut = shot?.timedOut;
   return (
@@ -39,7 +39,7 @@ export function LastShot({ shot, onFix, onUndo }) {
       <Button
         kind="plain"
         testID="undo"
-        icon={timedOut ? undefined : 'undo'}
+        icon={compact ? undefined : 'undo'}
         tight
         label={t('session.undo')}
         disabled={!shot}

@@ -43,18 +43,19 @@ export function SessionScreen({ navigation }) {
   const drill = findDrill(session.drillId);
   const hint = drill && hintedZone(drill, summary.shots);
   const entry = useShotEntry({ pressure, seconds, hint });
-  const complete = summary.shots === drill?.shotCount && !keepGoing && !entry.countdown.run;
+  const { run, cancel } = entry.countdown;
+  const complete = summary.shots === drill?.shotCount && !keepGoing && !run;
 
   async function end() {
-    entry.countdown.cancel();
+    cancel();
     if (!(await dispatch(endSession())) || !navigation.isFocused()) return;
-    if (selectSession(store.getState(), session.id))
-      showOverHome(navigation, 'Summary', { session });
+    const filed = selectSession(store.getState(), session.id);
+    if (filed) showOverHome(navigation, 'Summary', { session });
     else navigation.goBack();
   }
 
   function undo() {
-    entry.countdown.cancel();
+    cancel();
     return dispatch(undoShot());
   }
 
@@ -75,7 +76,7 @@ export function SessionScreen({ navigation }) {
         <View style={styles.notice}>
           {focused && <Notice inline={!compact && entry.unsaved.length === 0} />}
         </View>
-        {entry.unsaved.length > 0 && !entry.countdown.run && (
+        {entry.unsaved.length > 0 && !run && (
           <Unsaved shots={entry.unsaved} onRetry={entry.retry} />
         )}
         {complete ? (
@@ -94,6 +95,7 @@ export function SessionScreen({ navigation }) {
       />
       <LastShot
         shot={summary.last}
+        compact={compact}
         onUndo={undo}
         onFix={() => navigation.navigate('Shot', { shot: summary.last })}
       />

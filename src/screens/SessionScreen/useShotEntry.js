@@ -28,25 +28,25 @@ function useLiveState(initial) {
  */
 export function useShotEntry({ pressure, seconds, hint }) {
   const dispatch = useDispatch();
-  const [zone, setZone, liveZone] = useLiveState(null);
-  const [unsaved, setUnsaved, liveUnsaved] = useLiveState([]);
+  const [zone, setZone, zoneRef] = useLiveState(null);
+  const [unsaved, setUnsaved, unsavedRef] = useLiveState([]);
   const [zoneMissing, setZoneMissing] = useState(false);
   const lastTap = useRef(-Infinity);
-  const unsavedAt = (target) => liveUnsaved.current.find((shot) => shot.zone === target);
+  const unsavedAt = (target) => unsavedRef.current.find((shot) => shot.zone === target);
 
   async function save(shot) {
     const replaced = unsavedAt(shot.zone);
-    if (replaced) setUnsaved(liveUnsaved.current.filter((other) => other !== replaced));
-    if (liveZone.current === shot.zone) setZone(null);
+    if (replaced) setUnsaved(unsavedRef.current.filter((other) => other !== replaced));
+    if (zoneRef.current === shot.zone) setZone(null);
     setZoneMissing(false);
     lastTap.current = stopwatch();
     if (await dispatch(logShot(shot))) return;
-    setUnsaved([...liveUnsaved.current, shot]);
-    if (liveZone.current === null) setZone(shot.zone);
+    setUnsaved([...unsavedRef.current, shot]);
+    if (zoneRef.current === null) setZone(shot.zone);
   }
 
   const countdown = useCountdown(seconds, () =>
-    save({ zone: liveZone.current, outcome: 'miss', timedOut: true }),
+    save({ zone: zoneRef.current, outcome: 'miss', timedOut: true }),
   );
 
   const pick = useCallback(
@@ -58,7 +58,7 @@ export function useShotEntry({ pressure, seconds, hint }) {
   );
 
   function choose(outcome) {
-    const picked = liveZone.current;
+    const picked = zoneRef.current;
     // Under pressure Ready separates the taps, so a doubled one finds no countdown.
     if (picked === null && !countdown.run && stopwatch() - lastTap.current < DOUBLED_MS) return;
     const again = pressure && !countdown.run && unsavedAt(picked);
@@ -78,7 +78,7 @@ export function useShotEntry({ pressure, seconds, hint }) {
     countdown,
     pick,
     choose,
-    retry: () => save(liveUnsaved.current[0]),
+    retry: () => save(unsavedRef.current[0]),
     canChoose: !pressure || countdown.run !== null || unsaved.some((shot) => shot.zone === zone),
   };
 }

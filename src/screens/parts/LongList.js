@@ -17,7 +17,7 @@ export function LongList({ count, at, renderRow, header, empty }) {
           {renderRow(item, index)}
         </Tile>
       )}
-      initialNumToRender={12}
+      initialNumToRender={7}
       windowSize={5}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
