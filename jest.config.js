@@ -27,7 +27,7 @@ module.exports = {
       displayName: 'rules',
       testMatch: ['<rootDir>/**/*.test.js'],
       testPathIgnorePatterns: ['/node_modules/', ON_SCREEN],
-      transformIgnorePatterns: ['/node_modules/(?!d3-|internmap)'],
+      transformIgnorePatterns: ['/node_modules/(?!d3-|internmap|color)'],
     },
     {
       ...shared,

@@ -12,6 +12,8 @@ jest.mock('expo-keep-awake', () => {
   const { useEffect } = require('react');
   const holders = { count: 0 };
   function useKeepAwake() {
+    // React Compiler would add an import, which a mock's factory may not use.
+    'use no memo';
     useEffect(() => {
       holders.count += 1;
       return () => void (holders.count -= 1);

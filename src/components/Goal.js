@@ -36,7 +36,7 @@ const Cell = memo(function Cell({ zone, fill, stroke, strokeWidth }) {
  */
 export function Goal({ fillOf, renderZone, size = 'plain', style, ...props }) {
   const styles = useStyles();
-  const { line } = useRoles();
+  const { grid } = useRoles();
   const thumb = size === 'thumb';
   return (
     <View style={style} {...props}>
@@ -49,8 +49,8 @@ export function Goal({ fillOf, renderZone, size = 'plain', style, ...props }) {
                 key={zone}
                 zone={zone}
                 fill={fillOf(zone) || 'none'}
-                stroke={line}
-                strokeWidth={thumb ? 1 : 2}
+                stroke={grid}
+                strokeWidth={thumb ? 1 : 1.5}
               />
             ))}
           </Svg>

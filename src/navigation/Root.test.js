@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
 import { seed } from '../../scripts/replay';
@@ -104,6 +104,29 @@ test('iOS’s back swipe is off on Session, where it would start on the goal’s
   expect(swipeIsOn()).toBe(true);
   await player.tap('back', 'go-free');
   expect(swipeIsOn()).toBe(false);
+});
+
+test('content stays clear of the status bar and the home bar', async () => {
+  const { useSafeAreaInsets } = jest.requireMock('react-native-safe-area-context');
+  const usual = useSafeAreaInsets.getMockImplementation();
+  useSafeAreaInsets.mockImplementation(() => ({ top: 59, bottom: 34, left: 0, right: 0 }));
+  const player = await launch(NEW_PLAYER);
+  await player.tap('go-free');
+  expect(player.find('appbar-header-root-layer')).toHaveStyle({ paddingTop: 59 });
+  expect(player.find('page-body')).toHaveStyle({ paddingBottom: 34 });
+  useSafeAreaInsets.mockImplementation(usual);
+});
+
+test('the number field makes room for the keyboard, and asks iOS for a Done bar', async () => {
+  const player = await launch();
+  await player.tap('choice-left', 'next', 'choice-beginner', 'next', 'choice-accuracy', 'next');
+  expect(player.find('daily-target').props).toMatchObject({
+    inputMode: 'numeric',
+    returnKeyType: 'done',
+  });
+  expect(screen.getByText(/change any answer/)).toBeOnTheScreen();
+  fireEvent(player.find('daily-target'), 'focus');
+  expect(screen.queryByText(/change any answer/)).toBeNull();
 });
 
 describe('Android’s back button', () => {

@@ -21,10 +21,11 @@ export default {
   toast: CHALK,
   onToast: INK,
   toastIcon: mint(30),
-  selector: sage(28),
+  selector: mint(22),
   onSelector: CHALK,
 
   frame: slate(72),
+  grid: slate(32),
   net: slate(17),
   grass: mint(26),
   spot: CHALK,

@@ -22,6 +22,7 @@ export default {
   onSelector: grey(10),
 
   frame: blue(30),
+  grid: slate(80),
   net: slate(92),
   grass: KEYS.mint,
   spot: grey(100),

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { SPACE, themedStyles } from '../../theme';
 import { Text } from '../Text';
-import { BarButton, BarCanvas, BarSpace, Outline, measureBars, scoredText } from './bars';
+import { BarButton, BarCanvas, BarSpace, Outline, factsOf, measureBars } from './bars';
 
 const PLOT_HEIGHT = 150;
 const LABEL_ROOM = 34;
@@ -45,18 +45,12 @@ export function DirectionBars({ bars, chosen, onChoose }) {
             <Text variant="heading" tight>
               {t(`band.${bar.band}`)}
             </Text>
-            {[
-              sided && (bar.side ? t(`spread.side.${bar.side}`) : ' '),
-              t('common.shots', { count: bar.shots }),
-              scoredText(t, bar),
-            ].map(
-              (line, row) =>
-                line && (
-                  <Text key={row} variant="small" color="quiet" center tight>
-                    {line}
-                  </Text>
-                ),
-            )}
+            <Text variant="small" color="quiet" center tight>
+              {[
+                ...(sided ? [bar.side && t(`spread.side.${bar.side}`)] : []),
+                ...factsOf(t, bar),
+              ].join('\n')}
+            </Text>
           </View>
         </BarButton>
       ))}

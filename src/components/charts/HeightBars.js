@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../theme';
 import { Inline } from '../Stack';
 import { Text } from '../Text';
-import { BarButton, BarCanvas, BarSpace, Outline, measureBars, scoredText } from './bars';
+import { BarButton, BarCanvas, BarSpace, Outline, factsOf, measureBars } from './bars';
 
 const THICKNESS = 26;
 const ABOVE = 30;
@@ -30,7 +30,7 @@ export function HeightBars({ bars, chosen, onChoose }) {
               {t(`band.${bar.band}`)}
             </Text>
             <Text variant="small" color="quiet" tight>
-              {[t('common.shots', { count: bar.shots }), scoredText(t, bar)].join(t('common.dot'))}
+              {factsOf(t, bar).join(t('common.dot'))}
             </Text>
           </Inline>
           <View style={[styles.plot, { height: THICKNESS }]}>

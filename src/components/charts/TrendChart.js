@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SPACE, themedStyles, useRoles } from '../../theme';
+import { Meters } from '../Meter';
 import { Inline } from '../Stack';
 import { Text } from '../Text';
 import { Canvas } from './Canvas';
@@ -10,13 +11,20 @@ import { usePlots } from './usePlots';
 const AXIS_WIDTH = 40;
 const LINE_HEIGHT = 18;
 
-/** Accuracy on a true time axis. `dates` label its start, middle and end; `label` reads it aloud. */
-export function TrendChart({ points, days, dates, label }) {
+/** Points { day, date, accuracy } on a true time axis. `dates` label its start, middle and end. */
+export function TrendChart({ points, days, dates }) {
   const { t } = useTranslation();
   const roles = useRoles();
   const styles = useStyles();
   const { plots, unavailable } = usePlots();
-  if (unavailable) return <Text color="quiet">{label}</Text>;
+  const rows = points.map(({ date, accuracy }) => ({
+    label: date,
+    percent: accuracy,
+    color: 'trend',
+    text: t('common.percent', { value: accuracy }),
+  }));
+  if (unavailable) return <Meters rows={rows} />;
+  const label = points.map((point) => t('trend.point', point)).join(t('common.dot'));
 
   const small = { variant: 'small', color: 'quiet', allowFontScaling: false };
   return (

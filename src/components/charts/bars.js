@@ -95,8 +95,11 @@ export function BarButton({ bar, chosen, onChoose, style, children }) {
   );
 }
 
-export const scoredText = (t, { accuracy }) =>
-  accuracy === null ? t('common.none') : t('spread.scored', { accuracy });
+/** A bar's attempts and, if there are any, its accuracy. */
+export const factsOf = (t, { shots, accuracy }) => [
+  t('common.shots', { count: shots }),
+  ...(shots > 0 ? [t('spread.scored', { accuracy })] : []),
+];
 
 const useStyles = themedStyles((roles) => ({
   button: { borderRadius: RADIUS.control },

@@ -14,6 +14,7 @@ import {
   Tile,
 } from '../../components';
 import { selectHistory } from '../../redux';
+import { SPACE, useCompact } from '../../theme';
 import { Screen, StrengthBadge, sessionTitle, useFreshInsights, useSessionStart } from '../parts';
 import { describeInsight } from '../patterns';
 import { Dock } from './Dock';
@@ -25,11 +26,12 @@ const INSIGHTS_SHOWN = 3;
 function InsightRow({ insight, onPress }) {
   const { t } = useTranslation();
   const { icon, say } = describeInsight(t, insight);
+  const compact = useCompact();
   return (
     <Tile flush>
       <Row
         testID={`home-insight-${insight.id}`}
-        icon={icon}
+        icon={compact ? undefined : icon}
         title={say('headline')}
         description={say('evidence')}
         trailing={<StrengthBadge insight={insight} />}
@@ -41,10 +43,29 @@ function InsightRow({ insight, onPress }) {
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
+  const compact = useCompact();
   const noShots = useSelector(selectHistory).count === 0;
   const insights = useFreshInsights().filter(({ dismissed }) => !dismissed);
   const { start, resume, open, shots, dialog } = useSessionStart();
   const showDrill = (drillId, insightId) => navigation.navigate('Drill', { drillId, insightId });
+  const starts = (
+    <Inline style={styles.starts}>
+      <Button
+        kind="outlined"
+        testID="go-free"
+        label={t('session.free')}
+        style={styles.start}
+        onPress={() => start({ pressure: false })}
+      />
+      <Button
+        kind="outlined"
+        testID="go-pressure"
+        label={t('session.pressure')}
+        style={styles.start}
+        onPress={() => start({ pressure: true })}
+      />
+    </Inline>
+  );
   const settings = (
     <IconButton
       testID="go-settings"
@@ -82,24 +103,11 @@ export function HomeScreen({ navigation }) {
           </Inline>
         </Tile>
       )}
+      {/* On a short screen the quickest way to log must not be below the fold. */}
+      {compact && starts}
       <Caption>{t('home.recommended')}</Caption>
       <Recommendation onStart={showDrill} onBrowse={() => navigation.navigate('Drills')} />
-      <Inline style={styles.starts}>
-        <Button
-          kind="outlined"
-          testID="go-free"
-          label={t('session.free')}
-          style={styles.start}
-          onPress={() => start({ pressure: false })}
-        />
-        <Button
-          kind="outlined"
-          testID="go-pressure"
-          label={t('session.pressure')}
-          style={styles.start}
-          onPress={() => start({ pressure: true })}
-        />
-      </Inline>
+      {!compact && starts}
       {insights.length > 0 && <Caption>{t('insights.title')}</Caption>}
       <Stack gap="xs">
         {insights.slice(0, INSIGHTS_SHOWN).map((insight) => (
@@ -117,5 +125,5 @@ export function HomeScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   starts: { flexWrap: 'wrap', alignItems: 'stretch' },
-  start: { flexGrow: 1 },
+  start: { flexGrow: 1, paddingHorizontal: SPACE.xs },
 });

@@ -35,6 +35,9 @@ export function OnboardingScreen() {
   const [answers, setAnswers] = useState({});
   const [typed, setTyped] = useState(String(PROFILE_NUMBERS.dailyTarget.initial));
   const field = STEPS[step];
+  // The field moves up to stay clear of the keyboard, and stays up so that Finish does not jump.
+  const [raised, setRaised] = useState(false);
+  const typing = raised && step === LAST;
   const dailyTarget = parseProfileNumber('dailyTarget', typed);
 
   // The steps are one screen, so Android's back button would otherwise close the app.
@@ -73,14 +76,16 @@ export function OnboardingScreen() {
 
   return (
     <Screen noBack title={t('appName')} footer={footer}>
-      {!compact && <StepArt field={field} />}
+      {!compact && !typing && <StepArt field={field} />}
       <Stack gap="m" style={styles.step}>
         <Heading variant="headline" center>
           {t(`onboarding.${field}.title`)}
         </Heading>
-        <Text color="quiet" center>
-          {t(`onboarding.${field}.text`)}
-        </Text>
+        {!typing && (
+          <Text color="quiet" center>
+            {t(`onboarding.${field}.text`)}
+          </Text>
+        )}
         {step < LAST ? (
           <ProfileChoices
             field={field}
@@ -89,7 +94,12 @@ export function OnboardingScreen() {
           />
         ) : (
           <>
-            <ProfileNumberField field={field} value={typed} onChangeText={setTyped} />
+            <ProfileNumberField
+              field={field}
+              value={typed}
+              onChangeText={setTyped}
+              onFocus={() => setRaised(true)}
+            />
             <Button
               testID="finish"
               label={t('onboarding.finish')}

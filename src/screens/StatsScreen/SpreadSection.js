@@ -16,7 +16,7 @@ import {
   Text,
 } from '../../components';
 import { selectProfile } from '../../redux';
-import { SPACE } from '../../theme';
+import { SPACE, useCompact } from '../../theme';
 import { BarDetail } from './BarDetail';
 
 const Small = (props) => <Text variant="small" color="quiet" {...props} />;
@@ -34,6 +34,7 @@ function Takeaway({ takeaway: { kind, band, count, ...numbers } }) {
 
 function Compare({ chosen, obstacles, onChoose }) {
   const { t } = useTranslation();
+  const compact = useCompact();
   const name = (comparison) => t(`spread.compare.${comparison}`);
   function reason(comparison) {
     const { reason: why, side, shots } = obstacles[comparison];
@@ -43,7 +44,7 @@ function Compare({ chosen, obstacles, onChoose }) {
   return (
     <Stack>
       <Inline wrap gap="xs" style={{ rowGap: 0 }}>
-        <Small>{t('spread.compare.title')}</Small>
+        <Small style={compact && { width: '100%' }}>{t('spread.compare.title')}</Small>
         {COMPARISONS.map((comparison) => (
           <Chip
             key={comparison}
@@ -102,7 +103,7 @@ export function SpreadSection({ history, today, filter }) {
         <Small testID="unzoned">{t('spread.unzoned', { count: spread.unzonedShots })}</Small>
       )}
       {spread.compare === 'worldCup' && <Small>{t('spread.credit', { context: foot })}</Small>}
-      {band === null && <Small>{t('spread.tapHint')}</Small>}
+      {band === null && spread.zonedShots > 0 && <Small>{t('spread.tapHint')}</Small>}
       <SwitchRow
         testID="free-only"
         title={t('spread.freeOnly')}

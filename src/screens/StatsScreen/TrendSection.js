@@ -16,19 +16,15 @@ export function TrendSection({ history, today, filter }) {
   const { points, weeksPerPoint } = trendOf(history, today, filter);
   const [first, last] = axisOf(points, today, filter.period);
   const pattern = t(last - first > 300 ? 'dates.full' : 'dates.short');
-  const spoken = points.map(({ day, accuracy }) =>
-    t('trend.point', { date: formatDay(day, pattern), accuracy }),
-  );
   const note = weeksPerPoint
     ? t('trend.grouped', { count: weeksPerPoint })
     : points.length === 1 && t('trend.oneDay');
   return (
     <Section title={t(weeksPerPoint ? 'trend.groupedTitle' : 'trend.title')} help={t('trend.help')}>
       <TrendChart
-        points={points}
+        points={points.map((point) => ({ ...point, date: formatDay(point.day, pattern) }))}
         days={[first, last]}
         dates={[first, (first + last) / 2, last].map((day) => formatDay(day, pattern))}
-        label={spoken.join(t('common.dot'))}
       />
       {note && (
         <Text testID="trend-note" variant="small" color="quiet">
