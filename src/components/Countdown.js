@@ -12,7 +12,7 @@ import Animated, {
 import { SPACE, themedStyles } from '../theme';
 import { Text } from './Text';
 
-/** Shows the time left of `seconds`. `msLeft()` reads it, so a late frame never shows it wrong. */
+/** Shows the time left of `seconds`. Every step is timed from `msLeft()`, so none drifts. */
 export function Countdown({ seconds, msLeft, compact }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -22,13 +22,17 @@ export function Countdown({ seconds, msLeft, compact }) {
   const drain = useAnimatedStyle(() => ({ transform: [{ scaleX: left.get() }] }));
 
   useEffect(() => {
-    const ms = msLeft();
-    // With reduced motion the bar steps down once a second.
-    left.set(still ? whole / seconds : withTiming(0, { duration: ms, easing: Easing.linear }));
-    const showNext = () => setWhole(Math.max(1, Math.min(whole - 1, Math.ceil(msLeft() / 1000))));
-    const timer = setTimeout(showNext, ms - (whole - 1) * 1000);
-    return () => clearTimeout(timer);
-  }, [left, msLeft, seconds, still, whole]);
+    function show(second) {
+      setWhole(second);
+      // With reduced motion the bar steps down once a second.
+      if (still) left.set(second / seconds);
+    }
+    const timers = Array.from({ length: seconds - 1 }, (_, index) => seconds - 1 - index).map(
+      (second) => setTimeout(() => show(second), msLeft() - second * 1000),
+    );
+    if (!still) left.set(withTiming(0, { duration: msLeft(), easing: Easing.linear }));
+    return () => timers.forEach(clearTimeout);
+  }, [left, msLeft, seconds, still]);
 
   return (
     <View

@@ -394,7 +394,7 @@ export default {
         '{{count}} of those {{shots}} was a drill shot, where the aim was set for you.',
       drillShots_other:
         '{{count}} of those {{shots}} were drill shots, where the aim was set for you.',
-      since: 'Free shots {{way}} since this appeared',
+      since: 'Free shots that went {{way}} since this appeared',
       progressNeeds_one: '{{count}} more free shot will show whether the habit is changing.',
       progressNeeds_other: '{{count}} more free shots will show whether the habit is changing.',
       today: '{{band}} today: {{hits}} of {{shots}} shots',
@@ -411,7 +411,7 @@ export default {
     weak_zone: {
       title: 'Weak zone: {{zone}}, {{place}}',
       headline: 'Your {{place}} is weak',
-      evidence: 'Zone {{zone}}: {{goals}} of {{shots}} scored, {{overall}}% overall',
+      evidence: '{{goals}} of {{shots}} scored, {{overall}}% overall',
       because: 'because you scored {{goals}} of {{shots}} in zone {{zone}}',
       explanation:
         'You have scored {{goals}} of {{shots}} in zone {{zone}}, well below your {{overall}}% overall.',

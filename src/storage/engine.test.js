@@ -213,6 +213,13 @@ describe('slow storage', () => {
   });
 });
 
+test('the write that redux-persist makes after every read changes nothing', async () => {
+  const storage = memoryStorage(VALUES);
+  await openStore(storage);
+  await settle();
+  expect(contentOf(storage)).toEqual(VALUES);
+});
+
 test('a second tab is refused, and told why', async () => {
   const storage = memoryStorage(VALUES);
   const [first, second] = [await openStore(storage), await openStore(storage)];

@@ -9,11 +9,8 @@ let loading = null;
 let loaded = { plots: null, unavailable: false };
 
 async function loadPlots() {
-  const [, probe] = await Promise.all([
-    LoadSkiaWeb({ locateFile: () => canvasKitUrl }),
-    new OffscreenCanvas(1, 1).getContext('webgl2'),
-  ]);
-  if (!probe) throw new Error('No WebGL');
+  await LoadSkiaWeb({ locateFile: () => canvasKitUrl });
+  if (!new OffscreenCanvas(1, 1).getContext('webgl2')) throw new Error('No WebGL');
   return import('./plots');
 }
 
