@@ -75,7 +75,7 @@ const useStyles = themedStyles((roles) => ({
   fill: { flex: 1 },
   ground: { backgroundColor: roles.background },
   sheet: { backgroundColor: roles.surface },
-  bar: { height: BAR_HEIGHT, backgroundColor: roles.bar },
+  bar: { height: BAR_HEIGHT, elevation: 0, backgroundColor: roles.bar },
   title: { flex: 1, marginLeft: SPACE.m },
   body: { flexGrow: 1, paddingBottom: SPACE.l },
   tiles: { padding: SPACE.s, gap: SPACE.s },

@@ -5,13 +5,15 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 import { StyleSheet, View, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLUMN_WIDTH, FONT_FILES, THEMES } from '../theme';
+import { BAR_HEIGHT, COLUMN_WIDTH, FONT_FILES, THEMES } from '../theme';
 
 /** The fonts, the system's light or dark mode, and the centred column of a wide screen. */
 export function ThemeProvider({ children }) {
   const theme = THEMES[useColorScheme()] ?? THEMES.light;
-  const { background } = theme.roles;
+  const { background, bar } = theme.roles;
+  const { top } = useSafeAreaInsets();
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const ready = fontsLoaded || Boolean(fontError);
 
@@ -25,6 +27,8 @@ export function ThemeProvider({ children }) {
   return (
     <View style={[styles.window, { backgroundColor: background }]}>
       <StatusBar style="light" />
+      {/* The bar runs on past the column, or the status bar would be white on near-white there. */}
+      <View style={[styles.bar, { height: top + BAR_HEIGHT, backgroundColor: bar }]} />
       <PaperProvider theme={theme}>
         {ready && <View style={styles.column}>{children}</View>}
       </PaperProvider>
@@ -34,5 +38,6 @@ export function ThemeProvider({ children }) {
 
 const styles = StyleSheet.create({
   window: { flex: 1 },
+  bar: { position: 'absolute', top: 0, left: 0, right: 0 },
   column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
 });

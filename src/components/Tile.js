@@ -15,10 +15,10 @@ export const Caption = (props) => (
 );
 
 /** A tinted card: an empty state that says what to do next, or a note. `inset` is for a sheet. */
-export function Note({ title, text, inset, children, ...props }) {
+export function Note({ title, text, inset, style, children, ...props }) {
   const styles = useStyles();
   return (
-    <View style={[styles.note, styles.padded, inset && styles.inset]} {...props}>
+    <View style={[styles.note, styles.padded, inset && styles.inset, style]} {...props}>
       {title && <Text variant="strong">{title}</Text>}
       {text && <Text>{text}</Text>}
       {children}
