@@ -1,26 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 
-import { hintedZone } from '../../coach';
-import { Button, OutcomeButtons, ZonePicker } from '../../components';
-import { findDrill } from '../../content';
-import {
-  endSession,
-  selectOpenSession,
-  selectProfile,
-  selectSession,
-  selectSessionSummary,
-  undoShot,
-} from '../../redux';
-import { SPACE, useCompact } from '../../theme';
-import { Notice, Screen, TotalsTile, sessionTitle, showOverHome, zoneName } from '../parts';
-import { LastShot } from './LastShot';
-import { DrillComplete, Prompt, Unsaved } from './Prompt';
-import { useShotEntry } from './useShotEntry';
+import { Button } from '../../components';
+import { endSession, selectOpenSession, selectSession } from '../../redux';
+import { Screen, sessionTitle, showOverHome } from '../parts';
+import { Pitch } from './Pitch';
 
 function KeepAwake() {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -31,32 +18,17 @@ export function SessionScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const store = useStore();
-  const compact = useCompact();
   const focused = useIsFocused();
   // Kept from the first render: End closes the session just before this screen goes.
   const [session] = useState(() => selectOpenSession(store.getState()));
-  const summary = useSelector((state) => selectSessionSummary(state, session.id));
-  const seconds = useSelector(selectProfile).pressureSeconds;
-  const [keepGoing, setKeepGoing] = useState(false);
-
-  const { pressure } = session;
-  const drill = findDrill(session.drillId);
-  const hint = drill && hintedZone(drill, summary.shots);
-  const entry = useShotEntry({ pressure, seconds, hint });
-  const { run, cancel } = entry.countdown;
-  const complete = summary.shots === drill?.shotCount && !keepGoing && !run;
+  const pitchRef = useRef(null);
 
   async function end() {
-    cancel();
+    pitchRef.current.cancel();
     if (!(await dispatch(endSession())) || !navigation.isFocused()) return;
     const filed = selectSession(store.getState(), session.id);
     if (filed) showOverHome(navigation, 'Summary', { session });
     else navigation.goBack();
-  }
-
-  function undo() {
-    cancel();
-    return dispatch(undoShot());
   }
 
   const action = (
@@ -65,63 +37,13 @@ export function SessionScreen({ navigation }) {
   return (
     <Screen fixed ownNotice title={sessionTitle(t, session)} action={action}>
       {focused && <KeepAwake />}
-      <TotalsTile
-        name="shot"
-        summary={summary}
-        outOf={drill?.shotCount}
-        compact={compact}
-        style={styles.totals}
-      />
-      <View style={[styles.stage, compact && styles.compactStage]}>
-        <View style={styles.notice}>
-          {focused && <Notice inline={!compact && entry.unsaved.length === 0} />}
-        </View>
-        {entry.unsaved.length > 0 && !run && (
-          <Unsaved shots={entry.unsaved} onRetry={entry.retry} />
-        )}
-        {complete ? (
-          <DrillComplete onFinish={end} onKeepGoing={() => setKeepGoing(true)} />
-        ) : (
-          <Prompt {...{ entry, pressure, seconds, hint, compact }} />
-        )}
-      </View>
-      <ZonePicker
-        size="pitch"
-        picked={entry.zone}
-        hinted={hint}
-        scores={summary.zones}
-        onPick={entry.pick}
-        style={styles.goal}
-      />
-      <LastShot
-        shot={summary.last}
-        compact={compact}
-        onUndo={undo}
-        onFix={() => navigation.navigate('Shot', { shot: summary.last })}
-      />
-      <OutcomeButtons
-        note={drill && zoneName(t, entry.zone ?? hint)}
-        disabled={!entry.canChoose}
-        compact={compact}
-        onChoose={entry.choose}
-        style={[styles.outcomes, { height: compact ? 60 : 104 }]}
+      <Pitch
+        ref={pitchRef}
+        session={session}
+        focused={focused}
+        onEnd={end}
+        onFix={(shot) => navigation.navigate('Shot', { shot })}
       />
     </Screen>
   );
 }
-
-// The heights follow the window alone, never the content, so no control moves between shots.
-const styles = StyleSheet.create({
-  totals: { marginTop: SPACE.s, marginHorizontal: SPACE.s },
-  stage: { flex: 3, minHeight: 0, justifyContent: 'flex-end', gap: SPACE.xs, padding: SPACE.s },
-  compactStage: { flex: 2, minHeight: 124, gap: 2, paddingVertical: SPACE.xs },
-  notice: {
-    position: 'absolute',
-    top: SPACE.s,
-    left: SPACE.xl,
-    right: SPACE.xl,
-    pointerEvents: 'none',
-  },
-  goal: { flex: 4, minHeight: 172, maxHeight: 400 },
-  outcomes: { marginHorizontal: SPACE.s, marginBottom: SPACE.m },
-});

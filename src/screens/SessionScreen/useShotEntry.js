@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { startTransition, useCallback, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { stopwatch } from '../../clock';
@@ -37,8 +37,11 @@ export function useShotEntry({ pressure, seconds, hint }) {
   async function save(shot) {
     const replaced = unsavedAt(shot.zone);
     if (replaced) setUnsaved(unsavedRef.current.filter((other) => other !== replaced));
-    if (zoneRef.current === shot.zone) setZone(null);
-    setZoneMissing(false);
+    // Handlers see the zone cleared at once. Drawing that must not hold up the write or the count.
+    startTransition(() => {
+      if (zoneRef.current === shot.zone) setZone(null);
+      setZoneMissing(false);
+    });
     lastTap.current = stopwatch();
     if (await dispatch(logShot(shot))) return;
     setUnsaved([...unsavedRef.current, shot]);

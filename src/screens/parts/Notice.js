@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -29,7 +29,8 @@ function OverHeader({ noBack, children }) {
 export function Notice({ inline, noBack }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const latest = useSelector(selectNotice);
+  // Deferred, so that the shot is painted first and its toast never holds it up.
+  const latest = useDeferredValue(useSelector(selectNotice), null);
   const notice = useSelector(selectStalled) ? STALL : latest;
 
   useEffect(() => {
