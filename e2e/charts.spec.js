@@ -102,6 +102,7 @@ test('100,000 shots open, with the trend grouped and History virtualised', async
   const player = await launch(randomHistory({ shots: 100_000 }));
   await player.tap('go-stats');
   await player.sees('stats-count', /^100000$/);
+  await player.hears('trend', /^First, .*Latest, 6 Jan 2027: \d+%\. Highest, .*Lowest, /);
   await player.sees('trend-note', /each point covers the 12 weeks/);
   await player.tap('back', 'go-history');
   await player.sees('session-row', /Wed 6 Jan 2027/);

@@ -24,7 +24,9 @@ function groupStart(pressure, drill) {
   return ((pressure ? 2 : 0) + (drill ? 1 : 0)) * PER_GROUP;
 }
 
-export const emptyTally = () => new Int32Array(GROUPS.length * PER_GROUP);
+// A plain array: copying one is several times quicker than allocating a typed one.
+const ZEROS = Array.from({ length: GROUPS.length * PER_GROUP }, () => 0);
+export const emptyTally = () => ZEROS.slice();
 
 export function addShot(tally, { zone, outcome, pressure, drill, timedOut }) {
   const start = groupStart(pressure, drill);

@@ -258,6 +258,7 @@ export default {
     groupedTitle: 'Accuracy over time',
     help: 'One point for each day that you took shots, spaced by date. A rest day has no point.\n\nWith more than 60 such days, they are grouped into weeks. A day with few shots swings widely, so look at the run of points and not at one.',
     point: '{{date}}: {{accuracy}}%',
+    outline: 'First, {{first}}. Latest, {{last}}. Highest, {{highest}}. Lowest, {{lowest}}.',
     grouped_one: 'Days are grouped: each point covers the week up to its date.',
     grouped_other: 'Days are grouped: each point covers the {{count}} weeks up to its date.',
     oneDay: 'One day so far. A second day starts the line.',

@@ -20,13 +20,14 @@ const shotToRow = (shot, index) => [
 ];
 
 function shotFromRow(row, index) {
-  const kind = row[4];
-  if (kind < 0 || kind >= 240) throw new StorageProblem('damaged');
+  if (row[4] < 0 || row[4] >= 240) throw new StorageProblem('damaged');
+  // A row holds floats, and this runs for every shot at start-up: `| 0` keeps it in integers.
+  const kind = row[4] | 0;
   return {
-    id: `${row[0] + index}`,
-    sessionId: `${row[1]}`,
+    id: `${(row[0] + index) | 0}`,
+    sessionId: `${row[1] | 0}`,
     takenAt: row[2] * 1000,
-    utcOffset: row[3],
+    utcOffset: row[3] | 0,
     zone: kind % 10 || null,
     outcome: OUTCOMES[((kind % 30) / 10) | 0],
     timedOut: kind % 60 >= 30,

@@ -10,22 +10,35 @@ import { usePlots } from './usePlots';
 
 const AXIS_WIDTH = 40;
 const LINE_HEIGHT = 18;
+// Up to a week is read out day by day. More than that is outlined.
+const SPOKEN_IN_FULL = 7;
 
-/** Points { day, date, accuracy } on a true time axis. `dates` label its start, middle and end. */
-export function TrendChart({ points, days, dates }) {
+function spokenTrend(t, points, dateOf) {
+  const say = ({ day, accuracy }) => t('trend.point', { date: dateOf(day), accuracy });
+  if (points.length <= SPOKEN_IN_FULL) return points.map(say).join(t('common.dot'));
+  const ranked = [...points].sort((a, b) => a.accuracy - b.accuracy);
+  const [first, last] = [say(points[0]), say(points[points.length - 1])];
+  return t('trend.outline', { first, last, lowest: say(ranked[0]), highest: say(ranked.pop()) });
+}
+
+/** Points { day, accuracy } over the `days` [first, last], on a true time axis. */
+export function TrendChart({ points, days, dateOf }) {
   const { t } = useTranslation();
   const roles = useRoles();
   const styles = useStyles();
   const { plots, unavailable } = usePlots();
-  const rows = points.map(({ date, accuracy }) => ({
-    label: date,
-    percent: accuracy,
-    color: 'trend',
-    text: t('common.percent', { value: accuracy }),
-  }));
-  if (unavailable) return <Meters rows={rows} />;
-  const label = points.map((point) => t('trend.point', point)).join(t('common.dot'));
+  if (unavailable) {
+    const rows = points.map(({ day, accuracy }) => ({
+      label: dateOf(day),
+      percent: accuracy,
+      color: 'trend',
+      text: t('common.percent', { value: accuracy }),
+    }));
+    return <Meters rows={rows} />;
+  }
 
+  const label = spokenTrend(t, points, dateOf);
+  const dates = [days[0], (days[0] + days[1]) / 2, days[1]].map(dateOf);
   const small = { variant: 'small', color: 'quiet', allowFontScaling: false };
   return (
     <View testID="trend" accessible role="img" aria-label={label}>

@@ -21,11 +21,7 @@ export function TrendSection({ history, today, filter }) {
     : points.length === 1 && t('trend.oneDay');
   return (
     <Section title={t(weeksPerPoint ? 'trend.groupedTitle' : 'trend.title')} help={t('trend.help')}>
-      <TrendChart
-        points={points.map((point) => ({ ...point, date: formatDay(point.day, pattern) }))}
-        days={[first, last]}
-        dates={[first, (first + last) / 2, last].map((day) => formatDay(day, pattern))}
-      />
+      <TrendChart points={points} days={[first, last]} dateOf={(day) => formatDay(day, pattern)} />
       {note && (
         <Text testID="trend-note" variant="small" color="quiet">
           {note}
