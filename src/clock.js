@@ -1,7 +1,8 @@
 import { DateTime, FixedOffsetZone } from 'luxon';
 
 // A moment is { at, utcOffset }: epoch milliseconds, cut to the second, and minutes east of UTC.
-// A day is a whole number: the local date, counted from 1 January 1970.
+// A day is a whole number: the local date, counted from 1 January 1970. A week runs from Monday to
+// Sunday, and is counted likewise.
 
 const DAY_MS = 86_400_000;
 const MINUTE_MS = 60_000;
@@ -35,10 +36,9 @@ export function msUntilMidnight(moment) {
   return (dayOfMoment(moment) + 1) * DAY_MS - moment.at - moment.utcOffset * MINUTE_MS;
 }
 
-export function mondayOf(day) {
-  const monday = localTime(day * DAY_MS).startOf('week');
-  return monday.toMillis() / DAY_MS;
-}
+const FIRST_MONDAY = localTime(0).startOf('week').toMillis() / DAY_MS;
+
+export const weekOf = (day) => Math.floor((day - FIRST_MONDAY) / 7);
 
 export const formatDay = (day, pattern) => localTime(day * DAY_MS).toFormat(pattern);
 

@@ -1,30 +1,44 @@
-import { dayOf } from '../clock';
+import { weakMapMemoize } from 'reselect';
+
+import { dayOf, weekOf } from '../clock';
 import { addShot, emptyTally, sumTallies } from './tally';
 
-// A digest is all that the rules need from a stretch of shots: its tally, a tally for each day, and
-// its runs of goals. Digests of neighbouring stretches combine without a second look at the shots.
+// A digest is all that the rules need from a stretch of shots: its tally, its runs of goals, and a
+// tally for each day. Digests of neighbouring stretches combine without a second look at the shots.
+//
+// Days are kept by the quarter: `quarters` maps a quarter's number to a map from day to tally.
+// Combining keeps each quarter that only one side has, so what was worked out from it still holds.
 
-export function digestShots(shots) {
-  const days = new Map();
-  const run = { opening: 0, best: 0, closing: 0, unbroken: true };
-  for (const shot of shots) {
-    const day = dayOf(shot.takenAt, shot.utcOffset);
-    let tally = days.get(day);
-    if (!tally) days.set(day, (tally = emptyTally()));
-    addShot(tally, shot);
-    if (shot.outcome === 'goal') {
-      run.closing += 1;
-      if (run.closing > run.best) run.best = run.closing;
-      if (run.unbroken) run.opening += 1;
-    } else {
-      run.closing = 0;
-      run.unbroken = false;
-    }
-  }
-  return { total: sumTallies(days.values()), days, run };
+export const WEEKS_A_QUARTER = 13;
+export const quarterOf = (day) => Math.floor(weekOf(day) / WEEKS_A_QUARTER);
+
+function tallyFor(quarters, day) {
+  const number = quarterOf(day);
+  if (!quarters.has(number)) quarters.set(number, new Map());
+  const quarter = quarters.get(number);
+  if (!quarter.has(day)) quarter.set(day, emptyTally());
+  return quarter.get(day);
 }
 
-export function joinRuns(a, b) {
+export function digestShots(shots) {
+  const quarters = new Map();
+  let [today, tally] = [null, null];
+  let [opening, best, closing] = [null, 0, 0];
+  shots.forEach((shot) => {
+    const day = dayOf(shot.takenAt, shot.utcOffset);
+    if (day !== today) tally = tallyFor(quarters, (today = day));
+    addShot(tally, shot);
+    if (shot.outcome !== 'goal') {
+      opening ??= closing;
+      closing = 0;
+    } else if ((closing += 1) > best) best = closing;
+  });
+  const total = sumTallies([...quarters.values()].flatMap((quarter) => [...quarter.values()]));
+  const run = { opening: opening ?? closing, best, closing, unbroken: opening === null };
+  return { total, run, quarters };
+}
+
+function joinRuns(a, b) {
   return {
     opening: a.unbroken ? a.opening + b.opening : a.opening,
     best: Math.max(a.best, b.best, a.closing + b.opening),
@@ -33,17 +47,29 @@ export function joinRuns(a, b) {
   };
 }
 
+const joinQuarters = weakMapMemoize((early, late) => {
+  const joined = new Map(early);
+  late.forEach((tally, day) => {
+    joined.set(day, early.has(day) ? sumTallies([early.get(day), tally]) : tally);
+  });
+  return joined;
+});
+
+const NOTHING = digestShots([]);
+
 /** Also gives `before`: for each of the digests, and then the end, the tally of all before it. */
-export function combineDigests(digests) {
-  let { total, days, run } = digestShots([]);
-  const before = [total];
-  for (const digest of digests) {
+export function combineDigests([first = NOTHING, ...rest]) {
+  let { total, run } = first;
+  const quarters = new Map(first.quarters);
+  const before = [NOTHING.total, total];
+  for (const digest of rest) {
     total = sumTallies([total, digest.total]);
     before.push(total);
     run = joinRuns(run, digest.run);
-    digest.days.forEach((tally, day) => {
-      days.set(day, days.has(day) ? sumTallies([days.get(day), tally]) : tally);
+    digest.quarters.forEach((late, number) => {
+      const early = quarters.get(number);
+      quarters.set(number, early ? joinQuarters(early, late) : late);
     });
   }
-  return { total, days, run, before };
+  return { total, run, quarters, before };
 }

@@ -45,16 +45,16 @@ export function fisherBelow(a, b) {
 /**
  * The score without its worst day, so that one bad afternoon cannot make a pattern. The worst day
  * is the most goals short of what the other group's rate predicts; on a tie, the latest.
- * `days` run oldest first, and `shotsOf` says how many of a score's shots count.
+ * Each of `days` is { day, shots, goals }.
  */
-export function withoutWorstDay(score, days, other, shotsOf = ({ shots }) => shots) {
-  let worst = { goals: 0, shots: 0, shortfall: -Infinity };
-  for (const day of days) {
-    const shots = shotsOf(day);
-    const shortfall = shots * other.goals - day.goals * other.shots;
-    if (shots > 0 && shortfall >= worst.shortfall) worst = { goals: day.goals, shots, shortfall };
+export function withoutWorstDay(score, days, other) {
+  let [worst, most] = [{ goals: 0, shots: 0 }, -Infinity];
+  for (const one of days) {
+    const shortfall = one.shots * other.goals - one.goals * other.shots;
+    const worse = shortfall > most || (shortfall === most && one.day > worst.day);
+    if (worse && one.shots > 0) [worst, most] = [one, shortfall];
   }
-  return withoutScore({ goals: score.goals, shots: shotsOf(score) }, worst);
+  return withoutScore(score, worst);
 }
 
 /** Wilson's 95% interval for a score, in whole percents. */

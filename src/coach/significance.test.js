@@ -40,6 +40,10 @@ test('the likely range is the Wilson interval', () => {
 
 test('the worst day is the most goals short, and the latest on a tie', () => {
   const half = score(50, 100);
-  expect(withoutWorstDay(score(6, 22), [score(6, 20), score(0, 2)], half)).toEqual(score(0, 2));
-  expect(withoutWorstDay(score(3, 14), [score(0, 4), score(3, 10)], half)).toEqual(score(0, 4));
+  const on = (day, goals, shots) => ({ day, goals, shots });
+  expect(withoutWorstDay(score(6, 22), [on(1, 6, 20), on(2, 0, 2)], half)).toEqual(score(0, 2));
+  const tied = [on(1, 0, 4), on(2, 3, 10)];
+  for (const days of [tied, [...tied].reverse()]) {
+    expect(withoutWorstDay(score(3, 14), days, half)).toEqual(score(0, 4));
+  }
 });

@@ -1,43 +1,43 @@
-import { mondayOf } from '../clock';
-import { daysUpTo } from './history';
+import { weakMapMemoize } from 'reselect';
+
+import { weekOf } from '../clock';
+import { WEEKS_A_QUARTER } from './digest';
 import { targetOn } from './profile';
 import { scoreOf } from './tally';
 
 export const DAYS_A_WEEK = 3;
 
-// Every shot asks for the streak, and the answer from luxon holds all day.
-let lastWeek = { today: null, sunday: null };
+const placeOf = (week) => week - Math.floor(week / WEEKS_A_QUARTER) * WEEKS_A_QUARTER;
+
+/** For each week of a quarter, how many days had shots, and whether that is enough. */
+const weeksIn = weakMapMemoize((quarter) => {
+  const days = Array(WEEKS_A_QUARTER).fill(0);
+  quarter?.forEach((_, day) => (days[placeOf(weekOf(day))] += 1));
+  return { days, kept: days.map((count) => count >= DAYS_A_WEEK) };
+});
 
 /**
  * Weeks in a row, Monday to Sunday, with shots on three days or more. The current week counts once
  * it has its three days, and breaks nothing before that.
  */
-export function streakOf(history, today) {
-  if (lastWeek.today !== today) lastWeek = { today, sunday: mondayOf(today) + 6 };
-  const { sunday } = lastWeek;
-  const daysTrained = (weeksAgo) =>
-    daysUpTo(sunday - 7 * weeksAgo, 7).filter(history.trainedOn).length;
-
-  let earlierWeeks = 0;
-  while (daysTrained(earlierWeeks + 1) >= DAYS_A_WEEK) earlierWeeks += 1;
-  const daysThisWeek = daysTrained(0);
-  return { weeks: earlierWeeks + (daysThisWeek >= DAYS_A_WEEK ? 1 : 0), daysThisWeek };
+export function streakOf({ quarters }, today) {
+  const weeksAround = (week) => weeksIn(quarters.get(Math.floor(week / WEEKS_A_QUARTER)));
+  const thisWeek = weekOf(today);
+  const daysThisWeek = weeksAround(thisWeek).days[placeOf(thisWeek)];
+  const lastWeek = daysThisWeek >= DAYS_A_WEEK ? thisWeek : thisWeek - 1;
+  // Back a quarter at a time, to the first week that broke it.
+  for (let week = lastWeek; ; week -= placeOf(week) + 1) {
+    const broken = weeksAround(week).kept.lastIndexOf(false, placeOf(week));
+    if (broken >= 0) return { weeks: lastWeek - week + placeOf(week) - broken, daysThisWeek };
+  }
 }
 
-const counted = new WeakMap();
+const onTargetIn = weakMapMemoize((quarter, profile) => {
+  let days = 0;
+  quarter.forEach((tally, day) => (days += scoreOf(tally).shots >= targetOn(profile, day) ? 1 : 0));
+  return days;
+});
 
 /** How many days reached the daily target that was in force on them. */
-export function daysOnTarget(history, profile) {
-  const { older, newest } = history;
-  const met = (day, { shots }) => (shots >= targetOn(profile, day) ? 1 : 0);
-  if (counted.get(older)?.profile !== profile) {
-    let days = 0;
-    older.days.forEach((tally, day) => (days += met(day, scoreOf(tally))));
-    counted.set(older, { profile, days });
-  }
-  let { days } = counted.get(older);
-  for (const day of newest.days.keys()) {
-    days += met(day, history.scoreOn(day)) - met(day, scoreOf(older.days.get(day)));
-  }
-  return days;
-}
+export const daysOnTarget = ({ quarters }, profile) =>
+  [...quarters.values()].reduce((days, quarter) => days + onTargetIn(quarter, profile), 0);

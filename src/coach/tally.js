@@ -12,24 +12,21 @@ const RESULTS = { goal: 0, saved: 1, miss: 2 };
 const PER_ZONE = 3;
 const PER_GROUP = FIRST_ZONE + 10 * PER_ZONE;
 
-const GROUPS = [false, true].flatMap((pressure) =>
-  [false, true].map((drill) => ({ drill, start: groupStart(pressure, drill) })),
-);
-const GROUPS_IN = { all: GROUPS, normal: GROUPS.slice(0, 2), pressure: GROUPS.slice(2) };
+// The groups run: normal free, normal drill, pressure free, pressure drill.
+const [DRILL, PRESSURE] = [PER_GROUP, 2 * PER_GROUP];
+const CELLS = 4 * PER_GROUP;
+const FIRST_CELL = { all: 0, normal: 0, pressure: PRESSURE };
+const END_CELL = { all: CELLS, normal: PRESSURE, pressure: CELLS };
 
 const NO_ZONE = 0;
 const EVERY_ZONE = [NO_ZONE, ...ZONES];
 
-function groupStart(pressure, drill) {
-  return ((pressure ? 2 : 0) + (drill ? 1 : 0)) * PER_GROUP;
-}
-
 // A plain array: copying one is several times quicker than allocating a typed one.
-const ZEROS = Array.from({ length: GROUPS.length * PER_GROUP }, () => 0);
+const ZEROS = Array.from({ length: CELLS }, () => 0);
 export const emptyTally = () => ZEROS.slice();
 
 export function addShot(tally, { zone, outcome, pressure, drill, timedOut }) {
-  const start = groupStart(pressure, drill);
+  const start = (pressure ? PRESSURE : 0) + (drill ? DRILL : 0);
   tally[start + FIRST_ZONE + (zone ?? NO_ZONE) * PER_ZONE + RESULTS[outcome]] += 1;
   tally[start + SHOTS] += 1;
   if (outcome === 'goal') tally[start + GOALS] += 1;
@@ -38,15 +35,16 @@ export function addShot(tally, { zone, outcome, pressure, drill, timedOut }) {
 
 export function tallyShots(shots) {
   const tally = emptyTally();
-  for (const shot of shots) addShot(tally, shot);
+  shots.forEach((shot) => addShot(tally, shot));
   return tally;
 }
 
 /** A missing tally counts as an empty one. */
-export function sumTallies([first, ...rest]) {
-  const sum = first?.slice() ?? emptyTally();
-  for (const tally of rest) {
-    for (let start = 0; tally && start < sum.length; start += PER_GROUP) {
+export function sumTallies(tallies) {
+  const sum = tallies[0]?.slice() ?? emptyTally();
+  for (let index = 1; index < tallies.length; index += 1) {
+    const tally = tallies[index];
+    for (let start = 0; tally && start < CELLS; start += PER_GROUP) {
       const end = tally[start + SHOTS] > 0 ? start + PER_GROUP : start;
       for (let cell = start; cell < end; cell += 1) sum[cell] += tally[cell];
     }
@@ -59,8 +57,7 @@ export const subtractTally = (whole, part) => whole.map((count, cell) => count -
 /** Shots, goals and timeouts in a mode: 'all', 'normal' or 'pressure'. A missing tally is zero. */
 export function scoreOf(tally, mode = 'all') {
   const score = { shots: 0, goals: 0, timedOut: 0 };
-  if (!tally) return score;
-  for (const { start } of GROUPS_IN[mode]) {
+  for (let start = FIRST_CELL[mode]; tally && start < END_CELL[mode]; start += PER_GROUP) {
     score.shots += tally[start + SHOTS];
     score.goals += tally[start + GOALS];
     score.timedOut += tally[start + TIMEOUTS];
@@ -70,17 +67,18 @@ export function scoreOf(tally, mode = 'all') {
 
 /** Outcomes of the shots that match. `drill` picks drill shots (true) or free ones (false). */
 export function countOf(tally, { zones = EVERY_ZONE, mode = 'all', drill } = {}) {
-  let [goals, saved, missed] = [0, 0, 0];
-  for (const group of GROUPS_IN[mode]) {
-    if (tally[group.start + SHOTS] === 0 || group.drill !== (drill ?? group.drill)) continue;
-    for (const zone of zones) {
-      const cell = group.start + FIRST_ZONE + zone * PER_ZONE;
-      goals += tally[cell + RESULTS.goal];
-      saved += tally[cell + RESULTS.saved];
-      missed += tally[cell + RESULTS.miss];
+  const count = { shots: 0, goals: 0, saved: 0, missed: 0 };
+  const step = drill === undefined ? PER_GROUP : 2 * PER_GROUP;
+  for (let start = FIRST_CELL[mode] + (drill ? DRILL : 0); start < END_CELL[mode]; start += step) {
+    for (let index = 0; tally[start + SHOTS] > 0 && index < zones.length; index += 1) {
+      const cell = start + FIRST_ZONE + zones[index] * PER_ZONE;
+      count.goals += tally[cell + RESULTS.goal];
+      count.saved += tally[cell + RESULTS.saved];
+      count.missed += tally[cell + RESULTS.miss];
     }
   }
-  return { shots: goals + saved + missed, goals, saved, missed };
+  count.shots = count.goals + count.saved + count.missed;
+  return count;
 }
 
 /** What the goals that did not come were lost to: 'saves', 'misses', 'both' or 'nothing'. */

@@ -1,78 +1,67 @@
-import { bisector } from 'd3-array';
+import { weakMapMemoize } from 'reselect';
+import { bisectRight } from 'd3-array';
 
 import { scoreOf } from './tally';
 
-const byDay = bisector((entry) => entry.day);
-const built = new WeakMap();
+// A line holds the days that have shots in a mode, in order. `shots` and `goals` are running
+// totals: each starts at 0, for before the first day.
+const emptyLine = () => ({ days: [], shots: [0], goals: [0] });
 
-function extend(entries, day, shots, goals, timedOut) {
+function extend(line, day, shots, goals) {
   if (shots === 0) return;
-  const last = entries[entries.length - 1];
-  const shotsSoFar = shots + (last?.shotsSoFar ?? 0);
-  entries.push({
-    day,
-    shots,
-    goals,
-    timedOut,
-    shotsSoFar,
-    goalsSoFar: goals + (last?.goalsSoFar ?? 0),
-  });
+  const last = line.days.length;
+  line.days.push(day);
+  line.shots.push(line.shots[last] + shots);
+  line.goals.push(line.goals[last] + goals);
 }
 
 // All three modes in one walk, so that changing the filter never has to walk the days again.
-function buildTimelines({ days }) {
-  const timelines = { all: [], normal: [], pressure: [] };
-  for (const day of Int32Array.from(days.keys()).sort()) {
-    const { shots, goals, timedOut } = scoreOf(days.get(day));
-    const pressure = scoreOf(days.get(day), 'pressure');
-    extend(timelines.all, day, shots, goals, timedOut);
-    extend(
-      timelines.normal,
-      day,
-      shots - pressure.shots,
-      goals - pressure.goals,
-      timedOut - pressure.timedOut,
-    );
-    extend(timelines.pressure, day, pressure.shots, pressure.goals, pressure.timedOut);
+const linesOf = weakMapMemoize((quarter) => {
+  const lines = { all: emptyLine(), normal: emptyLine(), pressure: emptyLine() };
+  Int32Array.from(quarter.keys())
+    .sort()
+    .forEach((day) => {
+      const normal = scoreOf(quarter.get(day), 'normal');
+      const pressure = scoreOf(quarter.get(day), 'pressure');
+      extend(lines.all, day, normal.shots + pressure.shots, normal.goals + pressure.goals);
+      extend(lines.normal, day, normal.shots, normal.goals);
+      extend(lines.pressure, day, pressure.shots, pressure.goals);
+    });
+  return lines;
+});
+
+/** Works out a digest's lines now, so that no screen waits for years of them later. */
+export const prepareTimeline = ({ quarters }) => quarters.forEach((quarter) => linesOf(quarter));
+
+/** The days with shots in a mode, with running totals, so any span of days costs a few searches. */
+export function readTimeline({ quarters }, mode) {
+  const lines = [];
+  // A line of the lines, with each quarter's score on its first day.
+  const whole = emptyLine();
+  let dayCount = 0;
+  for (const number of Int32Array.from(quarters.keys()).sort()) {
+    const line = linesOf(quarters.get(number))[mode];
+    const { length } = line.days;
+    if (length > 0) lines.push(line);
+    extend(whole, line.days[0], line.shots[length], line.goals[length]);
+    dayCount += length;
   }
-  return timelines;
-}
-
-function timelineOf(digest, mode) {
-  if (!built.has(digest)) built.set(digest, buildTimelines(digest));
-  return built.get(digest)[mode];
-}
-
-/** The days with shots in a mode, with running totals, so any span of days costs two searches. */
-export function readTimeline(history, mode) {
-  const [older, newest] = [history.older, history.newest].map((part) => timelineOf(part, mode));
-  const parts = [older, newest].filter((entries) => entries.length > 0);
-  const scoreOn = (day) => ({ day, ...history.scoreOn(day, mode) });
 
   return {
-    firstDay: Math.min(...parts.map((entries) => entries[0].day)),
-    lastDay: Math.max(...parts.map((entries) => entries[entries.length - 1].day)),
-    dayCount:
-      older.length +
-      newest.filter(({ day }) => scoreOf(history.older.days.get(day), mode).shots === 0).length,
+    firstDay: whole.days[0],
+    lastDay: lines.at(-1)?.days.at(-1),
+    dayCount,
+    everyDay: () => lines.flatMap(({ days }) => days),
 
     /** The score of every day up to and including this one. */
     scoreUpTo(day) {
-      const score = { shots: 0, goals: 0 };
-      for (const entries of parts) {
-        const last = entries[byDay.right(entries, day) - 1];
-        score.shots += last?.shotsSoFar ?? 0;
-        score.goals += last?.goalsSoFar ?? 0;
-      }
-      return score;
-    },
-
-    /** Each day's score, oldest first. */
-    everyDay() {
-      if (newest.length === 0) return older;
-      const split = byDay.left(older, newest[0].day);
-      const lateDays = new Set([...older.slice(split), ...newest].map(({ day }) => day));
-      return older.slice(0, split).concat([...lateDays].sort((a, b) => a - b).map(scoreOn));
+      const index = Math.max(0, bisectRight(whole.days, day) - 1);
+      const { days, shots, goals } = lines[index];
+      const within = bisectRight(days, day);
+      return {
+        shots: whole.shots[index] + shots[within],
+        goals: whole.goals[index] + goals[within],
+      };
     },
   };
 }

@@ -27,12 +27,10 @@ function groupedTrend(timeline) {
 }
 
 function trendScores(history, today, { period, mode }) {
-  if (period !== 'all') {
-    const scores = daysUpTo(today, period).map((day) => ({ day, ...history.scoreOn(day, mode) }));
-    return { scores };
-  }
+  const daily = (days) => ({ scores: days.map((day) => ({ day, ...history.scoreOn(day, mode) })) });
+  if (period !== 'all') return daily(daysUpTo(today, period));
   const timeline = readTimeline(history, mode);
-  return timeline.dayCount > MOST_POINTS ? groupedTrend(timeline) : { scores: timeline.everyDay() };
+  return timeline.dayCount > MOST_POINTS ? groupedTrend(timeline) : daily(timeline.everyDay());
 }
 
 /** Accuracy over time. A rest day has no point. `weeksPerPoint` is null for a point a day. */

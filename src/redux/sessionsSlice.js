@@ -1,6 +1,6 @@
 import { createSelector, createSlice, original, weakMapMemoize } from '@reduxjs/toolkit';
 
-import { sessionLog } from '../storage';
+import { drillIdsIn, sessionLog } from '../storage';
 import { sessionOpened } from './openSessionSlice';
 
 // A log (see storage/log.js) of finished sessions: the spec's Session with `utcOffset`.
@@ -22,12 +22,25 @@ export const sessionsReducer = slice.reducer;
 
 export const selectSessions = (state) => state.saved.sessions;
 
-const drillUsesIn = (sessions) => new Map(sessions.map(({ drillId, id }) => [drillId, Number(id)]));
-const joinUses = (uses) => new Map(uses.flatMap((use) => [...use]));
-const usesInPage = weakMapMemoize((page) => drillUsesIn(sessionLog.unpackPage(page)));
-const usesInSealed = weakMapMemoize((sealed) => joinUses(sealed.map((page) => usesInPage(page))));
+function addUses(uses, sessions) {
+  for (const { drillId, id } of sessions) {
+    if (Number(id) > (uses.get(drillId) ?? 0)) uses.set(drillId, Number(id));
+  }
+  return uses;
+}
+
+// From the latest page back, unpacking only those that name a drill not yet met.
+const usesInSealed = weakMapMemoize((sealed) =>
+  sealed.reduceRight(
+    (uses, page) =>
+      drillIdsIn(page).every((id) => uses.has(id))
+        ? uses
+        : addUses(uses, sessionLog.unpackPage(page)),
+    new Map(),
+  ),
+);
 
 /** For each drill id, the number of the last finished session that used it. */
 export const selectLastDrillUse = createSelector([selectSessions], ({ sealed, newest }) =>
-  joinUses([usesInSealed(sealed), drillUsesIn(newest)]),
+  addUses(new Map(usesInSealed(sealed)), newest),
 );

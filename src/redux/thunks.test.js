@@ -5,6 +5,7 @@ import { evenKicks, historyWith, kicks, session } from '../../test/histories';
 import { openStore, recordsShown } from '../../test/openStore';
 import { expectWriteFailures } from '../../test/quietConsole';
 import { LESSONS } from '../content';
+import { selectLastDrillUse as lastUse } from './sessionsSlice';
 
 expectWriteFailures();
 
@@ -122,4 +123,15 @@ describe('analytics', () => {
       ['session_finished', { shots: 1, goals: 1 }],
     ]);
   });
+});
+
+test('the last use of each drill is found on whichever page it lies', async () => {
+  const drillAt = { 3: 'early', 200: 'twice', 240: 'early', 420: 'twice', 600: 'late' };
+  const { store, send } = await open(
+    Array.from({ length: 760 }, (_, index) => session([GOAL], { drillId: drillAt[index + 1] })),
+  );
+  const uses = () => ['early', 'twice', 'late'].map((id) => lastUse(store.getState()).get(id));
+  expect(uses()).toEqual([240, 420, 600]);
+  await send(redux.deleteSession('420'), redux.deleteSession('600'));
+  expect(uses()).toEqual([240, 200, undefined]);
 });

@@ -1,5 +1,5 @@
-import { lruMemoize } from '@reduxjs/toolkit';
-import { str as crc32 } from 'crc-32';
+import { lruMemoize } from 'reselect';
+import { buf as crc32 } from 'crc-32';
 
 import { LOGS, LOG_NAMES } from './log';
 import { StorageProblem } from './problems';
@@ -33,8 +33,11 @@ export const EMPTY_DATA = {
 };
 const RECORDS = Object.keys(EMPTY_DATA).filter((name) => !LOG_NAMES.includes(name));
 
+// The library sums bytes twice as fast as it sums text.
+const utf8 = new TextEncoder();
 // The name is part of the sum, so a sound value in the wrong place fails too.
-const checksum = (name, text) => (crc32(text, crc32(name)) >>> 0).toString(36).padStart(7, '0');
+const checksum = (name, text) =>
+  (crc32(utf8.encode(name + text)) >>> 0).toString(36).padStart(7, '0');
 const sign = (name, text) => `${checksum(name, text)} ${text}`;
 
 /** What `parse` makes of a signed value, or null if the value is damaged. */

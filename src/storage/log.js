@@ -1,4 +1,4 @@
-import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { lruMemoize, weakMapMemoize } from 'reselect';
 import { bisector } from 'd3-array';
 
 import { sessionCodec, shotCodec } from './records';

@@ -1,5 +1,5 @@
 import { StorageProblem } from './problems';
-import { packRows, unpackRows } from './rows';
+import { packRows, readRows, unpackRows } from './rows';
 
 // How shots and finished sessions become rows. Ids are stored less their row number, which makes
 // the column constant, and so free, until a record is deleted.
@@ -19,20 +19,37 @@ const shotToRow = (shot, index) => [
   shot.responseMs === null ? 0 : shot.responseMs + 1,
 ];
 
+const KINDS = Array.from({ length: 240 }, (_, kind) => ({
+  takenAt: NaN,
+  utcOffset: 0,
+  zone: kind % 10 || null,
+  outcome: OUTCOMES[Math.floor((kind % 30) / 10)],
+  timedOut: kind % 60 >= 30,
+  pressure: kind % 120 >= 60,
+  drill: kind >= 120,
+}));
+
+/** When and how a shot was taken, in an object that the next shot of its kind reuses. */
+function glimpseOf(row) {
+  const shot = KINDS[row[4]];
+  if (shot === undefined) throw new StorageProblem('damaged');
+  shot.takenAt = row[2] * 1000;
+  shot.utcOffset = row[3];
+  return shot;
+}
+
 function shotFromRow(row, index) {
-  if (row[4] < 0 || row[4] >= 240) throw new StorageProblem('damaged');
-  // A row holds floats, and this runs for every shot at start-up: `| 0` keeps it in integers.
-  const kind = row[4] | 0;
+  const { takenAt, utcOffset, zone, outcome, timedOut, pressure, drill } = glimpseOf(row);
   return {
-    id: `${(row[0] + index) | 0}`,
-    sessionId: `${row[1] | 0}`,
-    takenAt: row[2] * 1000,
-    utcOffset: row[3] | 0,
-    zone: kind % 10 || null,
-    outcome: OUTCOMES[((kind % 30) / 10) | 0],
-    timedOut: kind % 60 >= 30,
-    pressure: kind % 120 >= 60,
-    drill: kind >= 120,
+    id: `${row[0] + index}`,
+    sessionId: `${row[1]}`,
+    takenAt,
+    utcOffset,
+    zone,
+    outcome,
+    timedOut,
+    pressure,
+    drill,
     responseMs: row[5] === 0 ? null : row[5] - 1,
   };
 }
@@ -42,13 +59,24 @@ export const shotCodec = {
   unpack: (text, limit) => unpackRows(text, shotFromRow, limit),
 };
 
-function readDrillIds(json) {
+/**
+ * A page's shots for counting, through `forEach` alone. They have no ids or response time and must
+ * not be kept, which spares start-up an object and two strings for every shot ever taken.
+ */
+export const skimShots = ({ text, count }) => ({
+  forEach: (visit) => count > 0 && readRows(text, (row) => visit(glimpseOf(row))),
+});
+
+function readDrillIds(text) {
   try {
-    return [null, ...JSON.parse(json)];
+    return [null, ...JSON.parse(text.slice(0, text.indexOf('\t')))];
   } catch (error) {
     throw new StorageProblem('damaged', error);
   }
 }
+
+/** The drills that a page's sessions were for, read without unpacking them. */
+export const drillIdsIn = ({ text, count }) => (count > 0 ? readDrillIds(text).slice(1) : []);
 
 // A page of sessions names each of its drills once, as JSON, before a tab and the rows.
 export const sessionCodec = {
@@ -65,8 +93,7 @@ export const sessionCodec = {
   },
 
   unpack(text, limit) {
-    const tab = text.indexOf('\t');
-    const drillIds = readDrillIds(text.slice(0, tab));
+    const drillIds = readDrillIds(text);
     const fromRow = (row, index) => {
       const drillId = drillIds[Math.floor(row[4] / 2)];
       if (drillId === undefined) throw new StorageProblem('damaged');
@@ -80,6 +107,6 @@ export const sessionCodec = {
         status: 'finished',
       };
     };
-    return unpackRows(text.slice(tab + 1), fromRow, limit);
+    return unpackRows(text.slice(text.indexOf('\t') + 1), fromRow, limit);
   },
 };

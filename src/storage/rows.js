@@ -14,6 +14,7 @@ const CHARACTERS = Array.from({ length: 64 }, (_, value) =>
 );
 
 function writeNumber(value) {
+  if (value < MORE && CHARACTERS[value]) return CHARACTERS[value];
   if (!Number.isInteger(value) || value >= LARGEST) throw new RangeError(`Cannot store ${value}`);
   let text = '';
   let rest = value;
@@ -41,36 +42,46 @@ export function packRows(items, toRow) {
   return text;
 }
 
+// The columns that each character at the start of a row names.
+const COLUMNS = CHARACTERS.map((_, bits) => [0, 1, 2, 3, 4, 5].filter((at) => bits & (1 << at)));
+
 /**
- * Returns { count, items }, with at most `limit` items. `fromRow(row, index)` must not keep the
- * row, which is reused. Throws a 'damaged' problem for text that packRows could not have written.
+ * Calls `visit(row, index)` for at most `limit` rows, and returns how many the text holds. The row
+ * is reused. Throws a 'damaged' problem for text that packRows could not have written.
  */
-export function unpackRows(text, fromRow, limit = Infinity) {
+export function readRows(text, visit, limit = Infinity) {
   let position = 0;
-  const readNumber = () => {
-    for (let value = 0, scale = 1; scale < LARGEST; scale *= MORE) {
-      const bits = text.charCodeAt(position++) - FIRST_CODE;
-      if (bits >= 0 && bits < MORE) return value + bits * scale;
-      if (!(bits >= MORE && bits < 64)) break;
+  function readNumber() {
+    let bits = text.charCodeAt(position++) - FIRST_CODE;
+    let value = 0;
+    let scale = 1;
+    for (; bits >= MORE && bits < 64; scale *= MORE) {
       value += (bits - MORE) * scale;
+      bits = text.charCodeAt(position++) - FIRST_CODE;
     }
+    if (bits >= 0 && bits < MORE && scale < LARGEST) return value + bits * scale;
     throw new StorageProblem('damaged');
-  };
+  }
 
   const count = readNumber();
   const wanted = Math.min(count, limit);
   const row = [0, 0, 0, 0, 0, 0];
-  const items = [];
   for (let index = 0; index < wanted; index += 1) {
-    let changed = text.charCodeAt(position++) - FIRST_CODE;
-    if (!(changed >= 0 && changed < 64)) throw new StorageProblem('damaged');
-    for (let column = 0; changed > 0; column += 1, changed >>= 1) {
-      if ((changed & 1) === 0) continue;
+    const columns = COLUMNS[text.charCodeAt(position++) - FIRST_CODE];
+    if (columns === undefined) throw new StorageProblem('damaged');
+    for (let at = 0; at < columns.length; at += 1) {
       const step = readNumber();
-      row[column] += step % 2 === 0 ? step / 2 + 1 : -(step + 1) / 2;
+      row[columns[at]] += step & 1 ? (step + 1) / -2 : step / 2 + 1;
     }
-    items.push(fromRow(row, index));
+    visit(row, index);
   }
   if (wanted === count && position !== text.length) throw new StorageProblem('damaged');
+  return count;
+}
+
+/** Returns { count, items }, with what `fromRow(row, index)` makes of at most `limit` rows. */
+export function unpackRows(text, fromRow, limit) {
+  const items = [];
+  const count = readRows(text, (row, index) => items.push(fromRow(row, index)), limit);
   return { count, items };
 }

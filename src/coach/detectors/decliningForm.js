@@ -38,7 +38,7 @@ export default {
     const margin = accuracyOf(earlier) - accuracyOf(recent) - GAP;
     if (recentNeeded > 0 || earlierNeeded > 0 || margin < 0) return [];
     const days = daysUpTo(today, WINDOW);
-    const scores = days.map((day) => history.scoreOn(day));
+    const scores = days.map((day) => ({ day, ...history.scoreOn(day) }));
     const clear = fisherBelow(withoutWorstDay(recent, scores, earlier), earlier) <= CLEAR_LEVEL;
     const weakZoneShots = weakZoneDrillShots(history, days);
     return [{ subject: null, recent, earlier, weakZoneShots, margin, clear }];

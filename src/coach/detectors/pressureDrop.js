@@ -1,7 +1,8 @@
+import { weakMapMemoize } from 'reselect';
+
 import { accuracyOf } from '../numbers';
 import { fisherBelow, withoutWorstDay } from '../significance';
 import { scoreOf } from '../tally';
-import { readTimeline } from '../timeline';
 import { goalsAsHits, levelFit } from './common';
 
 const NEEDS = 10;
@@ -22,6 +23,19 @@ function look(history) {
 // A timeout may be a slow walk back to the phone, so it is no evidence of nerves.
 const kicked = ({ shots, timedOut }) => shots - timedOut;
 
+// A day cannot be the worst if another had as many kicks and no more goals, which leaves a few.
+const poorDaysIn = weakMapMemoize((quarter) => {
+  const days = [];
+  quarter.forEach((tally, day) => {
+    const score = scoreOf(tally, 'pressure');
+    if (kicked(score) > 0) days.push({ day, shots: kicked(score), goals: score.goals });
+  });
+  days.sort((a, b) => b.shots - a.shots || a.goals - b.goals || b.day - a.day);
+  const poor = [];
+  for (const day of days) if (day.goals < (poor.at(-1)?.goals ?? Infinity)) poor.push(day);
+  return poor;
+});
+
 export default {
   type: 'pressure_drop',
 
@@ -29,8 +43,8 @@ export default {
     const { pressure, normal, pressureNeeded, normalNeeded } = look(history);
     const margin = accuracyOf(normal) - accuracyOf(pressure) - GAP;
     if (pressureNeeded > 0 || normalNeeded > 0 || margin < 0) return [];
-    const days = readTimeline(history, 'pressure').everyDay();
-    const tested = withoutWorstDay(pressure, days, normal, kicked);
+    const days = [...history.quarters.values()].flatMap((quarter) => poorDaysIn(quarter));
+    const tested = withoutWorstDay({ ...pressure, shots: kicked(pressure) }, days, normal);
     const clear = fisherBelow(tested, normal) <= CLEAR_LEVEL;
     return [{ subject: null, pressure, normal, margin, clear }];
   },
