@@ -1,4 +1,4 @@
-import { useImperativeHandle, useState } from 'react';
+import { useDeferredValue, useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -19,6 +19,8 @@ export function Pitch({ ref, session, focused, onEnd, onFix }) {
   const dispatch = useDispatch();
   const compact = useCompact();
   const summary = useSelector((state) => selectSessionSummary(state, session.id));
+  // The totals and a drill's next target are painted first, and the rest in the next frame.
+  const { zones, last } = useDeferredValue(summary);
   const seconds = useSelector(selectProfile).pressureSeconds;
   const [keepGoing, setKeepGoing] = useState(false);
 
@@ -62,15 +64,15 @@ export function Pitch({ ref, session, focused, onEnd, onFix }) {
         size="pitch"
         picked={entry.zone}
         hinted={hint}
-        scores={summary.zones}
+        scores={zones}
         onPick={entry.pick}
         style={styles.goal}
       />
       <LastShot
-        shot={summary.last}
+        shot={last}
         compact={compact}
         onUndo={undo}
-        onFix={() => onFix(summary.last)}
+        onFix={() => onFix(last)}
       />
       <OutcomeButtons
         note={drill && zoneName(t, entry.zone ?? hint)}
