@@ -1,7 +1,7 @@
 import { weakMapMemoize } from 'reselect';
 
 import { dayOf, weekOf } from '../clock';
-import { addShot, emptyTally, sumTallies } from './tally';
+import { addShots, emptyTally, sumTallies } from './tally';
 
 // A digest is all that the rules need from a stretch of shots: its tally, its runs of goals, and a
 // tally for each day. Digests of neighbouring stretches combine without a second look at the shots.
@@ -20,22 +20,27 @@ function tallyFor(quarters, day) {
   return quarter.get(day);
 }
 
-export function digestShots(shots) {
-  const quarters = new Map();
-  let [today, tally] = [null, null];
+function runsIn(shots) {
   let [opening, best, closing] = [null, 0, 0];
-  shots.forEach((shot) => {
-    const day = dayOf(shot.takenAt, shot.utcOffset);
-    if (day !== today) tally = tallyFor(quarters, (today = day));
-    addShot(tally, shot);
-    if (shot.outcome !== 'goal') {
+  for (let index = 0; index < shots.length; index += 1) {
+    if (shots[index].outcome !== 'goal') {
       opening ??= closing;
       closing = 0;
     } else if ((closing += 1) > best) best = closing;
-  });
+  }
+  return { opening: opening ?? closing, best, closing, unbroken: opening === null };
+}
+
+/** Given the `days` that they were taken on, the shots need no times. */
+export function digestShots(shots, days = shots.map((one) => dayOf(one.takenAt, one.utcOffset))) {
+  const quarters = new Map();
+  for (let from = 0, to = 0; from < days.length; from = to) {
+    const day = days[from];
+    while (days[to] === day) to += 1;
+    addShots(tallyFor(quarters, day), shots, from, to);
+  }
   const total = sumTallies([...quarters.values()].flatMap((quarter) => [...quarter.values()]));
-  const run = { opening: opening ?? closing, best, closing, unbroken: opening === null };
-  return { total, run, quarters };
+  return { total, run: runsIn(shots), quarters };
 }
 
 function joinRuns(a, b) {

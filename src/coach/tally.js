@@ -25,19 +25,20 @@ const EVERY_ZONE = [NO_ZONE, ...ZONES];
 const ZEROS = Array.from({ length: CELLS }, () => 0);
 export const emptyTally = () => ZEROS.slice();
 
-export function addShot(tally, { zone, outcome, pressure, drill, timedOut }) {
-  const start = (pressure ? PRESSURE : 0) + (drill ? DRILL : 0);
-  tally[start + FIRST_ZONE + (zone ?? NO_ZONE) * PER_ZONE + RESULTS[outcome]] += 1;
-  tally[start + SHOTS] += 1;
-  if (outcome === 'goal') tally[start + GOALS] += 1;
-  else if (timedOut) tally[start + TIMEOUTS] += 1;
-}
-
-export function tallyShots(shots) {
-  const tally = emptyTally();
-  shots.forEach((shot) => addShot(tally, shot));
+/** Counts the shots from position `from` up to `to` into a tally. */
+export function addShots(tally, shots, from, to) {
+  for (let index = from; index < to; index += 1) {
+    const { zone, outcome, pressure, drill, timedOut } = shots[index];
+    const start = (pressure ? PRESSURE : 0) + (drill ? DRILL : 0);
+    tally[start + FIRST_ZONE + (zone ?? NO_ZONE) * PER_ZONE + RESULTS[outcome]] += 1;
+    tally[start + SHOTS] += 1;
+    if (outcome === 'goal') tally[start + GOALS] += 1;
+    else if (timedOut) tally[start + TIMEOUTS] += 1;
+  }
   return tally;
 }
+
+export const tallyShots = (shots) => addShots(emptyTally(), shots, 0, shots.length);
 
 /** A missing tally counts as an empty one. */
 export function sumTallies(tallies) {

@@ -17,7 +17,10 @@ const PAGES_A_BOOK = 20;
 // A span up to this long is quicker to count than to work out from running totals.
 const SHORT_SPAN = 250;
 
-const digestOfPage = weakMapMemoize((page) => digestShots(skimShots(page)));
+const digestOfPage = weakMapMemoize((page) => {
+  const { shots, days } = skimShots(page);
+  return digestShots(shots, days);
+});
 const digestOfBook = weakMapMemoize((...pages) =>
   combineDigests(pages.map((page) => digestOfPage(page))),
 );

@@ -1,5 +1,6 @@
+import { dayOf } from '../clock';
 import { StorageProblem } from './problems';
-import { packRows, readRows, unpackRows } from './rows';
+import { packRows, readSteps, unpackRows } from './rows';
 
 // How shots and finished sessions become rows. Ids are stored less their row number, which makes
 // the column constant, and so free, until a record is deleted.
@@ -20,8 +21,6 @@ const shotToRow = (shot, index) => [
 ];
 
 const KINDS = Array.from({ length: 240 }, (_, kind) => ({
-  takenAt: NaN,
-  utcOffset: 0,
   zone: kind % 10 || null,
   outcome: OUTCOMES[Math.floor((kind % 30) / 10)],
   timedOut: kind % 60 >= 30,
@@ -29,22 +28,17 @@ const KINDS = Array.from({ length: 240 }, (_, kind) => ({
   drill: kind >= 120,
 }));
 
-/** When and how a shot was taken, in an object that the next shot of its kind reuses. */
-function glimpseOf(row) {
-  const shot = KINDS[row[4]];
-  if (shot === undefined) throw new StorageProblem('damaged');
-  shot.takenAt = row[2] * 1000;
-  shot.utcOffset = row[3];
-  return shot;
+function noSuchKind() {
+  throw new StorageProblem('damaged');
 }
 
 function shotFromRow(row, index) {
-  const { takenAt, utcOffset, zone, outcome, timedOut, pressure, drill } = glimpseOf(row);
+  const { zone, outcome, timedOut, pressure, drill } = KINDS[row[4]] ?? noSuchKind();
   return {
     id: `${row[0] + index}`,
     sessionId: `${row[1]}`,
-    takenAt,
-    utcOffset,
+    takenAt: row[2] * 1000,
+    utcOffset: row[3],
     zone,
     outcome,
     timedOut,
@@ -60,12 +54,19 @@ export const shotCodec = {
 };
 
 /**
- * A page's shots for counting, through `forEach` alone. They have no ids or response time and must
- * not be kept, which spares start-up an object and two strings for every shot ever taken.
+ * A page's `shots` with only what is counted: zone, outcome, timedOut, pressure and drill. And the
+ * `days` they were taken on. Start-up reads every shot this way, so no record is made for one.
  */
-export const skimShots = ({ text, count }) => ({
-  forEach: (visit) => count > 0 && readRows(text, (row) => visit(glimpseOf(row))),
-});
+export function skimShots(page) {
+  const [shots, days] = [[], []];
+  if (page.count === 0) return { shots, days };
+  const [, , times, offsets, kinds] = readSteps(page.text, [2, 3, 4]).steps;
+  for (let index = 0, time = 0, offset = 0, kind = 0; index < kinds.length; index += 1) {
+    shots[index] = KINDS[(kind += kinds[index])] ?? noSuchKind();
+    days[index] = dayOf((time += times[index]) * 1000, (offset += offsets[index]));
+  }
+  return { shots, days };
+}
 
 function readDrillIds(text) {
   try {

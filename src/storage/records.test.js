@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
 
 import { seeded } from '../../test/arbitraries';
+import { dayOf } from '../clock';
 import { decodePage, decodeRoot, encodePage } from './format';
 import { shotLog } from './log';
-import { sessionCodec, shotCodec } from './records';
+import { sessionCodec, shotCodec, skimShots } from './records';
 
 const id = fc.integer({ min: 1, max: 2 ** 31 - 1 }).map(String);
 const time = fc.integer({ min: -(2 ** 31), max: 2 ** 33 }).map((seconds) => seconds * 1000);
@@ -75,6 +76,21 @@ test.each(CODECS)(
     fc.assert(property, seeded(3000));
   },
 );
+
+test('a skim gives what unpacking would, or a clean error', () => {
+  const property = fc.property(anyShots, anyDamage, (records, harm) => {
+    const page = shotLog.pageFromText(shotCodec.pack(records));
+    const { shots, days } = skimShots(page);
+    expect(records).toMatchObject(shots);
+    expect(days).toEqual(records.map(({ takenAt, utcOffset }) => dayOf(takenAt, utcOffset)));
+    try {
+      skimShots({ ...page, text: damage(page.text, harm) });
+    } catch (error) {
+      return error.problem === 'damaged';
+    }
+  });
+  fc.assert(property, seeded(1000));
+});
 
 test('a stored page gives the right records or none', () => {
   const property = fc.property(anyShots, anyDamage, (shots, harm) => {

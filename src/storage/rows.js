@@ -7,7 +7,8 @@ import { StorageProblem } from './problems';
 const FIRST_CODE = 63;
 const MORE = 32;
 // Ten characters hold 50 bits, so every sum here stays an exact integer.
-const LARGEST = 2 ** 50;
+const LONGEST = 10;
+const LARGEST = MORE ** LONGEST;
 
 const CHARACTERS = Array.from({ length: 64 }, (_, value) =>
   String.fromCharCode(FIRST_CODE + value),
@@ -42,46 +43,61 @@ export function packRows(items, toRow) {
   return text;
 }
 
-// The columns that each character at the start of a row names.
-const COLUMNS = CHARACTERS.map((_, bits) => [0, 1, 2, 3, 4, 5].filter((at) => bits & (1 << at)));
+const ALL_COLUMNS = [0, 1, 2, 3, 4, 5];
+// The columns that each character at the start of a row names, by its code.
+const CHANGED = Array.from({ length: FIRST_CODE + 64 }, (_, code) =>
+  ALL_COLUMNS.filter((column) => (code - FIRST_CODE) & (1 << column)),
+);
+const MORE_CODE = FIRST_CODE + MORE;
+const ONLY_CHARACTERS = /^[?-~]+$/;
+const ascii = new TextEncoder();
 
-/**
- * Calls `visit(row, index)` for at most `limit` rows, and returns how many the text holds. The row
- * is reused. Throws a 'damaged' problem for text that packRows could not have written.
- */
-export function readRows(text, visit, limit = Infinity) {
-  let position = 0;
-  function readNumber() {
-    let bits = text.charCodeAt(position++) - FIRST_CODE;
-    let value = 0;
-    let scale = 1;
-    for (; bits >= MORE && bits < 64; scale *= MORE) {
-      value += (bits - MORE) * scale;
-      bits = text.charCodeAt(position++) - FIRST_CODE;
-    }
-    if (bits >= 0 && bits < MORE && scale < LARGEST) return value + bits * scale;
-    throw new StorageProblem('damaged');
-  }
-
-  const count = readNumber();
-  const wanted = Math.min(count, limit);
-  const row = [0, 0, 0, 0, 0, 0];
-  for (let index = 0; index < wanted; index += 1) {
-    const columns = COLUMNS[text.charCodeAt(position++) - FIRST_CODE];
-    if (columns === undefined) throw new StorageProblem('damaged');
-    for (let at = 0; at < columns.length; at += 1) {
-      const step = readNumber();
-      row[columns[at]] += step & 1 ? (step + 1) / -2 : step / 2 + 1;
-    }
-    visit(row, index);
-  }
-  if (wanted === count && position !== text.length) throw new StorageProblem('damaged');
-  return count;
+function numberIn(codes, start, end) {
+  if (end - start > LONGEST || end > codes.length) throw new StorageProblem('damaged');
+  let value = codes[end - 1] - FIRST_CODE;
+  for (let at = end - 2; at >= start; at -= 1) value = value * MORE + codes[at] - MORE_CODE;
+  return value;
 }
 
-/** Returns { count, items }, with what `fromRow(row, index)` makes of at most `limit` rows. */
+/**
+ * Returns { count, length, steps }: how many rows the text holds, how many were read, and for each
+ * of the `wanted` columns each row's difference from the one above. The other columns are passed
+ * over. Throws a 'damaged' problem for text that packRows could not have written.
+ */
+export function readSteps(text, wanted, limit = Infinity) {
+  const codes = ascii.encode(text);
+  let position = 0;
+  while (codes[position++] >= MORE_CODE);
+  const count = numberIn(codes, 0, position);
+  if (!(count >= 0 && count < text.length)) throw new StorageProblem('damaged');
+
+  const length = Math.min(count, limit);
+  const steps = ALL_COLUMNS.map((column) => wanted.includes(column) && Array(length).fill(0));
+  for (let index = 0; index < length; index += 1) {
+    const changed = CHANGED[codes[position++]];
+    if (changed === undefined) throw new StorageProblem('damaged');
+    for (let at = 0; at < changed.length; at += 1) {
+      const start = position;
+      while (codes[position++] >= MORE_CODE);
+      const column = steps[changed[at]];
+      if (column === false) continue;
+      const step = numberIn(codes, start, position);
+      column[index] = step & 1 ? (step + 1) / -2 : step / 2 + 1;
+    }
+  }
+  const sound = length < count || (position === text.length && ONLY_CHARACTERS.test(text));
+  if (!sound) throw new StorageProblem('damaged');
+  return { count, length, steps };
+}
+
+/** Returns { count, items }, with at most `limit` items. `fromRow(row, index)` must not keep `row`. */
 export function unpackRows(text, fromRow, limit) {
+  const { count, length, steps } = readSteps(text, ALL_COLUMNS, limit);
+  const row = [0, 0, 0, 0, 0, 0];
   const items = [];
-  const count = readRows(text, (row, index) => items.push(fromRow(row, index)), limit);
+  for (let index = 0; index < length; index += 1) {
+    for (let column = 0; column < 6; column += 1) row[column] += steps[column][index];
+    items.push(fromRow(row, index));
+  }
   return { count, items };
 }

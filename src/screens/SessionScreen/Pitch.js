@@ -68,12 +68,7 @@ export function Pitch({ ref, session, focused, onEnd, onFix }) {
         onPick={entry.pick}
         style={styles.goal}
       />
-      <LastShot
-        shot={last}
-        compact={compact}
-        onUndo={undo}
-        onFix={() => onFix(last)}
-      />
+      <LastShot shot={last} compact={compact} onUndo={undo} onFix={() => onFix(last)} />
       <OutcomeButtons
         note={drill && zoneName(t, entry.zone ?? hint)}
         disabled={!entry.canChoose}
