@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { MODES, PERIODS, summarise, tallyOfPeriod } from '../../coach';
+import { MODES, PERIODS, scoreOf, summarise, tallyOfPeriod } from '../../coach';
 import { HeatLegend, Heatmap, Note, Row, Section, Selector } from '../../components';
 import { selectHistory, selectToday } from '../../redux';
 import { useCompact } from '../../theme';
@@ -13,6 +13,16 @@ import { TrendSection } from './TrendSection';
 
 const FILTERS = { period: PERIODS, mode: MODES };
 
+function Charts({ history, today, filter }) {
+  if (scoreOf(tallyOfPeriod(history, today, filter.period), filter.mode).shots === 0) return null;
+  return (
+    <>
+      <TrendSection {...{ history, today, filter }} />
+      <SpreadSection {...{ history, today, filter }} />
+    </>
+  );
+}
+
 export function StatsScreen({ navigation }) {
   const { t } = useTranslation();
   const compact = useCompact();
@@ -20,6 +30,8 @@ export function StatsScreen({ navigation }) {
   const today = useSelector(selectToday);
   const insights = useFreshInsights();
   const [filter, setFilter] = useState({ period: 'all', mode: 'all' });
+  // The totals and the heatmap are painted first, and the charts follow.
+  const chartFilter = useDeferredValue(filter);
   const summary = summarise(tallyOfPeriod(history, today, filter.period), filter.mode);
   const empty = history.count === 0 ? 'stats.noShots' : 'stats.noMatch';
 
@@ -47,8 +59,7 @@ export function StatsScreen({ navigation }) {
             <Heatmap name="heat" zones={summary.zones} />
             <HeatLegend />
           </Section>
-          <TrendSection {...{ history, today, filter }} />
-          <SpreadSection {...{ history, today, filter }} />
+          <Charts {...{ history, today }} filter={chartFilter} />
         </>
       )}
       {history.count > 0 && (
