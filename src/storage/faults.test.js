@@ -44,11 +44,9 @@ function workload(seed) {
 }
 
 // Pages are compared as packed, which is quick, and stricter than comparing their records.
-const fingerprint = (data) =>
-  JSON.stringify(data, (key, value) => (key === 'first' ? undefined : value));
 const sorted = (data) => Object.fromEntries(Object.entries(data).sort());
 const print = (data) =>
-  fingerprint(sorted({ ...data, shots: sorted(data.shots), sessions: sorted(data.sessions) }));
+  JSON.stringify(sorted({ ...data, shots: sorted(data.shots), sessions: sorted(data.sessions) }));
 const shown = (store) => print(store.getState().saved);
 const onDisk = async (values) => print((await createEngine(memoryStorage(values)).getItem()).data);
 

@@ -84,7 +84,7 @@ export const encodeWipeMarker = (pages) =>
 
 function parseNewest(log, text) {
   const space = text.indexOf(' ');
-  const newest = LOGS[log].codec.unpack(text.slice(space + 1)).items;
+  const newest = LOGS[log].codec.unpack(text.slice(space + 1));
   return { nextId: Number(text.slice(0, space)), newest };
 }
 

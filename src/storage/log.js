@@ -11,7 +11,7 @@ import { sessionCodec, shotCodec } from './records';
 export const PAGE_SIZE = 250;
 
 /** Holds the place of a page that could not be read. */
-export const LOST_PAGE = Object.freeze({ text: null, count: 0, first: null });
+export const LOST_PAGE = Object.freeze({ text: null, count: 0 });
 
 const byEnd = bisector((span) => span.end);
 
@@ -32,12 +32,10 @@ function spanAt(log, position) {
 }
 
 function createLog(codec) {
-  function pageFromText(text) {
-    const { count, items } = codec.unpack(text, 1);
-    return { text, count, first: items[0] ?? null };
-  }
+  const pageFromText = (text) => ({ text, count: codec.count(text) });
+  const firstIn = weakMapMemoize((page) => codec.unpack(page.text, 1)[0]);
   const pageOf = (records) => pageFromText(codec.pack(records));
-  const unpackPage = (page) => (page.count === 0 ? [] : codec.unpack(page.text).items);
+  const unpackPage = (page) => (page.count === 0 ? [] : codec.unpack(page.text));
   const unpackRecent = lruMemoize(unpackPage, { maxSize: 8 });
   const recordsIn = (log, { page }) => (page ? unpackRecent(page) : log.newest);
   const count = (log) => spanAt(log, Infinity).end;
@@ -59,7 +57,7 @@ function createLog(codec) {
     const inNewest = log.newest.length > 0 && valueOf(log.newest[0]) < id;
     const span = inNewest
       ? spanAt(log, Infinity)
-      : spans[bisector(({ page }) => valueOf(page.first)).left(spans, id) - 1];
+      : spans[bisector(({ page }) => valueOf(firstIn(page))).left(spans, id) - 1];
     return span ? span.start + bisector(valueOf).left(recordsIn(log, span), id) : 0;
   }
 

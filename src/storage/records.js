@@ -1,6 +1,6 @@
 import { dayOf } from '../clock';
 import { StorageProblem } from './problems';
-import { packRows, readSteps, unpackRows } from './rows';
+import { packRows, readHead, readSteps, unpackRows } from './rows';
 
 // How shots and finished sessions become rows. Ids are stored less their row number, which makes
 // the column constant, and so free, until a record is deleted.
@@ -50,6 +50,7 @@ function shotFromRow(row, index) {
 
 export const shotCodec = {
   pack: (shots) => packRows(shots, shotToRow),
+  count: (text) => readHead(text).count,
   unpack: (text, limit) => unpackRows(text, shotFromRow, limit),
 };
 
@@ -60,13 +61,15 @@ export const shotCodec = {
 export function skimShots(page) {
   const [shots, days] = [[], []];
   if (page.count === 0) return { shots, days };
-  const [, , times, offsets, kinds] = readSteps(page.text, [2, 3, 4]).steps;
+  const [, , times, offsets, kinds] = readSteps(page.text, [2, 3, 4]);
   for (let index = 0, time = 0, offset = 0, kind = 0; index < kinds.length; index += 1) {
     shots[index] = KINDS[(kind += kinds[index])] ?? noSuchKind();
     days[index] = dayOf((time += times[index]) * 1000, (offset += offsets[index]));
   }
   return { shots, days };
 }
+
+const rowsIn = (text) => text.slice(text.indexOf('\t') + 1);
 
 function readDrillIds(text) {
   try {
@@ -93,6 +96,8 @@ export const sessionCodec = {
     return `${JSON.stringify(drillIds.slice(1))}\t${rows}`;
   },
 
+  count: (text) => readHead(rowsIn(text)).count,
+
   unpack(text, limit) {
     const drillIds = readDrillIds(text);
     const fromRow = (row, index) => {
@@ -108,6 +113,6 @@ export const sessionCodec = {
         status: 'finished',
       };
     };
-    return unpackRows(text.slice(text.indexOf('\t') + 1), fromRow, limit);
+    return unpackRows(rowsIn(text), fromRow, limit);
   },
 };

@@ -52,7 +52,7 @@ test.each(CODECS)('%s come back as they went in', (_name, codec, records) => {
   const property = fc.property(records, (items) => {
     const text = codec.pack(items);
     expect(text).not.toContain('\n');
-    expect(codec.unpack(text).items).toEqual(items);
+    expect(codec.unpack(text)).toEqual(items);
   });
   fc.assert(property, seeded(300));
 });
@@ -71,7 +71,7 @@ test.each(CODECS)(
       } catch (error) {
         return error.problem === 'damaged';
       }
-      return unpacked.items.length === unpacked.count;
+      return unpacked.length === codec.count(text);
     });
     fc.assert(property, seeded(3000));
   },

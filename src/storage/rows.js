@@ -59,18 +59,24 @@ function numberIn(codes, start, end) {
   return value;
 }
 
+/** How many rows a text holds, and the position of the first. */
+export function readHead(text) {
+  const codes = [];
+  do codes.push(text.charCodeAt(codes.length));
+  while (codes.at(-1) >= MORE_CODE);
+  const count = numberIn(codes, 0, codes.length);
+  if (!(count >= 0 && count < text.length)) throw new StorageProblem('damaged');
+  return { count, position: codes.length };
+}
+
 /**
- * Returns { count, length, steps }: how many rows the text holds, how many were read, and for each
- * of the `wanted` columns each row's difference from the one above. The other columns are passed
- * over. Throws a 'damaged' problem for text that packRows could not have written.
+ * For each of the `wanted` columns, each row's difference from the one above, for at most `limit`
+ * rows. The other columns are passed over. Throws a 'damaged' problem for text that packRows could
+ * not have written.
  */
 export function readSteps(text, wanted, limit = Infinity) {
   const codes = ascii.encode(text);
-  let position = 0;
-  while (codes[position++] >= MORE_CODE);
-  const count = numberIn(codes, 0, position);
-  if (!(count >= 0 && count < text.length)) throw new StorageProblem('damaged');
-
+  let { count, position } = readHead(text);
   const length = Math.min(count, limit);
   const steps = ALL_COLUMNS.map((column) => wanted.includes(column) && Array(length).fill(0));
   for (let index = 0; index < length; index += 1) {
@@ -87,17 +93,17 @@ export function readSteps(text, wanted, limit = Infinity) {
   }
   const sound = length < count || (position === text.length && ONLY_CHARACTERS.test(text));
   if (!sound) throw new StorageProblem('damaged');
-  return { count, length, steps };
+  return steps;
 }
 
-/** Returns { count, items }, with at most `limit` items. `fromRow(row, index)` must not keep `row`. */
+/** At most `limit` items. `fromRow(row, index)` must not keep the row, which is reused. */
 export function unpackRows(text, fromRow, limit) {
-  const { count, length, steps } = readSteps(text, ALL_COLUMNS, limit);
+  const steps = readSteps(text, ALL_COLUMNS, limit);
   const row = [0, 0, 0, 0, 0, 0];
   const items = [];
-  for (let index = 0; index < length; index += 1) {
+  for (let index = 0; index < steps[0].length; index += 1) {
     for (let column = 0; column < 6; column += 1) row[column] += steps[column][index];
     items.push(fromRow(row, index));
   }
-  return { count, items };
+  return items;
 }
