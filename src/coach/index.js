@@ -11,6 +11,7 @@ export { COMPARISONS, COMPARISON_NEEDS, spreadOf } from './spread';
 export { MODES, PERIODS, summarise, tallyOfPeriod } from './stats';
 export { DAYS_A_WEEK, streakOf } from './streak';
 export { lostTo, scoreOf, subtractTally, sumTallies, tallyShots } from './tally';
+export { trimmedPastTargets } from './targets';
 export { prepareTimeline } from './timeline';
 export { trendOf } from './trend';
 export { DIRECTIONS, directionOf, heightOf, zonesOf } from './zones';

@@ -26,8 +26,3 @@ export function parseProfileNumber(field, text) {
   const value = Number(digits);
   return /^\d+$/.test(digits) && value >= min && value <= max ? value : null;
 }
-
-/** The daily target that was in force on a day. */
-export function targetOn(profile, day) {
-  return profile.pastTargets.find((past) => day < past.untilDay)?.target ?? profile.dailyTarget;
-}

@@ -2,8 +2,6 @@ import { weakMapMemoize } from 'reselect';
 
 import { weekOf } from '../clock';
 import { WEEKS_A_QUARTER } from './digest';
-import { targetOn } from './profile';
-import { scoreOf } from './tally';
 
 export const DAYS_A_WEEK = 3;
 
@@ -31,13 +29,3 @@ export function streakOf({ quarters }, today) {
     if (broken >= 0) return { weeks: lastWeek - week + placeOf(week) - broken, daysThisWeek };
   }
 }
-
-const onTargetIn = weakMapMemoize((quarter, profile) => {
-  let days = 0;
-  quarter.forEach((tally, day) => (days += scoreOf(tally).shots >= targetOn(profile, day) ? 1 : 0));
-  return days;
-});
-
-/** How many days reached the daily target that was in force on them. */
-export const daysOnTarget = ({ quarters }, profile) =>
-  [...quarters.values()].reduce((days, quarter) => days + onTargetIn(quarter, profile), 0);

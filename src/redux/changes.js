@@ -1,7 +1,7 @@
 import { combineReducers } from '@reduxjs/toolkit';
 
 import { dayOfMoment } from '../clock';
-import { newlyEarned, reviewInsights } from '../coach';
+import { newlyEarned, reviewInsights, trimmedPastTargets } from '../coach';
 import { sessionLog, shotLog, shotSpanOf } from '../storage';
 import { historyOf } from './history';
 import {
@@ -55,8 +55,12 @@ const settle = (data, now) => review(unlockMilestones(data, now), now);
 export const createProfile = (data, now, answers) =>
   unlockMilestones(apply(data, profileCreated({ answers, at: now.at })), now);
 
-export const editProfile = (data, now, edits) =>
-  settle(apply(data, profileEdited({ edits, today: dayOfMoment(now) })), now);
+export function editProfile(data, now, edits) {
+  const edit = (fields) => profileEdited({ edits: fields, today: dayOfMoment(now) });
+  const edited = apply(data, edit(edits));
+  const pastTargets = trimmedPastTargets(historyOf(data.shots), edited.profile);
+  return settle(apply(edited, edit({ pastTargets })), now);
+}
 
 /** Files the open session, or discards it if it has no shots. */
 export function closeSession(data, now) {

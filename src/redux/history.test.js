@@ -5,7 +5,7 @@ import { formatDay } from '../clock';
 import { MODES, streakOf, summarise, trendOf } from '../coach';
 import { detect } from '../coach/insights';
 import { fisherBelow } from '../coach/significance';
-import { daysOnTarget } from '../coach/streak';
+import { daysOnTarget } from '../coach/targets';
 import { shotLog } from '../storage';
 import { historyOf } from './history';
 

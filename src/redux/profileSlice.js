@@ -3,7 +3,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import { PROFILE_NUMBERS } from '../coach';
 
 // null until onboarding is done, then the spec's Profile with `pastTargets`: for each earlier
-// daily target, { target, untilDay }, oldest first.
+// daily target, { target, untilDay }, oldest first. A long list is trimmed (coach/targets.js).
 const slice = createSlice({
   name: 'profile',
   initialState: null,

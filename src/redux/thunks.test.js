@@ -1,8 +1,8 @@
 import * as redux from '.';
 import { seed } from '../../scripts/replay';
 import { contentOf, failingStorage } from '../../test/adapters';
-import { evenKicks, historyWith, kicks, session } from '../../test/histories';
-import { openStore, recordsShown } from '../../test/openStore';
+import { DAY_MS, NOW, evenKicks, historyWith, kicks, session } from '../../test/histories';
+import { openStore, recordsShown, testClock } from '../../test/openStore';
 import { expectWriteFailures } from '../../test/quietConsole';
 import { LESSONS } from '../content';
 import { selectLastDrillUse as lastUse } from './sessionsSlice';
@@ -14,13 +14,14 @@ const GOAL = { zone: 3, outcome: 'goal' };
 async function open(sessions = [], profile) {
   const storage = failingStorage(await seed(historyWith(sessions, profile)));
   const events = [];
-  const store = await openStore(storage, { track: (...event) => events.push(event) });
+  const clock = testClock();
+  const store = await openStore(storage, { clock, track: (...event) => events.push(event) });
   const send = async (...thunks) => {
     for (const thunk of thunks) await store.dispatch(thunk);
   };
   const milestone = (key) =>
     redux.selectMilestones(store.getState()).find((one) => one.key === key);
-  return { storage, store, events, send, milestone };
+  return { storage, store, clock, events, send, milestone };
 }
 
 test('a failed shot counts and unlocks nothing, and its retry saves one', async () => {
@@ -134,4 +135,17 @@ test('the last use of each drill is found on whichever page it lies', async () =
   expect(uses()).toEqual([240, 420, 600]);
   await send(redux.deleteSession('420'), redux.deleteSession('600'));
   expect(uses()).toEqual([240, 200, undefined]);
+});
+
+test('a target changed every day for years keeps the root small and the days on target', async () => {
+  const { storage, store, clock, send, milestone } = await open([session([], { open: true })]);
+  for (let day = 0; day < 700; day += 1) {
+    clock.set(new Date(Date.parse(NOW) + day * DAY_MS).toISOString());
+    await send(redux.editProfile({ dailyTarget: day % 2 ? 5 : 6 }));
+    // Five shots meet the target on days 1, 3 and 51, and fall short on the others.
+    if ([1, 2, 3, 50, 51, 60].includes(day)) await send(...Array(5).fill(redux.logShot(GOAL)));
+  }
+  expect(milestone('daily_goal_7').reached).toBe(3);
+  expect(redux.selectProfile(store.getState()).pastTargets).toHaveLength(100);
+  expect(storage.values.get('penalties:root').length).toBeLessThan(20_000);
 });

@@ -1,8 +1,8 @@
-import { daysOnTarget } from '../streak';
+import { TARGET_DAYS, daysOnTarget } from '../targets';
 
 export default {
   key: 'daily_goal_7',
   icon: 'calendar-check',
-  needed: 7,
+  needed: TARGET_DAYS,
   progress: ({ history, profile }) => daysOnTarget(history, profile),
 };
