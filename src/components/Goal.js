@@ -76,6 +76,9 @@ export function GoalThumb({ zones, color = 'primary' }) {
   return <Goal aria-hidden size="thumb" fillOf={fillOf} style={useStyles().thumbBox} />;
 }
 
+/** A zone's number and place, as it is read out. */
+export const zoneTitle = (t, zone) => t('zone.full', { zone, place: t(`zone.place.${zone}`) });
+
 export const zoneBox = { flex: 1, alignItems: 'center', justifyContent: 'center' };
 
 const useStyles = themedStyles((roles) => ({

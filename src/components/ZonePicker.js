@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { themedStyles, useRoles } from '../theme';
-import { Goal, zoneBox } from './Goal';
+import { Goal, zoneBox, zoneTitle } from './Goal';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -12,7 +12,7 @@ const ZoneButton = memo(function ZoneButton({ zone, picked, hinted, goals, shots
   const styles = useStyles();
   const color = picked ? 'onPrimary' : 'text';
   const label = [
-    t('zone.full', { zone, place: t(`zone.place.${zone}`) }),
+    zoneTitle(t, zone),
     hinted && t('session.nextTarget'),
     shots > 0 && t('common.scored', { goals, shots }),
   ];

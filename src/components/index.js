@@ -6,7 +6,7 @@ export { Countdown } from './Countdown';
 export { Dialog } from './Dialog';
 export { DoubleTapGuard } from './DoubleTapGuard';
 export { Field } from './Field';
-export { Goal, GoalThumb, zoneBox } from './Goal';
+export { Goal, GoalThumb, zoneBox, zoneTitle } from './Goal';
 export { Icon } from './Icon';
 export { Meter, Meters } from './Meter';
 export { MoreMenu } from './MoreMenu';

@@ -3,7 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { drillsFor, lessonFor, shotsPerZone } from '../coach';
-import { Button, Goal, Icon, Inline, Note, Section, Stack, Text, zoneBox } from '../components';
+import {
+  Button,
+  Goal,
+  Icon,
+  Inline,
+  Note,
+  Section,
+  Stack,
+  Text,
+  zoneBox,
+  zoneTitle,
+} from '../components';
 import { INSTRUCTION_PARTS, findDrill, paragraphsOf } from '../content';
 import { selectInsights, selectProfile } from '../redux';
 import { SPACE, useRoles } from '../theme';
@@ -16,9 +27,7 @@ function Targets({ drill, focus }) {
   const roles = useRoles();
   const shots = shotsPerZone(drill);
   const solid = (zone) => !shots[focus] || zone === focus;
-  const names = Object.keys(shots).map((zone) =>
-    t('zone.full', { zone, place: t(`zone.place.${zone}`) }),
-  );
+  const names = Object.keys(shots).map((zone) => zoneTitle(t, zone));
   const renderZone = (zone) => (
     <View key={zone} style={zoneBox}>
       {shots[zone] &&

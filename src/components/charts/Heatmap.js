@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE, useRoles } from '../../theme';
-import { Goal, zoneBox } from '../Goal';
+import { Goal, zoneBox, zoneTitle } from '../Goal';
 import { Inline } from '../Stack';
 import { Text } from '../Text';
 
@@ -22,7 +22,7 @@ export function Heatmap({ zones, name, mini }) {
   function renderZone(zone) {
     const { shots, accuracy } = zones[zone - 1];
     const ink = { color: shots === 0 ? roles.quiet : roles.onHeat[stepOf(accuracy)] };
-    const title = t('zone.full', { zone, place: t(`zone.place.${zone}`) });
+    const title = zoneTitle(t, zone);
     const label = t(shots === 0 ? 'heatmap.empty' : 'heatmap.cell', {
       title,
       accuracy,

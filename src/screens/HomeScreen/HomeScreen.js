@@ -15,7 +15,14 @@ import {
 } from '../../components';
 import { selectHistory } from '../../redux';
 import { SPACE, useCompact } from '../../theme';
-import { Screen, StrengthBadge, sessionTitle, useFreshInsights, useSessionStart } from '../parts';
+import {
+  Screen,
+  StrengthBadge,
+  sessionTitle,
+  showDrillFor,
+  useFreshInsights,
+  useSessionStart,
+} from '../parts';
 import { describeInsight } from '../patterns';
 import { Dock } from './Dock';
 import { Recommendation } from './Recommendation';
@@ -47,7 +54,6 @@ export function HomeScreen({ navigation }) {
   const noShots = useSelector(selectHistory).count === 0;
   const insights = useFreshInsights().filter(({ dismissed }) => !dismissed);
   const { start, resume, open, shots, dialog } = useSessionStart();
-  const showDrill = (drillId, insightId) => navigation.navigate('Drill', { drillId, insightId });
   const starts = (
     <Inline style={styles.starts}>
       <Button
@@ -106,7 +112,10 @@ export function HomeScreen({ navigation }) {
       {/* On a short screen the quickest way to log must not be below the fold. */}
       {compact && starts}
       <Caption>{t('home.recommended')}</Caption>
-      <Recommendation onStart={showDrill} onBrowse={() => navigation.navigate('Drills')} />
+      <Recommendation
+        onStart={(drillId, insight) => showDrillFor(navigation, { ...insight, drillId })}
+        onBrowse={() => navigation.navigate('Drills')}
+      />
       {!compact && starts}
       {insights.length > 0 && <Caption>{t('insights.title')}</Caption>}
       <Stack gap="xs">
@@ -114,7 +123,7 @@ export function HomeScreen({ navigation }) {
           <InsightRow
             key={insight.id}
             insight={insight}
-            onPress={() => showDrill(insight.drillId, insight.id)}
+            onPress={() => showDrillFor(navigation, insight)}
           />
         ))}
       </Stack>

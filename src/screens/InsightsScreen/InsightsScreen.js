@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { stillWatching } from '../../coach';
 import { Caption, HelpButton, Note, Row, Tile } from '../../components';
 import { selectHistory, selectToday } from '../../redux';
-import { Screen, useFreshInsights } from '../parts';
+import { Screen, showDrillFor, useFreshInsights } from '../parts';
 import { describeWatch } from '../patterns';
 import { InsightCard } from './InsightCard';
 
@@ -24,9 +24,7 @@ export function InsightsScreen({ navigation }) {
           key={insight.id}
           insight={insight}
           history={history}
-          onDrill={() =>
-            navigation.navigate('Drill', { drillId: insight.drillId, insightId: insight.id })
-          }
+          onDrill={() => showDrillFor(navigation, insight)}
         />
       ))}
       {watching.length > 0 && (

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { MODES, PERIODS, scoreOf, summarise, tallyOfPeriod } from '../../coach';
-import { HeatLegend, Heatmap, Note, Row, Section, Selector } from '../../components';
+import { HeatLegend, Heatmap, Note, Section, Selector } from '../../components';
 import { selectHistory, selectToday } from '../../redux';
 import { useCompact } from '../../theme';
-import { Screen, TotalsTile, useFreshInsights } from '../parts';
+import { AllInsightsRow, Screen, TotalsTile, useFreshInsights } from '../parts';
 import { KeeperSection } from './KeeperSection';
 import { SpreadSection } from './SpreadSection';
 import { TrendSection } from './TrendSection';
@@ -23,7 +23,7 @@ function Charts({ history, today, filter }) {
   );
 }
 
-export function StatsScreen({ navigation }) {
+export function StatsScreen() {
   const { t } = useTranslation();
   const compact = useCompact();
   const history = useSelector(selectHistory);
@@ -65,13 +65,7 @@ export function StatsScreen({ navigation }) {
       {history.count > 0 && (
         <>
           <KeeperSection history={history} />
-          <Row
-            testID="stats-insights"
-            icon="lightbulb-on-outline"
-            title={t('insights.all')}
-            description={t('insights.count', { count: insights.length })}
-            onPress={() => navigation.navigate('Insights')}
-          />
+          <AllInsightsRow testID="stats-insights" icon="lightbulb-on-outline" insights={insights} />
         </>
       )}
     </Screen>

@@ -3,7 +3,14 @@ import { useSelector } from 'react-redux';
 
 import { Button, Caption, Heatmap, Row, Tile } from '../../components';
 import { selectInsights, selectMilestones, selectSessionSummary } from '../../redux';
-import { Screen, StrengthBadge, TotalsTile, useGoBack } from '../parts';
+import {
+  AllInsightsRow,
+  Screen,
+  StrengthBadge,
+  TotalsTile,
+  showDrillFor,
+  useGoBack,
+} from '../parts';
 import { titleOfInsight } from '../patterns';
 import { Purpose } from './Purpose';
 
@@ -24,9 +31,7 @@ function InsightNews({ idsBefore, navigation }) {
           title={titleOfInsight(t, insight.id)}
           description={t('summary.appeared')}
           trailing={<StrengthBadge insight={insight} />}
-          onPress={() =>
-            navigation.navigate('Drill', { drillId: insight.drillId, insightId: insight.id })
-          }
+          onPress={() => showDrillFor(navigation, insight)}
         />
       ))}
       {gone.map((id) => (
@@ -39,13 +44,7 @@ function InsightNews({ idsBefore, navigation }) {
           description={t('summary.gone')}
         />
       ))}
-      <Row
-        testID="summary-insights"
-        icon="format-list-bulleted"
-        title={t('insights.all')}
-        description={t('insights.count', { count: insights.length })}
-        onPress={() => navigation.navigate('Insights')}
-      />
+      <AllInsightsRow testID="summary-insights" icon="format-list-bulleted" insights={insights} />
     </Tile>
   );
 }

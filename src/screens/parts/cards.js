@@ -23,6 +23,19 @@ export function TotalsTile({ summary: { shots, goals, accuracy }, name, compact,
   );
 }
 
+export function AllInsightsRow({ insights, ...props }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row
+      title={t('insights.all')}
+      description={t('insights.count', { count: insights.length })}
+      onPress={() => navigation.navigate('Insights')}
+      {...props}
+    />
+  );
+}
+
 export function DrillRow({ drill, ...props }) {
   const { t } = useTranslation();
   const facts = [

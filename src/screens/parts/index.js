@@ -1,8 +1,8 @@
-export { DrillRow, LessonRow, StrengthBadge, TotalsTile } from './cards';
+export { AllInsightsRow, DrillRow, LessonRow, StrengthBadge, TotalsTile } from './cards';
 export { LongList } from './LongList';
 export { Notice } from './Notice';
 export { ProfileChoices, ProfileNumberField } from './profileFields';
-export { showOverHome, useGoBack } from './routes';
+export { showDrillFor, showOverHome, useGoBack } from './routes';
 export { Screen } from './Screen';
 export { useFreshInsights } from './useFreshInsights';
 export { useSessionStart } from './useSessionStart';
