@@ -1,24 +1,28 @@
 import { StyleSheet, View } from 'react-native';
 import { List } from 'react-native-paper';
 
-import { SPACE, TYPE, useRoles } from '../theme';
+import { SPACE } from '../theme';
 import { useSingleTap } from './DoubleTapGuard';
 import { Icon } from './Icon';
+import { Text } from './Text';
 
 /** Icon, title, description, and at the end `trailing`, or a chevron if it can be pressed. */
 export function Row({ icon, iconColor, title, description, trailing, onPress, style, ...props }) {
-  const roles = useRoles();
   const pressOnce = useSingleTap(onPress);
   const end = trailing ?? (onPress && <Icon name="chevron-right" color="quiet" />);
   const side = (content) => content && (() => <View style={styles.side}>{content}</View>);
   return (
     <List.Item
-      title={title}
-      description={description}
-      titleNumberOfLines={0}
-      descriptionNumberOfLines={0}
-      titleStyle={[TYPE.body, { color: roles.text }]}
-      descriptionStyle={[TYPE.detail, { color: roles.quiet }]}
+      // The app's own text is quicker than Paper's, which merges a theme on every render.
+      title={() => <Text selectable={false}>{title}</Text>}
+      description={
+        description &&
+        (() => (
+          <Text variant="detail" color="quiet" selectable={false}>
+            {description}
+          </Text>
+        ))
+      }
       left={side(icon && <Icon name={icon} color={iconColor} />)}
       right={side(end)}
       role={onPress && 'button'}

@@ -1,4 +1,4 @@
-import { VirtualizedList } from 'react-native';
+import { StyleSheet, VirtualizedList } from 'react-native';
 
 import { Tile } from '../../components';
 import { SPACE } from '../../theme';
@@ -13,7 +13,7 @@ export function LongList({ count, at, renderRow, header, empty }) {
       getItem={(_, index) => at(index)}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
-        <Tile flush style={{ marginBottom: SPACE.xs }}>
+        <Tile flush style={styles.row}>
           {renderRow(item, index)}
         </Tile>
       )}
@@ -25,3 +25,5 @@ export function LongList({ count, at, renderRow, header, empty }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ row: { marginBottom: SPACE.xs } });
