@@ -1,6 +1,6 @@
 import { dayOf } from '../clock';
 import { StorageProblem } from './problems';
-import { packRows, readHead, readSteps, unpackRows } from './rows';
+import { countRows, packRows, unpackRows } from './rows';
 
 // How shots and finished sessions become rows. Ids are stored less their row number, which makes
 // the column constant, and so free, until a record is deleted.
@@ -50,7 +50,7 @@ function shotFromRow(row, index) {
 
 export const shotCodec = {
   pack: (shots) => packRows(shots, shotToRow),
-  count: (text) => readHead(text).count,
+  count: countRows,
   unpack: (text, limit) => unpackRows(text, shotFromRow, limit),
 };
 
@@ -59,14 +59,12 @@ export const shotCodec = {
  * `days` they were taken on. Start-up reads every shot this way, so no record is made for one.
  */
 export function skimShots(page) {
-  const [shots, days] = [[], []];
-  if (page.count === 0) return { shots, days };
-  const [, , times, offsets, kinds] = readSteps(page.text, [2, 3, 4]);
-  for (let index = 0, time = 0, offset = 0, kind = 0; index < kinds.length; index += 1) {
-    shots[index] = KINDS[(kind += kinds[index])] ?? noSuchKind();
-    days[index] = dayOf((time += times[index]) * 1000, (offset += offsets[index]));
-  }
-  return { shots, days };
+  const days = Array(page.count);
+  const skim = (row, index) => {
+    days[index] = dayOf(row[2] * 1000, row[3]);
+    return KINDS[row[4]] ?? noSuchKind();
+  };
+  return { shots: page.count === 0 ? [] : unpackRows(page.text, skim), days };
 }
 
 const rowsIn = (text) => text.slice(text.indexOf('\t') + 1);
@@ -96,7 +94,7 @@ export const sessionCodec = {
     return `${JSON.stringify(drillIds.slice(1))}\t${rows}`;
   },
 
-  count: (text) => readHead(rowsIn(text)).count,
+  count: (text) => countRows(rowsIn(text)),
 
   unpack(text, limit) {
     const drillIds = readDrillIds(text);

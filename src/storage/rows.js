@@ -10,6 +10,9 @@ const MORE = 32;
 const LONGEST = 10;
 const LARGEST = MORE ** LONGEST;
 
+// What the first row is compared with.
+const NO_ROW = [0, 0, 0, 0, 0, 0];
+
 const CHARACTERS = Array.from({ length: 64 }, (_, value) =>
   String.fromCharCode(FIRST_CODE + value),
 );
@@ -26,7 +29,7 @@ function writeNumber(value) {
 /** `toRow(item, index)` gives an item's columns. */
 export function packRows(items, toRow) {
   let text = writeNumber(items.length);
-  let above = [0, 0, 0, 0, 0, 0];
+  let above = NO_ROW;
   for (let index = 0; index < items.length; index += 1) {
     const row = toRow(items[index], index);
     let changed = 0;
@@ -43,67 +46,53 @@ export function packRows(items, toRow) {
   return text;
 }
 
-const ALL_COLUMNS = [0, 1, 2, 3, 4, 5];
-// The columns that each character at the start of a row names, by its code.
-const CHANGED = Array.from({ length: FIRST_CODE + 64 }, (_, code) =>
-  ALL_COLUMNS.filter((column) => (code - FIRST_CODE) & (1 << column)),
-);
+// The columns that each character at the start of a row names.
+const CHANGED = CHARACTERS.map((_, bits) => [...NO_ROW.keys()].filter((at) => bits & (1 << at)));
 const MORE_CODE = FIRST_CODE + MORE;
 const ONLY_CHARACTERS = /^[?-~]+$/;
-const ascii = new TextEncoder();
 
-function numberIn(codes, start, end) {
-  if (end - start > LONGEST || end > codes.length) throw new StorageProblem('damaged');
-  let value = codes[end - 1] - FIRST_CODE;
-  for (let at = end - 2; at >= start; at -= 1) value = value * MORE + codes[at] - MORE_CODE;
-  return value;
+function damaged() {
+  throw new StorageProblem('damaged');
 }
 
-/** How many rows a text holds, and the position of the first. */
-export function readHead(text) {
-  const codes = [];
-  do codes.push(text.charCodeAt(codes.length));
-  while (codes.at(-1) >= MORE_CODE);
-  const count = numberIn(codes, 0, codes.length);
-  if (!(count >= 0 && count < text.length)) throw new StorageProblem('damaged');
-  return { count, position: codes.length };
+/** Reads the number at `cursor.at`, and moves the cursor past it. */
+function readNumber(text, cursor) {
+  let { at } = cursor;
+  let value = 0;
+  let weight = 1;
+  let code = text.charCodeAt(at++);
+  for (; code >= MORE_CODE; code = text.charCodeAt(at++)) {
+    value += (code - MORE_CODE) * weight;
+    weight *= MORE;
+  }
+  if (!(code >= FIRST_CODE && weight < LARGEST)) damaged();
+  cursor.at = at;
+  return value + (code - FIRST_CODE) * weight;
+}
+
+export function countRows(text, cursor = { at: 0 }) {
+  const count = readNumber(text, cursor);
+  return count < text.length ? count : damaged();
 }
 
 /**
- * For each of the `wanted` columns, each row's difference from the one above, for at most `limit`
- * rows. The other columns are passed over. Throws a 'damaged' problem for text that packRows could
- * not have written.
+ * What `fromRow(row, index)` makes of each row, for at most `limit` rows. It must not keep the row,
+ * which is reused. Throws a 'damaged' problem for text that packRows could not have written.
  */
-export function readSteps(text, wanted, limit = Infinity) {
-  const codes = ascii.encode(text);
-  let { count, position } = readHead(text);
-  const length = Math.min(count, limit);
-  const steps = ALL_COLUMNS.map((column) => wanted.includes(column) && Array(length).fill(0));
-  for (let index = 0; index < length; index += 1) {
-    const changed = CHANGED[codes[position++]];
-    if (changed === undefined) throw new StorageProblem('damaged');
-    for (let at = 0; at < changed.length; at += 1) {
-      const start = position;
-      while (codes[position++] >= MORE_CODE);
-      const column = steps[changed[at]];
-      if (column === false) continue;
-      const step = numberIn(codes, start, position);
-      column[index] = step & 1 ? (step + 1) / -2 : step / 2 + 1;
+export function unpackRows(text, fromRow, limit = Infinity) {
+  const cursor = { at: 0 };
+  const count = countRows(text, cursor);
+  const items = Array(Math.min(count, limit));
+  const row = [...NO_ROW];
+  for (let index = 0; index < items.length; index += 1) {
+    const changed = CHANGED[text.charCodeAt(cursor.at++) - FIRST_CODE] ?? damaged();
+    for (let turn = 0; turn < changed.length; turn += 1) {
+      const step = readNumber(text, cursor);
+      // Halved by multiplying: with a division here, Chromium reads a page three times slower.
+      row[changed[turn]] += step & 1 ? (step + 1) * -0.5 : step * 0.5 + 1;
     }
+    items[index] = fromRow(row, index);
   }
-  const sound = length < count || (position === text.length && ONLY_CHARACTERS.test(text));
-  if (!sound) throw new StorageProblem('damaged');
-  return steps;
-}
-
-/** At most `limit` items. `fromRow(row, index)` must not keep the row, which is reused. */
-export function unpackRows(text, fromRow, limit) {
-  const steps = readSteps(text, ALL_COLUMNS, limit);
-  const row = [0, 0, 0, 0, 0, 0];
-  const items = [];
-  for (let index = 0; index < steps[0].length; index += 1) {
-    for (let column = 0; column < 6; column += 1) row[column] += steps[column][index];
-    items.push(fromRow(row, index));
-  }
-  return items;
+  const sound = limit < count || (cursor.at === text.length && ONLY_CHARACTERS.test(text));
+  return sound ? items : damaged();
 }
