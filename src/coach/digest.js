@@ -10,7 +10,8 @@ import { addShots, emptyTally, sumTallies } from './tally';
 // Combining keeps each quarter that only one side has, so what was worked out from it still holds.
 
 export const WEEKS_A_QUARTER = 13;
-export const quarterOf = (day) => Math.floor(weekOf(day) / WEEKS_A_QUARTER);
+export const quarterOfWeek = (week) => Math.floor(week / WEEKS_A_QUARTER);
+export const quarterOf = (day) => quarterOfWeek(weekOf(day));
 
 function tallyFor(quarters, day) {
   const number = quarterOf(day);

@@ -1,11 +1,11 @@
 import { weakMapMemoize } from 'reselect';
 
 import { weekOf } from '../clock';
-import { WEEKS_A_QUARTER } from './digest';
+import { WEEKS_A_QUARTER, quarterOfWeek } from './digest';
 
 export const DAYS_A_WEEK = 3;
 
-const placeOf = (week) => week - Math.floor(week / WEEKS_A_QUARTER) * WEEKS_A_QUARTER;
+const placeOf = (week) => week - quarterOfWeek(week) * WEEKS_A_QUARTER;
 
 /** For each week of a quarter, how many days had shots, and whether that is enough. */
 const weeksIn = weakMapMemoize((quarter) => {
@@ -19,7 +19,7 @@ const weeksIn = weakMapMemoize((quarter) => {
  * it has its three days, and breaks nothing before that.
  */
 export function streakOf({ quarters }, today) {
-  const weeksAround = (week) => weeksIn(quarters.get(Math.floor(week / WEEKS_A_QUARTER)));
+  const weeksAround = (week) => weeksIn(quarters.get(quarterOfWeek(week)));
   const thisWeek = weekOf(today);
   const daysThisWeek = weeksAround(thisWeek).days[placeOf(thisWeek)];
   const lastWeek = daysThisWeek >= DAYS_A_WEEK ? thisWeek : thisWeek - 1;

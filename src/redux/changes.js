@@ -13,7 +13,7 @@ import {
 import { lessonRead, lessonReadsReducer } from './lessonReadsSlice';
 import { milestoneUnlocked, milestonesReducer } from './milestonesSlice';
 import { openSessionReducer, sessionClosed, sessionOpened } from './openSessionSlice';
-import { profileCreated, profileEdited, profileReducer } from './profileSlice';
+import { pastTargetsTrimmed, profileCreated, profileEdited, profileReducer } from './profileSlice';
 import { sessionFiled, sessionRemoved, sessionsReducer } from './sessionsSlice';
 import { shotAdded, shotReplaced, shotsReducer, shotsRemoved } from './shotsSlice';
 
@@ -56,10 +56,9 @@ export const createProfile = (data, now, answers) =>
   unlockMilestones(apply(data, profileCreated({ answers, at: now.at })), now);
 
 export function editProfile(data, now, edits) {
-  const edit = (fields) => profileEdited({ edits: fields, today: dayOfMoment(now) });
-  const edited = apply(data, edit(edits));
+  const edited = apply(data, profileEdited({ edits, today: dayOfMoment(now) }));
   const pastTargets = trimmedPastTargets(historyOf(data.shots), edited.profile);
-  return settle(apply(edited, edit({ pastTargets })), now);
+  return settle(apply(edited, pastTargetsTrimmed(pastTargets)), now);
 }
 
 /** Files the open session, or discards it if it has no shots. */

@@ -24,10 +24,13 @@ const slice = createSlice({
       }
       Object.assign(profile, edits);
     },
+    pastTargetsTrimmed(profile, { payload }) {
+      profile.pastTargets = payload;
+    },
   },
 });
 
-export const { profileCreated, profileEdited } = slice.actions;
+export const { pastTargetsTrimmed, profileCreated, profileEdited } = slice.actions;
 export const profileReducer = slice.reducer;
 
 export const selectProfile = (state) => state.saved.profile;

@@ -113,7 +113,7 @@ export function HomeScreen({ navigation }) {
       {compact && starts}
       <Caption>{t('home.recommended')}</Caption>
       <Recommendation
-        onStart={(drillId, insight) => showDrillFor(navigation, { ...insight, drillId })}
+        onStart={(choice) => showDrillFor(navigation, choice)}
         onBrowse={() => navigation.navigate('Drills')}
       />
       {!compact && starts}

@@ -32,7 +32,7 @@ export function Recommendation({ onStart, onBrowse }) {
           icon="play"
           label={t('home.startDrill')}
           style={{ flexGrow: 1 }}
-          onPress={() => onStart(drill.id, insight)}
+          onPress={() => onStart(insight ?? { drillId: drill.id })}
         />
         <Button kind="plain" testID="go-drills" label={t('drills.title')} onPress={onBrowse} />
       </Inline>
