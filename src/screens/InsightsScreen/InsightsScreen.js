@@ -1,25 +1,28 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { stillWatching } from '../../coach';
-import { Caption, HelpButton, Note, Row, Tile } from '../../components';
-import { selectHistory, selectToday } from '../../redux';
+import { HelpButton, Note, Row, Tile } from '../../components';
+import { selectHistory } from '../../redux';
 import { Screen, showDrillFor, useFreshInsights } from '../parts';
-import { describeWatch } from '../patterns';
 import { InsightCard } from './InsightCard';
+import { StillWatching } from './StillWatching';
+
+const CARDS_A_SCREEN = 2;
 
 export function InsightsScreen({ navigation }) {
   const { t } = useTranslation();
   const insights = useFreshInsights();
   const history = useSelector(selectHistory);
-  const watching = stillWatching(history, useSelector(selectToday), insights);
+  // A screenful of cards is painted first, and what lies below them follows.
+  const whole = useDeferredValue(true, insights.length < CARDS_A_SCREEN);
   const help = <HelpButton color="onBar" title={t('insights.title')} text={t('insights.help')} />;
   return (
     <Screen title={t('insights.title')} action={help}>
       {insights.length === 0 && (
         <Note testID="insights-empty" title={t('insights.emptyTitle')} text={t('insights.empty')} />
       )}
-      {insights.map((insight) => (
+      {(whole ? insights : insights.slice(0, CARDS_A_SCREEN)).map((insight) => (
         <InsightCard
           key={insight.id}
           insight={insight}
@@ -27,28 +30,18 @@ export function InsightsScreen({ navigation }) {
           onDrill={() => showDrillFor(navigation, insight)}
         />
       ))}
-      {watching.length > 0 && (
+      {whole && (
         <>
-          <Caption>{t('insights.watching')}</Caption>
+          <StillWatching history={history} insights={insights} />
           <Tile flush>
-            {watching.map((watch) => (
-              <Row
-                key={watch.type}
-                testID={`watching-${watch.type}`}
-                iconColor="quiet"
-                {...describeWatch(t, watch)}
-              />
-            ))}
+            <Row
+              icon="bullseye-arrow"
+              title={t('drills.title')}
+              onPress={() => navigation.navigate('Drills')}
+            />
           </Tile>
         </>
       )}
-      <Tile flush>
-        <Row
-          icon="bullseye-arrow"
-          title={t('drills.title')}
-          onPress={() => navigation.navigate('Drills')}
-        />
-      </Tile>
     </Screen>
   );
 }
