@@ -141,6 +141,17 @@ test('a reset whose removals failed is finished before anything new is saved', a
   expect([...storage.values.keys()]).toEqual(['penalties:root']);
 });
 
+test('a root that landed unconfirmed, and was not repaired, is not taken for a second tab’s', async () => {
+  const [{ step, values, after }] = await rehearse([redux.startSession({ pressure: false })]);
+  const fault = { nth: 2, landed: true, lasting: true };
+  const { store, storage, heal } = await storeFailingAt(values, fault);
+  expect(await store.dispatch(step)).toBe(false);
+  expect(contentOf(storage)).not.toEqual(values);
+  heal();
+  expect(await store.dispatch(step)).toBe(true);
+  expect(await onDisk(contentOf(storage))).toBe(after);
+});
+
 describe.each([
   ['storage that reads back what landed', false],
   ['storage that reads back the last write, landed or not, as iOS does', true],
