@@ -13,6 +13,10 @@ export class StorageProblem extends Error {
   }
 }
 
+export function damaged(cause) {
+  throw new StorageProblem('damaged', cause);
+}
+
 // No platform gives this a code. Browsers say "quota", Android's SQLite "disk is full", and iOS
 // "out of space" or "No space left".
 export const isFull = (error) =>

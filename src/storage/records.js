@@ -1,5 +1,5 @@
 import { dayOf } from '../clock';
-import { StorageProblem } from './problems';
+import { damaged } from './problems';
 import { countRows, packRows, unpackRows } from './rows';
 
 // How shots and finished sessions become rows. Ids are stored less their row number, which makes
@@ -28,12 +28,8 @@ const KINDS = Array.from({ length: 240 }, (_, kind) => ({
   drill: kind >= 120,
 }));
 
-function noSuchKind() {
-  throw new StorageProblem('damaged');
-}
-
 function shotFromRow(row, index) {
-  const { zone, outcome, timedOut, pressure, drill } = KINDS[row[4]] ?? noSuchKind();
+  const { zone, outcome, timedOut, pressure, drill } = KINDS[row[4]] ?? damaged();
   return {
     id: `${row[0] + index}`,
     sessionId: `${row[1]}`,
@@ -62,7 +58,7 @@ export function skimShots(page) {
   const days = Array(page.count);
   const skim = (row, index) => {
     days[index] = dayOf(row[2] * 1000, row[3]);
-    return KINDS[row[4]] ?? noSuchKind();
+    return KINDS[row[4]] ?? damaged();
   };
   return { shots: page.count === 0 ? [] : unpackRows(page.text, skim), days };
 }
@@ -73,7 +69,7 @@ function readDrillIds(text) {
   try {
     return [null, ...JSON.parse(text.slice(0, text.indexOf('\t')))];
   } catch (error) {
-    throw new StorageProblem('damaged', error);
+    damaged(error);
   }
 }
 
@@ -100,7 +96,7 @@ export const sessionCodec = {
     const drillIds = readDrillIds(text);
     const fromRow = (row, index) => {
       const drillId = drillIds[Math.floor(row[4] / 2)];
-      if (drillId === undefined) throw new StorageProblem('damaged');
+      if (drillId === undefined) damaged();
       return {
         id: `${row[0] + index}`,
         startedAt: row[1] * 1000,

@@ -1,4 +1,4 @@
-import { StorageProblem } from './problems';
+import { damaged } from './problems';
 
 // Packs rows of up to six integers as printable text: the number of rows, then for each row one
 // character that says which columns differ from the row above, and each of those differences.
@@ -50,10 +50,6 @@ export function packRows(items, toRow) {
 const CHANGED = CHARACTERS.map((_, bits) => [...NO_ROW.keys()].filter((at) => bits & (1 << at)));
 const MORE_CODE = FIRST_CODE + MORE;
 const ONLY_CHARACTERS = /^[?-~]+$/;
-
-function damaged() {
-  throw new StorageProblem('damaged');
-}
 
 /** Reads the number at `cursor.at`, and moves the cursor past it. */
 function readNumber(text, cursor) {
