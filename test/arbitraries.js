@@ -7,7 +7,7 @@ import { recordsFrom } from './shots';
 export const seeded = (numRuns) => ({ seed: 20270106, numRuns });
 
 /**
- * Shot records from a player with habits of their own: up to several pages of them, on days in no
+ * Shot records from a player with habits of their own: up to hundreds of them, on days in no
  * particular order, some in the future, logged in several time zones.
  */
 export const anyShots = fc
@@ -20,6 +20,7 @@ export const anyShots = fc
     const random = randomFrom(seed);
     const favourite = 1 + Math.floor(random() * 9);
     const [habit, nerves, slump] = [random() * 0.8, random() * 0.4, random() * 0.4];
+    const withKeeper = pickFrom(random, [1, 1, 0.5, 0]);
     return recordsFrom(
       Array.from({ length }, () => {
         const pressure = random() < 0.35;
@@ -33,7 +34,8 @@ export const anyShots = fc
           utcOffset: pickFrom(random, [0, 0, 0, 330, -480]),
           zone: timedOut && random() < 0.5 ? null : aimed,
           outcome: timedOut ? 'miss' : outcome,
-          drill: random() < 0.3,
+          drillId: random() < 0.3 ? 'zones-four-corners' : null,
+          keeper: random() < withKeeper,
           pressure,
           timedOut,
         };

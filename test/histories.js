@@ -45,13 +45,14 @@ const iso = (ms) => new Date(ms).toISOString();
 function sessionFrom(
   start,
   shots,
-  { stepMs = 10_000, open = false, pressure = false, drillId = null },
+  { stepMs = 10_000, open = false, pressure = false, drillId = null, ...more },
 ) {
   return {
     startedAt: iso(start),
     endedAt: open ? null : iso(start + (shots.length + 1) * stepMs),
     drillId,
     pressure,
+    ...more,
     shots: shots.map((shot, index) => ({ takenAt: iso(start + (index + 1) * stepMs), ...shot })),
   };
 }
@@ -75,35 +76,26 @@ function randomShot(random, pressure) {
   return { zone, outcome: random() < chance ? 'goal' : lost, responseMs };
 }
 
-const SHAPES = {
-  // Twenty shots a day, every day.
-  regular: { size: 20, gapMs: DAY_MS, stepMs: 30_000 },
-  // One session that is still open.
-  endless: { size: Infinity, gapMs: 0, stepMs: 20_000 },
-  // A session for every shot, one an hour.
-  singles: { size: 1, gapMs: 3_600_000, stepMs: 10_000 },
-};
-export const SHAPE_NAMES = Object.keys(SHAPES);
+const STEP_MS = 30_000;
 
-/** A history of `shots` shots that ends shortly before `now`. */
-export function randomHistory({ shots, seed = 1, shape = 'regular', now = NOW }) {
+/**
+ * A history of `shots` shots, a session a day up to shortly before `now`. A session has
+ * `sessionLength` shots, or else 5 to 50, and a third are at an empty goal.
+ */
+export function randomHistory({ shots, seed = 1, sessionLength, now = NOW }) {
   const random = randomFrom(seed);
-  const { gapMs, stepMs } = SHAPES[shape];
-  const size = Math.min(SHAPES[shape].size, shots);
-  const count = Math.ceil(shots / size);
-  const lastStart = Date.parse(now) - (size + 2) * stepMs;
-  const sessions = Array.from({ length: count }, (_, index) => {
-    const open = shape === 'endless';
-    const pressure = !open && index % 4 === 1;
+  const lengths = [];
+  for (let left = shots; left > 0; left -= lengths.at(-1)) {
+    lengths.push(Math.min(left, sessionLength ?? 5 + Math.floor(random() * 46)));
+  }
+  const lastStart = Date.parse(now) - (lengths.at(-1) + 2) * STEP_MS;
+  const sessions = lengths.map((length, index) => {
+    const pressure = index % 4 === 1;
     const drillId = index % 5 === 2 && !pressure ? 'zones-four-corners' : null;
-    const length = Math.min(size, shots - index * size);
     const taken = Array.from({ length }, () => randomShot(random, pressure));
-    return sessionFrom(lastStart - (count - 1 - index) * gapMs, taken, {
-      stepMs,
-      open,
-      pressure,
-      drillId,
-    });
+    const start = lastStart - (lengths.length - 1 - index) * DAY_MS;
+    const keeper = index % 3 !== 2;
+    return sessionFrom(start, taken, { stepMs: STEP_MS, pressure, drillId, keeper });
   });
   return historyWith(sessions);
 }

@@ -24,6 +24,9 @@ export function inDays(shots, today, length, back = 0) {
 export const inMode = (shots, mode) =>
   shots.filter(({ pressure }) => mode === 'all' || pressure === (mode === 'pressure'));
 
+export const against = (shots, option) =>
+  shots.filter(({ keeper }) => option === 'all' || keeper === (option === 'keeper'));
+
 export const BANDS = {
   left: [1, 4, 7],
   center: [2, 5, 8],
@@ -49,8 +52,15 @@ export const summary = (shots) => ({
   zones: ZONES.map((zone) => ({ zone, ...count(inZones(shots, [zone])) })),
 });
 
+/** By day, then in logging order. */
+export const inOrder = (shots) =>
+  [...shots].sort((a, b) => dateOf(a).localeCompare(dateOf(b)) || a.id - b.id);
+
+/** The ids that the specification's four rules give. */
 export function insightIds(shots, today) {
-  const last = shots.slice(-30);
+  const last = inOrder(shots)
+    .filter((shot) => dateOf(shot) <= daysBefore(today, -1))
+    .slice(-30);
   const drops = (worse, better) =>
     worse.length >= 10 &&
     better.length >= 10 &&

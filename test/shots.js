@@ -1,27 +1,47 @@
 import { dayOf } from '../src/clock';
-import { historyOf } from '../src/redux/history';
-import { shotLog } from '../src/storage';
+import { historyOf } from '../src/coach/history';
+import { createSession, createShot } from '../src/records';
 import { DAY_MS, NOW } from './histories';
 
 export const TODAY = dayOf(Date.parse(NOW), 0);
 
-/** Whole shot records from parts of them. `daysAgo` counts back from NOW. */
+const SESSION_FIELDS = ['pressure', 'keeper', 'drillId', 'subjectId'];
+const USUAL = { utcOffset: 0, timedOut: false, pressure: false, keeper: true };
+
+/**
+ * Flat shots, each with its session's fields, from parts of them. `daysAgo` counts back from NOW.
+ * This is what test/naive.js reads.
+ */
 export const recordsFrom = (shots) =>
   shots.map(({ daysAgo = 0, ...shot }, index) => ({
     id: String(index + 1),
-    sessionId: '1',
     takenAt: Date.parse(NOW) - daysAgo * DAY_MS,
-    utcOffset: 0,
-    timedOut: false,
-    pressure: false,
-    drill: false,
-    responseMs: null,
+    drillId: null,
+    subjectId: null,
+    ...USUAL,
     ...shot,
   }));
 
-const logFrom = (shots) => recordsFrom(shots).reduce(shotLog.append, shotLog.empty);
+/** Finished sessions from flat shots. A new one starts where the time or a session's field changes. */
+export function sessionsFrom(shots) {
+  const sessions = [];
+  for (const record of recordsFrom(shots)) {
+    const { id, takenAt, utcOffset } = record;
+    const fields = Object.fromEntries(SESSION_FIELDS.map((name) => [name, record[name]]));
+    const latest = sessions.at(-1);
+    const continues =
+      latest?.startedAt === takenAt &&
+      SESSION_FIELDS.every((name) => latest[name] === fields[name]);
+    if (!continues) {
+      const session = createSession(String(sessions.length + 1), takenAt, utcOffset);
+      sessions.push({ ...session, ...fields, endedAt: takenAt });
+    }
+    sessions.at(-1).shots.push(createShot(id, takenAt, utcOffset, record));
+  }
+  return sessions;
+}
 
-/** The history that the coach reads, by way of a real paged log. */
-export const historyFrom = (shots) => historyOf(logFrom(shots));
+/** The history that the coach reads, from flat shots. */
+export const historyFrom = (shots) => historyOf(sessionsFrom(shots));
 
 export const withAll = (fields, shots) => shots.map((shot) => ({ ...shot, ...fields }));

@@ -1,27 +1,71 @@
-import { quarterOf } from './digest';
-import { scoreOf, sumTallies } from './tally';
+import { bisector } from 'd3-array';
 
-/**
- * The player's shots as the rules see them, from the digest of them all. `order` reads the shots by
- * their position in logging order: { count, slice(from, to), tally(from, to), positionAfter(shotId) }.
- *
- * A rule that looks at every day works each of `quarters` out once, and keeps the answer with it.
- */
-export function createHistory({ total, run, quarters }, order) {
-  const tallyOn = (day) => quarters.get(quarterOf(day))?.get(day);
-  return {
-    ...order,
-    total,
-    quarters,
-    bestRun: run.best,
-    scoreOn: (day, mode) => scoreOf(tallyOn(day), mode),
-    tallyOfDays: (days) => sumTallies(days.map(tallyOn)),
-  };
+import { dayOf } from '../clock';
+import { byId } from '../records';
+
+// A session day is { day, session, shots }: the shots that one session had on one day. Nearly every
+// session has just one. A history is a list of them, by day and then by session.
+
+/** A session's days, earliest first. A session with no shots has none. */
+export function splitByDay(session) {
+  const { shots } = session;
+  const days = shots.map(({ takenAt, utcOffset }) => dayOf(takenAt, utcOffset));
+  if (days.length > 0 && days.every((day) => day === days[0])) {
+    return [{ day: days[0], session, shots }];
+  }
+  return [...new Set(days)]
+    .sort((a, b) => a - b)
+    .map((day) => ({ day, session, shots: shots.filter((_, index) => days[index] === day) }));
 }
 
-/** The `length` days that end on `lastDay`, oldest first. */
-export function daysUpTo(lastDay, length) {
+export const inHistoryOrder = (a, b) => a.day - b.day || byId(a.session, b.session);
+
+export const historyOf = (sessions) => sessions.flatMap(splitByDay).sort(inHistoryOrder);
+
+const byDay = bisector(({ day }) => day);
+
+/** The part of a history from `firstDay` to `lastDay`, both included. */
+export const between = (history, firstDay, lastDay) =>
+  history.slice(byDay.left(history, firstDay), byDay.right(history, lastDay));
+
+/** The `length` days that end on `lastDay`. */
+export const inLastDays = (history, lastDay, length) =>
+  between(history, lastDay - length + 1, lastDay);
+
+/** A traveller may have logged tomorrow already. Anything later came from a wrong clock. */
+export const lastBelievableDay = (today) => today + 1;
+
+export const withoutFuture = (history, today) =>
+  between(history, -Infinity, lastBelievableDay(today));
+
+export const countAttempts = (history) => history.reduce((sum, { shots }) => sum + shots.length, 0);
+
+/** Each day that has shots, as { day, sessionDays }, earliest first. */
+export function groupByDay(history) {
   const days = [];
-  for (let day = lastDay - length + 1; day <= lastDay; day += 1) days.push(day);
+  for (const sessionDay of history) {
+    const latest = days[days.length - 1];
+    if (latest?.day === sessionDay.day) latest.sessionDays.push(sessionDay);
+    else days.push({ day: sessionDay.day, sessionDays: [sessionDay] });
+  }
   return days;
+}
+
+/** Every shot as { day, session, shot }, by day and then in logging order. */
+export const listShots = (history) =>
+  groupByDay(history).flatMap(({ day, sessionDays }) => {
+    const listed = sessionDays.flatMap(({ session, shots }) =>
+      shots.map((shot) => ({ day, session, shot })),
+    );
+    return sessionDays.length > 1 ? listed.sort((a, b) => byId(a.shot, b.shot)) : listed;
+  });
+
+/** The last `count` of listShots(history), or all of them if there are fewer. */
+export function listLastShots(history, count) {
+  let firstDay = Infinity;
+  for (let index = history.length - 1, found = 0; index >= 0 && found < count; index -= 1) {
+    found += history[index].shots.length;
+    firstDay = history[index].day;
+  }
+  return listShots(between(history, firstDay, Infinity)).slice(-count);
 }

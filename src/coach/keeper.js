@@ -1,28 +1,31 @@
+import { listLastShots, withoutFuture } from './history';
 import { percent } from './numbers';
 import { DIRECTIONS, directionOf } from './zones';
 
 export const KEEPER_MEMORY = 30;
-const KEEPER_NEEDS = 20;
-export const KEEPER_LIMIT = 60;
+const SHOTS_NEEDED = 20;
+const PREDICTABLE_SHARE = 60;
 
 /**
  * What a keeper who had watched the last 30 shots would know: the commonest direction, and how many
- * shots a dive that way would meet. A shot with no zone counts in the total and in no direction.
+ * shots went that way. A shot with no zone counts in the total and in no direction.
  */
-export function keeperView(history) {
-  const shots = history.slice(Math.max(0, history.count - KEEPER_MEMORY), history.count);
-  const directions = shots.map(({ zone }) => (zone === null ? null : directionOf(zone)));
-  const counts = DIRECTIONS.map((direction) => directions.filter((d) => d === direction).length);
-  const met = Math.max(...counts);
-  const share = percent(met, shots.length);
+export function keeperView(history, today) {
+  const lastShots = listLastShots(withoutFuture(history, today), KEEPER_MEMORY);
+  const directions = lastShots.map(({ shot }) => shot.zone && directionOf(shot.zone));
+  const counts = DIRECTIONS.map((band) => directions.filter((other) => other === band).length);
+  const hits = Math.max(...counts);
+  const shots = lastShots.length;
+  const share = percent(hits, shots);
   return {
     directions,
-    direction: met > 0 ? DIRECTIONS[counts.indexOf(met)] : null,
-    met,
-    shots: shots.length,
+    direction: hits > 0 ? DIRECTIONS[counts.indexOf(hits)] : null,
+    hits,
+    shots,
     share,
-    drillShots: shots.filter((shot) => shot.drill).length,
-    shotsNeeded: Math.max(0, KEEPER_NEEDS - shots.length),
-    readable: shots.length >= KEEPER_NEEDS && share > KEEPER_LIMIT,
+    pointsOverLimit: share - PREDICTABLE_SHARE,
+    drillShots: lastShots.filter(({ session }) => session.drillId !== null).length,
+    shotsNeeded: Math.max(0, SHOTS_NEEDED - shots),
+    isPredictable: shots >= SHOTS_NEEDED && share > PREDICTABLE_SHARE,
   };
 }

@@ -9,14 +9,16 @@ export const PROFILE_NUMBERS = {
   pressureSeconds: { min: 3, max: 15, initial: 5 },
 };
 
-// The zeros of the Arabic, Persian, Devanagari, Bengali and full-width digits, which number pads
-// in those languages type.
-const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xff10];
+const ANY_DIGIT = /\p{Nd}/u;
 
+// Unicode keeps each script's digits together, from zero to nine, so a digit's value is the number
+// of digits straight before it. Some sets of ten follow one another, hence the remainder.
 function toAsciiDigit(character) {
-  const code = character.charCodeAt(0);
-  const zero = ZEROS.find((candidate) => code >= candidate && code <= candidate + 9);
-  return zero === undefined ? character : String(code - zero);
+  if (!ANY_DIGIT.test(character)) return character;
+  const code = character.codePointAt(0);
+  let digitsBefore = 0;
+  while (ANY_DIGIT.test(String.fromCodePoint(code - digitsBefore - 1))) digitsBefore += 1;
+  return String(digitsBefore % 10);
 }
 
 /** The whole number typed for one of PROFILE_NUMBERS, or null if it is anything else. */

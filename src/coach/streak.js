@@ -1,31 +1,40 @@
-import { weakMapMemoize } from 'reselect';
-
 import { weekOf } from '../clock';
-import { WEEKS_A_QUARTER, quarterOfWeek } from './digest';
+import { withoutFuture } from './history';
 
-export const DAYS_A_WEEK = 3;
+export const TRAINING_DAYS_NEEDED_A_WEEK = 3;
 
-const placeOf = (week) => week - quarterOfWeek(week) * WEEKS_A_QUARTER;
+/** For each week that has shots, earliest first, how many of its days do. */
+function countDaysByWeek(history) {
+  const daysByWeek = new Map();
+  history.forEach(({ day }, index) => {
+    if (day === history[index - 1]?.day) return;
+    daysByWeek.set(weekOf(day), (daysByWeek.get(weekOf(day)) ?? 0) + 1);
+  });
+  return daysByWeek;
+}
 
-/** For each week of a quarter, how many days had shots, and whether that is enough. */
-const weeksIn = weakMapMemoize((quarter) => {
-  const days = Array(WEEKS_A_QUARTER).fill(0);
-  quarter?.forEach((_, day) => (days[placeOf(weekOf(day))] += 1));
-  return { days, kept: days.map((count) => count >= DAYS_A_WEEK) };
-});
+/** For each week with enough days, the length of the streak that ends with it. */
+function streakLengths(daysByWeek) {
+  const lengths = new Map();
+  daysByWeek.forEach((days, week) => {
+    if (days >= TRAINING_DAYS_NEEDED_A_WEEK) lengths.set(week, (lengths.get(week - 1) ?? 0) + 1);
+  });
+  return lengths;
+}
 
 /**
  * Weeks in a row, Monday to Sunday, with shots on three days or more. The current week counts once
  * it has its three days, and breaks nothing before that.
  */
-export function streakOf({ quarters }, today) {
-  const weeksAround = (week) => weeksIn(quarters.get(quarterOfWeek(week)));
+export function streakOf(history, today) {
+  const daysByWeek = countDaysByWeek(withoutFuture(history, today));
+  const lengths = streakLengths(daysByWeek);
   const thisWeek = weekOf(today);
-  const daysThisWeek = weeksAround(thisWeek).days[placeOf(thisWeek)];
-  const lastWeek = daysThisWeek >= DAYS_A_WEEK ? thisWeek : thisWeek - 1;
-  // Back a quarter at a time, to the first week that broke it.
-  for (let week = lastWeek; ; week -= placeOf(week) + 1) {
-    const broken = weeksAround(week).kept.lastIndexOf(false, placeOf(week));
-    if (broken >= 0) return { weeks: lastWeek - week + placeOf(week) - broken, daysThisWeek };
-  }
+  return {
+    weeks: lengths.get(thisWeek) ?? lengths.get(thisWeek - 1) ?? 0,
+    daysThisWeek: daysByWeek.get(thisWeek) ?? 0,
+  };
 }
+
+export const longestStreak = (history) =>
+  Math.max(0, ...streakLengths(countDaysByWeek(history)).values());

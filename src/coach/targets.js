@@ -1,36 +1,45 @@
-import { weakMapMemoize } from 'reselect';
+import { between, countAttempts, groupByDay } from './history';
 
-import { scoreOf } from './tally';
+// A profile's `targetChanges` are { fromDay, target }, earliest first. The first also covers the
+// days before it.
 
-/** How many days on target the milestone asks for. Nothing else looks at an earlier target. */
-export const TARGET_DAYS = 7;
-const MOST_PAST_TARGETS = 100;
+// They are stored with the profile, which has to stay small.
+const MOST_TARGET_CHANGES = 100;
 
-const targetOn = (profile, day) =>
-  profile.pastTargets.find((past) => day < past.untilDay)?.target ?? profile.dailyTarget;
+const targetOn = ({ targetChanges }, day) =>
+  (targetChanges.findLast(({ fromDay }) => fromDay <= day) ?? targetChanges[0]).target;
 
-const onTargetIn = weakMapMemoize((quarter, profile) => {
-  let days = 0;
-  quarter.forEach((tally, day) => (days += scoreOf(tally).shots >= targetOn(profile, day) ? 1 : 0));
-  return days;
-});
+/** Each day that has shots, as { day, shots, isOnTarget } against the target in force on it. */
+export const listTrainingDays = (history, profile) =>
+  groupByDay(history).map(({ day, sessionDays }) => {
+    const shots = countAttempts(sessionDays);
+    return { day, shots, isOnTarget: shots >= targetOn(profile, day) };
+  });
 
-/** How many days reached the daily target that was in force on them. */
-export const daysOnTarget = ({ quarters }, profile) =>
-  [...quarters.values()].reduce((days, quarter) => days + onTargetIn(quarter, profile), 0);
+/** Drops the oldest change under which no shot was taken, or failing that the oldest of all. */
+function withoutOneChange(changes, history) {
+  const unused = changes.findIndex(
+    ({ fromDay }, index) =>
+      index > 0 &&
+      index < changes.length - 1 &&
+      between(history, fromDay, changes[index + 1].fromDay - 1).length === 0,
+  );
+  return changes.filter((_, index) => index !== Math.max(0, unused));
+}
 
 /**
- * The profile's past targets, kept to a bounded number: the oldest two neighbours that can become
- * one, at the higher target, without costing the milestone a day.
+ * The target changes, made to say that the profile's daily target is in force today. Run at every
+ * shot as well as at a change, it also puts right a change that was dated by a wrong clock.
  */
-export function trimmedPastTargets(history, profile) {
-  const all = profile.pastTargets;
-  if (all.length <= MOST_PAST_TARGETS) return all;
-  const earned = Math.min(daysOnTarget(history, profile), TARGET_DAYS);
-  for (let index = 0; ; index += 1) {
-    const [early, late] = all.slice(index, index + 2);
-    const joined = { ...late, target: Math.max(early.target, late.target) };
-    const pastTargets = [...all.slice(0, index), joined, ...all.slice(index + 2)];
-    if (daysOnTarget(history, { ...profile, pastTargets }) >= earned) return pastTargets;
-  }
+export function targetChangesAsOf(today, profile, history) {
+  const { targetChanges, dailyTarget: target } = profile;
+  if (targetOn(profile, today) === target) return targetChanges;
+  // Back-dated shots keep the first target, even if it is changed on its first day.
+  const [first] = targetChanges;
+  const changes = [
+    { ...first, fromDay: Math.min(first.fromDay, today - 1) },
+    ...targetChanges.slice(1).filter(({ fromDay }) => fromDay !== today),
+    { fromDay: today, target },
+  ].sort((a, b) => a.fromDay - b.fromDay);
+  return changes.length > MOST_TARGET_CHANGES ? withoutOneChange(changes, history) : changes;
 }

@@ -1,8 +1,9 @@
-import { TARGET_DAYS, daysOnTarget } from '../targets';
+import { listTrainingDays } from '../targets';
 
 export default {
   key: 'daily_goal_7',
   icon: 'calendar-check',
-  needed: TARGET_DAYS,
-  progress: ({ history, profile }) => daysOnTarget(history, profile),
+  needed: 7,
+  progress: ({ history, profile }) =>
+    listTrainingDays(history, profile).filter(({ isOnTarget }) => isOnTarget).length,
 };

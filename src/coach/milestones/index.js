@@ -1,3 +1,5 @@
+import { bisector, range } from 'd3-array';
+
 import allLessons from './allLessons';
 import allZones from './allZones';
 import dailyGoal from './dailyGoal';
@@ -6,6 +8,8 @@ import pressureGoals from './pressureGoals';
 import shotCount from './shotCount';
 import weeklyStreak from './weeklyStreak';
 
+// What each milestone provides is set out in docs/extending.md. A `player` is
+// { history, profile, lessonReads, today }.
 export const MILESTONES = [
   ...shotCount,
   goalRun,
@@ -16,10 +20,34 @@ export const MILESTONES = [
   allLessons,
 ];
 
-/** Keys of the locked milestones that `player`, { history, profile, today, lessonReads }, meets. */
-export function newlyEarned(player, unlocks) {
-  return MILESTONES.filter(
-    ({ key, needed, progress }) =>
-      !unlocks.some((unlock) => unlock.key === key) && progress(player) >= needed,
-  ).map(({ key }) => key);
+const lockedOf = (unlocks) =>
+  MILESTONES.filter(({ key }) => !unlocks.some((unlock) => unlock.key === key));
+
+/** Keys of the locked milestones that are now met. `change` is the { shot, day } just set, if any. */
+export const findNewMilestones = (player, unlocks, change) =>
+  lockedOf(unlocks)
+    .filter(
+      ({ canBeUnlockedBy }) => !canBeUnlockedBy || (change && canBeUnlockedBy(change, player)),
+    )
+    .filter(({ needed, progress }) => progress(player) >= needed)
+    .map(({ key }) => key);
+
+/** For unlocks that were lost: each locked milestone that is met, and the shot that dates it. */
+export function findPastMilestones(player, unlocks) {
+  const { history } = player;
+  return lockedOf(unlocks)
+    .filter(({ needed, progress }) => progress(player) >= needed)
+    .map(({ key, needed, progress }) => {
+      const progressBy = (index) => progress({ ...player, history: history.slice(0, index + 1) });
+      const index = bisector(progressBy).left(range(history.length), needed);
+      return { key, shot: history[index]?.shots.at(-1) };
+    });
 }
+
+/** Every milestone, with its `unlock` or null, and how far it has been `reached`. */
+export const describeMilestones = (player, unlocks) =>
+  MILESTONES.map(({ key, icon, needed, progress, shownProgress = progress }) => {
+    const unlock = unlocks.find((candidate) => candidate.key === key) ?? null;
+    const reached = unlock ? needed : Math.min(shownProgress(player), needed - 1);
+    return { key, icon, needed, unlock, reached };
+  });

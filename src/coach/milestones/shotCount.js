@@ -1,8 +1,10 @@
+import { countAttempts } from '../history';
+
 const shotCount = (key, needed, icon) => ({
   key,
   icon,
   needed,
-  progress: ({ history }) => history.count,
+  progress: ({ history }) => countAttempts(history),
 });
 
 export default [

@@ -1,8 +1,10 @@
-import { streakOf } from '../streak';
+import { longestStreak, streakOf } from '../streak';
 
 export default {
   key: 'streak_4',
   icon: 'fire',
   needed: 4,
-  progress: ({ history, today }) => streakOf(history, today).weeks,
+  // A session logged afterwards can complete a streak that has since ended.
+  progress: ({ history }) => longestStreak(history),
+  shownProgress: ({ history, today }) => streakOf(history, today).weeks,
 };

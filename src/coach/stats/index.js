@@ -1,0 +1,2 @@
+export { spreadOf } from './spread';
+export { trendOf } from './trend';

@@ -1,0 +1,56 @@
+// Every stored field is declared here, with its value when nothing says otherwise. Storage keeps
+// whatever differs from these, so a new field needs no code there.
+//
+// A time is epoch milliseconds, cut to the second, and `utcOffset` is minutes east of UTC.
+
+export const OUTCOMES = ['goal', 'saved', 'miss'];
+
+/** The spec's Shot. Its session owns it, and so says whether it was under pressure. */
+export const createShot = (id, takenAt, utcOffset, { zone, outcome, timedOut }) => ({
+  id,
+  takenAt,
+  utcOffset,
+  zone,
+  outcome,
+  timedOut,
+  responseMs: null,
+});
+
+/** The spec's Session. It is open while `endedAt` is null. */
+export const createSession = (id, startedAt, utcOffset) => ({
+  id,
+  startedAt,
+  utcOffset,
+  endedAt: null,
+  drillId: null,
+  pressure: false,
+  // False at an empty goal, where the outcome 'saved' means "wrong zone".
+  keeper: true,
+  // What its drill was done for, in the form of an insight's id, such as 'weak_zone-3'.
+  subjectId: null,
+  // The zones that a rehearsal calls, in place of a drill's own.
+  targetZones: null,
+  // The player chose "Keep going" when the drill was complete.
+  keptGoing: false,
+  // Logged on a later day, so its time of day is not known.
+  loggedAfterwards: false,
+  // In logging order, which is the order of their ids.
+  shots: [],
+});
+
+/** Stands for a drill whose id was lost with damaged data. */
+export const UNKNOWN_DRILL_ID = 'unknown';
+
+/** All that is stored. Each slice's file in src/redux/ describes its part. */
+export const EMPTY_DATA = {
+  profile: null,
+  insights: { known: [], shotsChangedOn: null },
+  closedFollowUps: {},
+  milestones: [],
+  lessonReads: [],
+  lastIds: { session: 0, shot: 0 },
+  openSession: null,
+  finishedSessions: [],
+};
+
+export const byId = (a, b) => a.id - b.id;
