@@ -32,6 +32,9 @@ export const dayOf = (at, utcOffset) => Math.floor((at + utcOffset * MINUTE_MS) 
 
 export const dayOfMoment = ({ at, utcOffset }) => dayOf(at, utcOffset);
 
+/** The same local time of day as `at`, on another day. */
+export const onDay = (day, at, utcOffset) => at + (day - dayOf(at, utcOffset)) * DAY_MS;
+
 export function msUntilMidnight(moment) {
   return (dayOfMoment(moment) + 1) * DAY_MS - moment.at - moment.utcOffset * MINUTE_MS;
 }

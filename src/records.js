@@ -41,15 +41,25 @@ export const createSession = (id, startedAt, utcOffset) => ({
 /** Stands for a drill whose id was lost with damaged data. */
 export const UNKNOWN_DRILL_ID = 'unknown';
 
-/** All that is stored. Each slice's file in src/redux/ describes its part. */
+/** All that is stored. */
 export const EMPTY_DATA = {
+  // After onboarding, the spec's Profile with `targetChanges` (see coach/targets.js).
   profile: null,
+  // `known` holds { id, createdAt, dismissed }; the rest of an insight is worked out from the shots.
+  // `shotsChangedOn` is the day that the shots changed, while that change awaits a review.
   insights: { known: [], shotsChangedOn: null },
+  // For each "Working on" card that was closed, the highest session id at the time.
   closedFollowUps: {},
+  // { key, unlockedAt, utcOffset, sessionId }. The session, if any, shows it on its summary.
   milestones: [],
+  // { lessonId, readAt }
   lessonReads: [],
+  // What a new session starts with.
+  lastKeeperChoice: true,
+  // An id is never used twice, so nothing that refers to a deleted record finds another.
   lastIds: { session: 0, shot: 0 },
   openSession: null,
+  // In the order of their ids.
   finishedSessions: [],
 };
 

@@ -42,21 +42,39 @@ export function slowStorage(initial, delayMs) {
   });
 }
 
-const MEGABYTE = 1024 * 1024;
+const sizeOf = (entries) =>
+  entries.reduce((sum, [key, value]) => sum + key.length + value.length, 0);
 
-/** Like Android's: it cannot read back a value over 1 MB, and holds 6 MB in all. */
-export function androidStorage(initial) {
+/** Holds `initial` and has room for `room` more characters. */
+export function nearlyFullStorage(initial, room = 0) {
   const memory = memoryStorage(initial);
+  const capacity = sizeOf(Object.entries(initial)) + room;
   return intercepted(memory, ({ method, key, value }, perform) => {
-    const stored = memory.values.get(key);
-    if (method === 'getItem' && stored?.length > MEGABYTE) {
-      throw new Error('Row too big to fit into CursorWindow');
-    }
-    if (method === 'setItem') {
-      const others = [...memory.values].filter(([other]) => other !== key);
-      const size = [...others, [key, value]].reduce((sum, [k, v]) => sum + k.length + v.length, 0);
-      if (size > 6 * MEGABYTE) throw new Error('database or disk is full (code 13 SQLITE_FULL)');
+    const others = [...memory.values].filter(([other]) => other !== key);
+    if (method === 'setItem' && sizeOf([...others, [key, value]]) > capacity) {
+      throw new Error('database or disk is full (code 13 SQLITE_FULL)');
     }
     return perform();
   });
+}
+
+/** Throws on reading each key for which `storage.isUnreadable(key)` holds. */
+export function storageWithFailingReads(initial, isUnreadable) {
+  const storage = intercepted(memoryStorage(initial), ({ method, key }, perform) => {
+    if (method === 'getItem' && storage.isUnreadable(key)) throw new Error('The read failed');
+    return perform();
+  });
+  return Object.assign(storage, { isUnreadable });
+}
+
+/** Once `arm()` is called, its `nth` call from then fails, and each later one if `lasting`. */
+export function faultyStorage(initial, { nth, landed, lasting }) {
+  let calls = -Infinity;
+  const storage = intercepted(memoryStorage(initial), async (_call, perform) => {
+    calls += 1;
+    if (calls < nth || (calls > nth && !lasting)) return perform();
+    if (calls === nth && landed) await perform();
+    throw new Error('Injected fault');
+  });
+  return Object.assign(storage, { arm: () => (calls = 0), heal: () => (calls = -Infinity) });
 }

@@ -1,6 +1,7 @@
 import { parseMoment } from '../src/clock';
 import { createStore, selectStatus } from '../src/redux';
-import { sessionLog, shotLog } from '../src/storage';
+import * as changes from '../src/redux/changes';
+import { thunkOf } from '../src/redux/thunks';
 import { NOW } from './histories';
 
 /** A clock that stands still until `set` moves it to another time, UTC offset and all. */
@@ -9,23 +10,31 @@ export function testClock(iso = NOW) {
   return { now: () => moment, set: (next) => (moment = parseMoment(next)) };
 }
 
-/** The real store over `storage`, once it has finished trying to read it. */
-export function openStore(storage, { clock = testClock(), track = () => {} } = {}) {
+/** The real store over `storage`, once it has tried to read it and to store any migration. */
+export async function openStore(storage, { clock = testClock(), track = () => {} } = {}) {
   const store = createStore({ storage, clock, track });
-  return new Promise((resolve) => {
+  await new Promise((resolve) => {
     const stop = store.subscribe(() => {
-      if (selectStatus(store.getState()) === 'loading') return;
-      stop();
-      resolve(store);
+      if (selectStatus(store.getState()) !== 'loading') resolve(stop());
     });
   });
+  await store.dispatch((_dispatch, _getState, { inTurn }) => inTurn(() => {}));
+  return store;
 }
 
-/** Stored data as plain records, whatever pages they are in. */
-const recordsIn = ({ shots, sessions, ...rest }) => ({
-  ...rest,
-  shots: shotLog.slice(shots, 0, Infinity),
-  sessions: sessionLog.slice(sessions, 0, Infinity),
-});
+// These go straight to storage, past shot entry, and resolve to whether they were stored.
+export const storeShot = thunkOf(changes.logShot);
+export const storeUndo = thunkOf(changes.undoShot);
+export const storeStart = thunkOf(changes.startSession);
+export const storeEnd = thunkOf(changes.endSession);
 
-export const recordsShown = (store) => recordsIn(store.getState().saved);
+export const dataIn = (store) => store.getState().stored;
+
+export const sessionsIn = ({ finishedSessions, openSession }) =>
+  openSession ? [...finishedSessions, openSession] : finishedSessions;
+
+/** Every shot, with the fields that it takes from its session. */
+export const shotsIn = (store) =>
+  sessionsIn(dataIn(store)).flatMap(({ id: sessionId, pressure, keeper, shots }) =>
+    shots.map((shot) => ({ ...shot, sessionId, pressure, keeper })),
+  );

@@ -13,8 +13,9 @@ export const EMPTY_ENTRY = {
   lastOutcomeMs: null,
   // null, or { startedMs, seconds }.
   countdown: null,
-  // Whether an outcome tap corrects the last kick. Null leaves it to whether that kick timed out.
-  isCorrecting: null,
+  // The number of the kick that an outcome tap corrects, or 0 for none. Null, as after a restart,
+  // leaves it to whether the last kick timed out.
+  correctableKick: null,
   queue: [],
   // The first step failed. Nothing more is taken or stored until it is retried or discarded.
   hasFailed: false,
@@ -35,7 +36,8 @@ export function describePad(entry, session) {
   const drill = drillOf(session);
   const lastKick = kicks.at(-1);
   const failedStep = entry.hasFailed ? entry.queue[0] : null;
-  const isCorrecting = Boolean(lastKick && (entry.isCorrecting ?? lastKick.timedOut));
+  const correctableKick = entry.correctableKick ?? (lastKick?.timedOut ? kicks.length : 0);
+  const isCorrecting = correctableKick > 0 && correctableKick === kicks.length;
   const isDrillComplete = kicks.length === drill?.shotCount && !session.keptGoing;
   const isWaitingForKick = session.pressure ? entry.countdown !== null : !isDrillComplete;
   return {
@@ -77,7 +79,7 @@ function correctKick(entry, { lastKick, kickCount, drill }, { outcome, moment })
   return {
     ...enqueue(entry, { type: 'correct', moment, shotId: lastKick.id, zone, outcome }),
     pickedZone: lastKick.zone === null ? null : entry.pickedZone,
-    isCorrecting: true,
+    correctableKick: kickCount,
     hasFailed: false,
   };
 }
@@ -123,7 +125,7 @@ const TRANSITIONS = {
     const isBlocked = entry.countdown || entry.hasFailed || entry.isEnding;
     if (isBlocked || describePad(entry, session).isDrillComplete) return entry;
     const countdown = { startedMs: stopwatchMs, seconds };
-    return { ...entry, countdown, isCorrecting: false, isZoneMissing: false };
+    return { ...entry, countdown, correctableKick: 0, isZoneMissing: false };
   },
 
   timeRanOut: (entry, { moment }) =>
@@ -135,7 +137,7 @@ const TRANSITIONS = {
 
   undoTapped(entry, { moment, session }) {
     if (entry.isEnding || describePad(entry, session).kickCount === 0) return entry;
-    const stopped = { ...entry, countdown: null, isCorrecting: false };
+    const stopped = { ...entry, countdown: null, correctableKick: 0 };
     if (!entry.hasFailed) return enqueue(stopped, { type: 'undo', moment });
     const queue = dropLastKick(entry.queue);
     return { ...stopped, queue, hasFailed: queue.length > 0 };
@@ -161,11 +163,9 @@ const TRANSITIONS = {
   discarded(entry) {
     if (!entry.hasFailed) return entry;
     const next = entry.queue.findIndex(({ type }, index) => index > 0 && type !== 'correct');
-    if (next < 0) return { ...entry, queue: [], hasFailed: false, isCorrecting: false };
+    if (next < 0) return { ...entry, queue: [], hasFailed: false, correctableKick: 0 };
     return { ...entry, queue: entry.queue.slice(next), hasFailed: false };
   },
-
-  storedShotRemoved: (entry) => ({ ...entry, isCorrecting: false }),
 
   endingBegan: (entry) => ({ ...entry, isEnding: true, countdown: null, hasFailed: false }),
 

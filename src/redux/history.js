@@ -1,66 +1,24 @@
-import { weakMapMemoize } from 'reselect';
+import { lruMemoize } from '@reduxjs/toolkit';
 
-import {
-  combineDigests,
-  createHistory,
-  digestShots,
-  prepareTimeline,
-  subtractTally,
-  sumTallies,
-  tallyShots,
-} from '../coach';
-import { shotLog, skimShots } from '../storage';
+import { inHistoryOrder, splitByDay } from '../coach';
 
-// Pages combine into books, and books into the whole. A changed page then costs one book and the
-// few books there are, not every page.
-const PAGES_A_BOOK = 20;
-// A span up to this long is quicker to count than to work out from running totals.
-const SHORT_SPAN = 250;
+// The only cache between the stored sessions and the rules: a shot does not sort the past again.
 
-const digestOfPage = weakMapMemoize((page) => {
-  const { shots, days } = skimShots(page);
-  return digestShots(shots, days);
-});
-const digestOfBook = weakMapMemoize((...pages) =>
-  combineDigests(pages.map((page) => digestOfPage(page))),
-);
-const digestOfNewest = weakMapMemoize(digestShots);
+const finishedHistory = lruMemoize((sessions) => sessions.flatMap(splitByDay).sort(inHistoryOrder));
 
-const digestOfSealed = weakMapMemoize((sealed) => {
-  const books = [];
-  // The last book may be empty: it is the one that the newest shots will join.
-  for (let first = 0; first <= sealed.length; first += PAGES_A_BOOK) {
-    books.push(digestOfBook(...sealed.slice(first, first + PAGES_A_BOOK)));
+const withOpenSession = lruMemoize((finished, openSession) => {
+  const history = finished.slice();
+  for (const sessionDay of openSession ? splitByDay(openSession) : []) {
+    const before = history.findLastIndex((other) => inHistoryOrder(other, sessionDay) < 0);
+    history.splice(before + 1, 0, sessionDay);
   }
-  const digest = combineDigests(books);
-  prepareTimeline(digest);
-  const tallyBeforePage = (index) => {
-    const book = Math.floor(index / PAGES_A_BOOK);
-    return sumTallies([digest.before[book], books[book].before[index % PAGES_A_BOOK]]);
-  };
-  return { ...digest, tallyBeforePage };
+  return history;
 });
 
-/** Turns the stored log of shots into the history that the coach reads. */
-export const historyOf = weakMapMemoize((log) => {
-  const sealed = digestOfSealed(log.sealed);
-  const digest = combineDigests([sealed, digestOfNewest(log.newest)]);
-  const count = shotLog.count(log);
-  const slice = (from, to) => shotLog.slice(log, from, to);
+/** The history that the coach reads. */
+export const historyIn = ({ finishedSessions, openSession }) =>
+  withOpenSession(finishedHistory(finishedSessions), openSession);
 
-  function tallyBefore(position) {
-    if (position >= count) return digest.total;
-    const { index, start } = shotLog.spanAt(log, position);
-    return sumTallies([sealed.tallyBeforePage(index), tallyShots(slice(start, position))]);
-  }
-
-  return createHistory(digest, {
-    count,
-    slice,
-    tally: (from, to) =>
-      to - from <= SHORT_SPAN
-        ? tallyShots(slice(from, to))
-        : subtractTally(tallyBefore(to), tallyBefore(from)),
-    positionAfter: (shotId) => shotLog.seek(log, 'id', Number(shotId) + 1),
-  });
-});
+export const findSession = ({ finishedSessions, openSession }, id) =>
+  (openSession?.id === id ? openSession : finishedSessions.findLast((one) => one.id === id)) ??
+  null;

@@ -1,14 +1,15 @@
-export { selectLessonIsRead } from './lessonReadsSlice';
-export { selectOpenSession } from './openSessionSlice';
-export { selectProfile } from './profileSlice';
+export { selectEntry } from './entrySlice';
+export * from './entryThunks';
 export {
   noticeExpired,
   noticeScreenLeft,
+  selectIsStalled,
+  selectLoss,
   selectNotice,
-  selectStalled,
   selectStatus,
   selectToday,
 } from './runtimeSlice';
 export * from './selectors';
 export { createStore } from './store';
+export { selectLessonIsRead, selectOpenSession, selectProfile } from './storedSlice';
 export * from './thunks';

@@ -7,16 +7,22 @@ const slice = createSlice({
   initialState: {
     // 'loading', 'ready', or why the data could not be opened: 'unreadable', 'damaged' or 'newer'.
     status: 'loading',
+    // What damaged data held.
+    loss: null,
     today: null,
-    // The toast: { id, message, cause, failed, follows }. `message` and `cause` name strings.
+    // The toast: { id, message, ... }. src/screens/parts/Notice.js puts it into words.
     notice: null,
     noticesShown: 0,
     // A write has been waiting on storage for a long time.
-    stalled: false,
+    isStalled: false,
   },
   reducers: {
     loadingBegan(runtime) {
       runtime.status = 'loading';
+    },
+    resetFinished(runtime) {
+      runtime.status = 'ready';
+      runtime.notice = null;
     },
     daySeen(runtime, { payload }) {
       runtime.today = payload;
@@ -28,26 +34,36 @@ const slice = createSlice({
     noticeExpired(runtime, { payload: id }) {
       if (runtime.notice?.id === id) runtime.notice = null;
     },
-    // A toast belongs to its screen, unless it `follows` a change that closes that screen.
+    // A toast goes with its screen, unless it is about a change that closes that screen.
     noticeScreenLeft(runtime) {
-      runtime.notice = runtime.notice?.follows ? { ...runtime.notice, follows: false } : null;
+      if (runtime.notice?.outlivesScreen) runtime.notice.outlivesScreen = false;
+      else runtime.notice = null;
     },
     stallSeen(runtime, { payload }) {
-      runtime.stalled = payload;
+      runtime.isStalled = payload;
     },
   },
   extraReducers: (builder) =>
     builder.addCase(REHYDRATE, (runtime, { err }) => {
-      const known = ['damaged', 'newer'].includes(err?.problem);
-      runtime.status = err ? (known ? err.problem : 'unreadable') : 'ready';
+      const isKnown = ['damaged', 'newer'].includes(err?.problem);
+      runtime.status = err ? (isKnown ? err.problem : 'unreadable') : 'ready';
+      runtime.loss = err?.loss ?? null;
     }),
 });
 
-export const { daySeen, loadingBegan, noticeExpired, noticeScreenLeft, noticeShown, stallSeen } =
-  slice.actions;
+export const {
+  daySeen,
+  loadingBegan,
+  noticeExpired,
+  noticeScreenLeft,
+  noticeShown,
+  resetFinished,
+  stallSeen,
+} = slice.actions;
 export const runtimeReducer = slice.reducer;
 
 export const selectStatus = (state) => state.runtime.status;
+export const selectLoss = (state) => state.runtime.loss;
 export const selectToday = (state) => state.runtime.today;
 export const selectNotice = (state) => state.runtime.notice;
-export const selectStalled = (state) => state.runtime.stalled;
+export const selectIsStalled = (state) => state.runtime.isStalled;

@@ -1,63 +1,56 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { MILESTONES, recommendDrill, streakOf, summarise, usableInsights } from '../coach';
-import { sessionLog, shotSpanOf } from '../storage';
-import { historyOf } from './history';
-import { selectStoredInsights } from './insightsSlice';
-import { selectLessonReads } from './lessonReadsSlice';
-import { selectUnlocks } from './milestonesSlice';
-import { selectOpenSession } from './openSessionSlice';
-import { selectProfile } from './profileSlice';
+import {
+  choosePenalty,
+  describeMilestones,
+  describePad,
+  listFollowUps,
+  recommendDrill,
+  reviewInsights,
+  streakOf,
+} from '../coach';
+import { selectEntry } from './entrySlice';
+import { findSession, historyIn } from './history';
 import { selectToday } from './runtimeSlice';
-import { selectLastDrillUse, selectSessions } from './sessionsSlice';
-import { selectShots } from './shotsSlice';
+import { selectOpenSession, selectProfile } from './storedSlice';
 
-// Reads that span slices.
+// Reads that span slices. Whatever the coach says is worked out from the shots as they are now.
 
-export const selectHistory = (state) => historyOf(selectShots(state));
+const selectStored = (name) => (state) => state.stored[name];
+
+export const selectHistory = (state) => historyIn(state.stored);
+
+export const selectSession = (state, id) => findSession(state.stored, id);
 
 export const selectStreak = createSelector([selectHistory, selectToday], streakOf);
 
-export const selectInsights = createSelector([selectStoredInsights, selectProfile], usableInsights);
+export const selectInsights = createSelector(
+  [selectStored('insights'), selectHistory, selectProfile, selectToday],
+  reviewInsights,
+);
 
 export const selectRecommendation = createSelector(
-  [selectProfile, selectInsights, selectLastDrillUse],
+  [selectProfile, selectInsights, selectHistory],
   recommendDrill,
 );
 
+export const selectFollowUps = createSelector(
+  [selectHistory, selectToday, selectStored('closedFollowUps')],
+  listFollowUps,
+);
+
+export const selectPenalty = createSelector([selectHistory, selectToday], choosePenalty);
+
+export const selectUnlocks = selectStored('milestones');
+
 export const selectMilestones = createSelector(
-  [selectHistory, selectProfile, selectToday, selectLessonReads, selectUnlocks],
+  [selectHistory, selectProfile, selectToday, selectStored('lessonReads'), selectUnlocks],
   (history, profile, today, lessonReads, unlocks) =>
-    MILESTONES.map(({ key, icon, needed, progress }) => {
-      const unlock = unlocks.find((candidate) => candidate.key === key) ?? null;
-      const reached = unlock ? needed : progress({ history, profile, today, lessonReads });
-      return { key, icon, needed, unlock, reached };
-    }),
+    describeMilestones({ history, profile, today, lessonReads }, unlocks),
 );
 
-/** Every session, newest first, as { count, at(index) }: only the rows on screen are unpacked. */
-export const selectSessionList = createSelector(
-  [selectSessions, selectOpenSession],
-  (sessions, open) => {
-    const finished = sessionLog.count(sessions);
-    const count = finished + (open ? 1 : 0);
-    const at = (index) => sessionLog.slice(sessions, count - 1 - index, count - index)[0] ?? open;
-    return { count, at };
-  },
-);
-
-export function selectSession(state, id) {
-  const open = selectOpenSession(state);
-  return open?.id === id ? open : (sessionLog.find(selectSessions(state), id)?.record ?? null);
-}
-
-/** A session's totals and zones, its last shot, and its positions in the history. */
-export const selectSessionSummary = createSelector(
-  [selectShots, (_state, sessionId) => sessionId],
-  (shots, sessionId) => {
-    const history = historyOf(shots);
-    const { from, to } = shotSpanOf(shots, sessionId);
-    const last = from < to ? history.slice(to - 1, to)[0] : null;
-    return { ...summarise(history.tally(from, to)), from, to, last };
-  },
+/** Null while no session is open. */
+export const selectPad = createSelector(
+  [selectEntry, selectOpenSession],
+  (entry, session) => session && describePad(entry, session),
 );

@@ -1,35 +1,24 @@
-import { configureStore, createAction } from '@reduxjs/toolkit';
+import { configureStore } from '@reduxjs/toolkit';
 import { REHYDRATE, persistReducer, persistStore } from 'redux-persist';
 
 import { dayOfMoment } from '../clock';
-import { EMPTY_DATA, createEngine } from '../storage';
-import { daySeen, loadingBegan, runtimeReducer, stallSeen } from './runtimeSlice';
+import { EMPTY_DATA } from '../records';
+import { createEngine } from '../storage';
+import { rebuildMilestones } from './changes';
+import { entryReducer } from './entrySlice';
+import { daySeen, loadingBegan, resetFinished, runtimeReducer, stallSeen } from './runtimeSlice';
+import { draftReducer, draftStaged, draftStored, storedReducer } from './storedSlice';
 
 const PERSIST_KEY = 'draft';
 const STALL_MS = 4000;
 
-const staged = createAction('draft/staged');
-const promoted = createAction('saved/promoted');
-
-// redux-persist writes whatever is staged in `draft`. Screens read only `saved`, which takes the
-// draft once the write is confirmed. A draft that failed is never built on.
-function draftReducer(draft = { data: null }, action) {
-  if (action.type === REHYDRATE) return { data: null };
-  return staged.match(action) ? { data: action.payload } : draft;
-}
-
-function savedReducer(saved = EMPTY_DATA, action) {
-  if (action.type === REHYDRATE) return action.payload?.data ?? EMPTY_DATA;
-  return promoted.match(action) ? action.payload : saved;
-}
-
 /**
  * `storage` has getItem, setItem and removeItem; `clock` has now(); `track` takes an analytics
- * event. Thunks get { clock, track, commit, wipe, reopen }.
+ * event. Thunks get { clock, track, inTurn, write, wipe, reopen }.
  */
 export function createStore({ storage, clock, track }) {
   const engine = createEngine(storage);
-  let writeError = null;
+  let writeFailure = null;
   const persistence = {
     key: PERSIST_KEY,
     storage: engine,
@@ -39,7 +28,7 @@ export function createStore({ storage, clock, track }) {
     deserialize: false,
     stateReconciler: false,
     // flush() resolves even when the write failed. Only this hears of it.
-    writeFailHandler: (error) => (writeError = { error }),
+    writeFailHandler: (error) => (writeFailure = { error }),
   };
 
   // A write that hangs may still land, so it is never given up on: the player is told, and later
@@ -52,52 +41,58 @@ export function createStore({ storage, clock, track }) {
         return await task();
       } finally {
         clearTimeout(stall);
-        if (store.getState().runtime.stalled) store.dispatch(stallSeen(false));
+        if (store.getState().runtime.isStalled) store.dispatch(stallSeen(false));
       }
     });
     queue = done.catch(() => {});
     return done;
   }
 
-  const commit = (change) =>
-    inTurn(async () => {
-      const before = store.getState().saved;
-      const after = change(before);
-      if (after !== before) {
-        writeError = null;
-        store.dispatch(staged(after));
-        await persistor.flush();
-        if (writeError) throw writeError.error;
-        store.dispatch(promoted(after));
-      }
-      return { before, after };
-    });
+  /** Within a turn. `onStored(before, after)` runs as the change shows, so the two paint as one. */
+  async function write(change, onStored) {
+    const before = store.getState().stored;
+    const after = change(before);
+    if (after !== before) {
+      writeFailure = null;
+      store.dispatch(draftStaged(after));
+      await persistor.flush();
+      if (writeFailure) throw writeFailure.error;
+      store.dispatch(draftStored(after));
+    }
+    onStored(before, after);
+  }
 
-  const wipe = () =>
-    inTurn(async () => {
-      await persistor.purge();
-      store.dispatch(promoted(EMPTY_DATA));
-    });
+  async function wipe() {
+    await persistor.purge();
+    store.dispatch(draftStored(EMPTY_DATA));
+    store.dispatch(resetFinished());
+  }
+
+  // If this fails, the next change does the same work, and reports its own failure.
+  const catchUp = () => inTurn(engine.catchUp).catch(() => {});
 
   async function reopen({ carryOn }) {
     store.dispatch(loadingBegan());
-    const result = await inTurn(carryOn ? engine.carryOn : engine.getItem).then(
+    const repair = (data) => rebuildMilestones(data, clock.now());
+    const result = await inTurn(() => (carryOn ? engine.carryOn(repair) : engine.getItem())).then(
       (payload) => ({ payload }),
       (err) => ({ err }),
     );
     store.dispatch({ type: REHYDRATE, key: PERSIST_KEY, ...result });
+    await catchUp();
   }
 
   const store = configureStore({
     reducer: {
-      saved: savedReducer,
+      stored: storedReducer,
       draft: persistReducer(persistence, draftReducer),
+      entry: entryReducer,
       runtime: runtimeReducer,
     },
     // The two development checks walk the whole state on every action.
     middleware: (defaults) =>
       defaults({
-        thunk: { extraArgument: { clock, track, commit, wipe, reopen } },
+        thunk: { extraArgument: { clock, track, inTurn, write, wipe, reopen } },
         immutableCheck: false,
         serializableCheck: false,
       }),
@@ -105,6 +100,6 @@ export function createStore({ storage, clock, track }) {
     devTools: false,
   });
   store.dispatch(daySeen(dayOfMoment(clock.now())));
-  const persistor = persistStore(store);
+  const persistor = persistStore(store, null, catchUp);
   return store;
 }

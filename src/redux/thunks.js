@@ -1,23 +1,8 @@
 import { dayOfMoment, msUntilMidnight } from '../clock';
-import { scoreOf } from '../coach';
-import { sessionLog, shotSpanOf } from '../storage';
 import * as changes from './changes';
-import { historyOf } from './history';
+import { findSession } from './history';
+import { failureShown, trackChange, unlocksToAnnounce } from './reporting';
 import { daySeen, noticeShown, selectToday } from './runtimeSlice';
-
-// Counts only: an event holds no zone, time or id.
-function report(track, { before, after }) {
-  if (!after.profile?.analyticsOptIn) return;
-  const wasOpen = before.openSession;
-  if (wasOpen && wasOpen !== after.openSession && sessionLog.find(after.sessions, wasOpen.id)) {
-    const { from, to } = shotSpanOf(after.shots, wasOpen.id);
-    const { shots, goals } = scoreOf(historyOf(after.shots).tally(from, to));
-    track('session_finished', { shots, goals });
-  }
-  for (let known = before.milestones.length; known < after.milestones.length; known += 1) {
-    track('milestone_unlocked', { unlocked: known + 1 });
-  }
-}
 
 /** Moves the app to the current day, and returns the milliseconds until the next. */
 export const checkDay = () => (dispatch, getState, services) => {
@@ -26,50 +11,68 @@ export const checkDay = () => (dispatch, getState, services) => {
   return msUntilMidnight(now);
 };
 
-/** A thunk that resolves to whether `write` was stored, and tells the player if it was not. */
-function announced(write, { done, follows, failed = 'changeFailed' } = {}) {
-  return (input) => async (dispatch, _getState, services) => {
+/** Runs `task` in its turn. Resolves to whether it worked, and tells the player if it did not. */
+const attempt = (task) => (dispatch, _getState, services) =>
+  services
+    .inTurn(() => task(services))
+    .then(
+      () => true,
+      (error) => (dispatch(failureShown('changeFailed', error)), false),
+    );
+
+/**
+ * Makes a thunk of a change. `noticeOf(input, before)` gives its toast, if it has one. The time is
+ * read at the tap, not when the change reaches the front of the queue.
+ */
+export function thunkOf(change, noticeOf) {
+  return (input) => (dispatch, _getState, services) => {
     dispatch(checkDay());
-    try {
-      await write(services, input);
-    } catch (error) {
-      dispatch(noticeShown({ message: failed, failed: true, cause: error?.problem }));
-      return false;
+    const now = services.clock.now();
+    function onStored(before, after) {
+      trackChange(services.track, before, after);
+      const notice = noticeOf?.(input, before);
+      const unlocked = unlocksToAnnounce(before, after);
+      // Starting a session replaces the screen.
+      const outlivesScreen = before.openSession?.id !== after.openSession?.id;
+      if (notice || unlocked.length > 0)
+        dispatch(noticeShown({ outlivesScreen, ...notice, unlocked }));
     }
-    const message = done?.(input);
-    if (message) dispatch(noticeShown({ message, follows }));
-    return true;
+    const task = ({ write }) => write((data) => change(data, now, input), onStored);
+    return dispatch(attempt(task));
   };
 }
 
-// The time is read at the tap, not when the change reaches the front of the queue.
-const stored = (change, messages) =>
-  announced(async ({ clock, commit, track }, input) => {
-    const now = clock.now();
-    report(track, await commit((data) => change(data, now, input)));
-  }, messages);
+const noticeOnNextScreen = (message) => () => ({ message, outlivesScreen: true });
 
-export const logShot = stored(changes.logShot, {
-  done: ({ timedOut }) => (timedOut ? 'timedOut' : 'shotSaved'),
-  failed: 'shotFailed',
+export const editShot = thunkOf(changes.editShot, noticeOnNextScreen('shotEdited'));
+export const addForgottenShot = thunkOf(changes.addForgottenShot, noticeOnNextScreen('shotAdded'));
+export const deleteShot = thunkOf(changes.deleteShot, ({ sessionId, shotId }, before) => {
+  const session = findSession(before, sessionId);
+  const deleted = { session, shot: session.shots.find(({ id }) => id === shotId) };
+  return { message: 'shotDeleted', outlivesScreen: true, deleted };
 });
-export const undoShot = stored(changes.undoShot, { done: () => 'shotUndone' });
-export const editShot = stored(changes.editShot, { done: () => 'shotEdited', follows: true });
-export const deleteShot = stored(changes.deleteShot, { done: () => 'shotDeleted', follows: true });
-export const startSession = stored(changes.startSession);
-export const endSession = stored(changes.endSession);
-export const deleteSession = stored(changes.deleteSession, {
-  done: () => 'sessionDeleted',
-  follows: true,
-});
-export const createProfile = stored(changes.createProfile);
-export const editProfile = stored(changes.editProfile);
-export const reviewInsights = stored(changes.review, { failed: 'reviewFailed' });
-export const setInsightHidden = stored(changes.setInsightHidden);
-export const markLessonRead = stored(changes.markLessonRead);
+export const restoreShot = thunkOf(changes.restoreShot, () => ({ message: 'shotRestored' }));
 
-export const resetEverything = announced(({ wipe }) => wipe());
+export const keepGoing = thunkOf(changes.keepGoing);
+export const setKeeper = thunkOf(changes.setKeeper);
+export const moveSession = thunkOf(changes.moveSession, () => ({ message: 'sessionMoved' }));
+export const deleteSession = thunkOf(changes.deleteSession, noticeOnNextScreen('sessionDeleted'));
 
-/** Reads storage again. With `carryOn`, opens what is left of damaged data. */
+export const createProfile = thunkOf(changes.createProfile);
+export const editProfile = thunkOf(changes.editProfile);
+export const setInsightHidden = thunkOf(changes.setInsightHidden);
+export const closeFollowUp = thunkOf(changes.closeFollowUp);
+export const markLessonRead = thunkOf(changes.markLessonRead);
+
+/** Screens show the insights without it, so a failure costs the player nothing and is not shown. */
+export const recordInsights = () => (_dispatch, _getState, services) => {
+  const now = services.clock.now();
+  const review = (data) => changes.review(data, now);
+  return services.inTurn(() => services.write(review, () => {})).catch(() => {});
+};
+
+export const resetEverything = () => attempt(({ wipe }) => wipe());
+
+/** Reads storage again. With `carryOn`, opens what can be read of damaged data. */
 export const reopenStorage = (options) => (_dispatch, _getState, services) =>
   services.reopen(options);

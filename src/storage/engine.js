@@ -1,52 +1,70 @@
-import { EMPTY_DATA } from './format';
+import { max, min, sum } from 'd3-array';
+
 import { load } from './load';
-import { mend } from './mend';
 import { StorageProblem } from './problems';
+import { READ_FAILED, readFrom } from './reading';
 import { createWriter } from './writer';
+
+/** What the player is told before carrying on. `shots` is null if they cannot be counted. */
+function describeLoss({ newlyUnread, hasLostRecords }) {
+  const pages = newlyUnread.filter(({ isRoot }) => !isRoot || !hasLostRecords);
+  const isCounted = pages.every(({ contents }) => contents.length > 0);
+  return {
+    hasLostRecords,
+    shots: isCounted ? sum(pages, ({ contents }) => contents[0]) : null,
+    isUpperLimit: pages.some((page) => page.isUpperLimit),
+    firstDay: min(pages, ({ contents }) => contents[1]) ?? null,
+    lastDay: max(pages, ({ contents }) => contents[2]) ?? null,
+  };
+}
 
 /**
  * The `storage` that redux-persist uses, over an adapter with getItem, setItem and removeItem.
  * It passes { data } as an object and ignores redux-persist's key.
  */
 export function createEngine(adapter) {
-  // There is no writer until the data has been read, so nothing unread can be overwritten.
   let writer = null;
-  let readHasFailed = false;
+  // Nothing but a reset is written until the data has opened, so nothing unread is overwritten.
+  let isOpen = false;
+  let hasAnyReadFailed = false;
 
   async function read(key) {
-    try {
-      return (await adapter.getItem(key)) ?? null;
-    } catch (error) {
-      readHasFailed = true;
-      throw new StorageProblem('unreadable', error);
-    }
+    const value = await readFrom(adapter)(key);
+    hasAnyReadFailed ||= value === READ_FAILED;
+    return value;
   }
 
-  async function open({ carryOn }) {
-    writer = null;
-    // A page that still cannot be read on a second try counts as damaged, so it blocks no more
-    // than itself.
-    const readPage = readHasFailed ? (key) => read(key).catch(() => null) : read;
-    const found = await load(read, readPage);
+  async function open(repair) {
+    [writer, isOpen] = [null, false];
+    const loaded = await load(read);
+    const data = repair && loaded.hasLostRecords ? repair(loaded.data) : loaded.data;
+    writer = createWriter(adapter, { ...loaded, data });
     // Once a read has failed, iOS answers null for the rest of the run, like a fresh install.
-    if (found.root === null && readHasFailed) throw new StorageProblem('unreadable');
-    if (found.damaged && !carryOn) throw new StorageProblem('damaged');
-
-    const opened = createWriter(adapter, found);
-    let data = found.data ?? EMPTY_DATA;
-    if (found.wipe) await opened.finishWipe();
-    if (found.rootDamaged) await opened.setRootAside();
-    if (found.damaged) await opened.save((data = mend(data)));
-    writer = opened;
+    if (loaded.isCutShort || (loaded.isEmpty && hasAnyReadFailed)) {
+      throw new StorageProblem('unreadable');
+    }
+    if (loaded.newlyUnread.length > 0 && !repair) {
+      throw new StorageProblem('damaged', { loss: describeLoss(loaded) });
+    }
+    isOpen = true;
     return { data };
   }
 
   return {
-    getItem: () => open({ carryOn: false }),
-    /** Opens what is left of damaged data. The values that could not be read are kept. */
-    carryOn: () => open({ carryOn: true }),
-    // redux-persist also writes once after every read, with nothing staged.
-    setItem: async (_key, { data }) => data && writer.save(data),
-    removeItem: async () => writer.wipe(),
+    getItem: () => open(),
+    /** Opens what can be read. If the root's records are lost, `repair(data)` rebuilds what it can. */
+    carryOn: open,
+    /** Stores a migration or a repair, or ends a reset. The data is open whether or not this works. */
+    catchUp: async () => isOpen && writer.catchUp(),
+    async setItem(_key, { data }) {
+      // redux-persist also writes once after every read, with nothing staged.
+      if (!data) return;
+      if (!isOpen) throw new StorageProblem('unreadable');
+      await writer.save(data);
+    },
+    async removeItem() {
+      await writer.wipe();
+      isOpen = true;
+    },
   };
 }

@@ -1,58 +1,137 @@
-import { EMPTY_DATA, LOST_SLOT, ROOT_KEY, SLOTS, decodePage, decodeRoot, pageKey } from './format';
-import { LOG_NAMES, LOST_PAGE } from './log';
+import { greatest } from 'd3-array';
 
-export const NO_SLOTS = { shots: '', sessions: '' };
+import { EMPTY_DATA } from '../records';
+import { assemble } from './assemble';
+import {
+  RESERVE,
+  ROOT_KEYS,
+  VERSION,
+  decodeIndex,
+  decodePage,
+  decodeRecords,
+  pageKey,
+  pageKeys,
+} from './format';
+import { MIGRATIONS } from './migrations';
+import { contentsOf } from './pages';
+import { READ_FAILED, searchKeys } from './reading';
 
-// With no index to go by, this many absent pages in a row end the search.
-const LONGEST_GAP = 8;
+// An unread value is { keys, contents }. It is left as it is, and tried again at every start.
+// `contents` is [shots, firstDay, lastDay] as far as they are known.
 
-/** Works out a log's slots by looking for its pages, for when the root no longer says. */
-async function searchSlots(read, log) {
-  let slots = '';
-  let found = 0;
-  for (let index = 0; index < found + LONGEST_GAP; index += 1) {
-    const values = await Promise.all(SLOTS.map((slot) => read(pageKey(log, index, slot))));
-    slots += SLOTS[values.findIndex((value) => decodePage(log, index, value))] ?? LOST_SLOT;
-    if (values.some((value) => value !== null)) found = index + 1;
-  }
-  return slots.slice(0, found);
+/** A page from the { key, value } pairs of its slots. With no `lines`, it could not be read. */
+function newestPage(number, pairs, contents = []) {
+  const copies = pairs
+    .map(({ key, value }) => ({ slot: key.at(-1), ...decodePage(number, value) }))
+    .filter(({ lines }) => lines);
+  const page = greatest(copies, ({ revision }) => revision);
+  const isCertain = pairs.every(({ value }) => value !== READ_FAILED);
+  if (!page || !isCertain) return { slot: null, contents };
+  return { ...page, contents: contents.length > 0 ? contents : contentsOf(page.sessions) };
 }
 
-/** A log's sealed pages, with null for each that is damaged or missing. */
-function readPages(readPage, log, slots) {
-  return Promise.all(
-    [...slots].map(async (slot, index) =>
-      slot === LOST_SLOT
-        ? LOST_PAGE
-        : decodePage(log, index, await readPage(pageKey(log, index, slot))),
-    ),
-  );
-}
-
-/**
- * Reads all that can be read, and writes nothing. Returns { root, wipe } if a reset was under way.
- * Otherwise { root, slots, data, rootDamaged, damaged }, where a page that could not be read is
- * LOST_PAGE in `data` and LOST_SLOT in `slots`.
- */
-export async function load(read, readPage) {
-  const root = await read(ROOT_KEY);
-  const parts = decodeRoot(root ?? '');
-  if (parts.index?.wipe) return { root, wipe: parts.index.wipe };
-
-  const data = { ...EMPTY_DATA, ...parts.records };
-  const slots = { ...NO_SLOTS };
-  let pagesDamaged = false;
-  await Promise.all(
-    LOG_NAMES.map(async (log) => {
-      const listed = parts.index?.slots[log] ?? (await searchSlots(read, log));
-      const pages = await readPages(readPage, log, listed);
-      pagesDamaged ||= pages.includes(null);
-      slots[log] = pages.map((page, index) => (page ? listed[index] : LOST_SLOT)).join('');
-      data[log] = { ...data[log], ...parts[log], sealed: pages.map((page) => page ?? LOST_PAGE) };
+const readListedPages = (read, listed) =>
+  Promise.all(
+    listed.map(async ([slot, ...contents], number) => {
+      const keys = slot ? [pageKey(number, slot)] : pageKeys(number);
+      const pairs = await Promise.all(keys.map(async (key) => ({ key, value: await read(key) })));
+      const page = newestPage(number, pairs, contents);
+      return page.lines ? page : { ...page, slot };
     }),
   );
 
-  const freshInstall = root === null && LOG_NAMES.every((log) => slots[log] === '');
-  const rootDamaged = !parts.whole && !freshInstall;
-  return { root, slots, data, rootDamaged, damaged: rootDamaged || pagesDamaged };
+async function searchPages(read) {
+  const { found, isCutShort } = await searchKeys(read, pageKeys);
+  return { pages: found.map((pairs, number) => newestPage(number, pairs)), isCutShort };
+}
+
+/** What a value that was left out holds, if it now reads whole. Pages come back by themselves. */
+async function retry(read, { keys }) {
+  for (const key of keys) {
+    const value = await read(key);
+    const fragment = MIGRATIONS.reduce(
+      (found, { readValue }) => found ?? readValue(key, value),
+      decodeRecords(value),
+    );
+    if (fragment) return fragment;
+  }
+  return null;
+}
+
+/** Everything that earlier formats have stored, as the first migration that finds any reads it. */
+async function readEarlierFormat(read, root) {
+  for (const migration of MIGRATIONS) {
+    const found = await migration.readAll(read, root);
+    if (found) return found;
+  }
+  return null;
+}
+
+/** The pages that the root lists, or failing that those that a search finds. */
+async function readPages(read, index) {
+  if (index?.version === VERSION) return { pages: await readListedPages(read, index.pages) };
+  // Under an earlier format's index, any page is what an interrupted migration left.
+  return index ? { pages: [] } : searchPages(read);
+}
+
+const isSameValue = (a) => (b) => a.keys[0] === b.keys[0];
+
+/**
+ * Reads all that can be read, and writes nothing. Returns the `data`, the `layout` that it lies
+ * in, and the `newlyUnread` values that the player has not been told about.
+ */
+export async function load(read) {
+  const [reserve, ...roots] = await Promise.all([RESERVE.key, ...ROOT_KEYS].map(read));
+  const position = Math.max(
+    0,
+    roots.findLastIndex((value) => value !== null),
+  );
+  const root = roots[position];
+  const index = decodeIndex(root);
+  const layout = {
+    rootKey: ROOT_KEYS[position],
+    root: root === READ_FAILED ? null : root,
+    hasReserve: reserve === RESERVE.value,
+  };
+  if (index?.wipe) {
+    const wipe = { keyCount: Math.max(...Object.values(index.wipe)) };
+    return { data: EMPTY_DATA, layout: { ...layout, wipe }, newlyUnread: [] };
+  }
+
+  const own = decodeRecords(root);
+  const { pages, isCutShort } = await readPages(read, index);
+  const earlier = own ? null : await readEarlierFormat(read, root);
+  if (root === null && pages.length === 0 && !earlier) {
+    return { data: EMPTY_DATA, layout, newlyUnread: [], isEmpty: true };
+  }
+
+  const earlierRoots = ROOT_KEYS.filter((_, at) => at < position && roots[at] !== null);
+  const leftOut = own?.leftOut ?? earlierRoots.map((key) => ({ keys: [key], contents: [] }));
+  const pageValues = pages.map(({ contents }, number) => ({ keys: pageKeys(number), contents }));
+  const retried = leftOut.filter((value) => !pageValues.some(isSameValue(value)));
+  const returned = await Promise.all(retried.map((value) => retry(read, value)));
+  const isRootUnread = !own && !earlier?.isRootWhole;
+  const unread = [
+    ...pageValues.filter((_, number) => !pages[number].lines),
+    ...retried.filter((_, at) => !returned[at]),
+    ...(earlier?.unread ?? []),
+    ...(isRootUnread ? [{ keys: [layout.rootKey], contents: [], isRoot: true }] : []),
+  ];
+  const takenIn = [...(earlier?.fragments ?? []), ...returned.filter(Boolean)];
+  const nextRootKey = isRootUnread && ROOT_KEYS[position + 1];
+  return {
+    data: assemble(own ?? earlier?.root, [...pages, ...takenIn]),
+    newlyUnread: unread.filter((value) => !value.wasLeftOut && !leftOut.some(isSameValue(value))),
+    hasLostRecords: !own && !earlier?.root.records,
+    isCutShort: isCutShort || earlier?.isCutShort,
+    needsSaving: takenIn.length > 0 || unread.length !== leftOut.length || !index,
+    layout: {
+      ...layout,
+      ...(nextRootKey && { rootKey: nextRootKey, root: null }),
+      pages: pages.map(({ sessions, ...page }) => page),
+      leftOut: unread.map(({ keys, contents }) => ({ keys, contents })),
+      oldKeyCount: earlier?.keyCount ?? index?.oldKeyCount ?? 0,
+      hasLeftovers: takenIn.length > 0 || Boolean(index?.hasLeftovers),
+    },
+  };
 }

@@ -1,20 +1,17 @@
 /**
  * Why storage could not be used:
- * - 'unreadable': a read failed, and may work next time
- * - 'damaged': a stored value is wrong or missing
+ * - 'unreadable': nothing could be read
+ * - 'damaged': a part could not be read; `loss` says what it held
  * - 'newer': a later release wrote the data
  * - 'conflict': another copy of the app has written since this one read
  * - 'full': there is no room
  */
 export class StorageProblem extends Error {
-  constructor(problem, cause) {
+  constructor(problem, { cause, loss } = {}) {
     super(`Storage problem: ${problem}`, { cause });
     this.problem = problem;
+    this.loss = loss;
   }
-}
-
-export function damaged(cause) {
-  throw new StorageProblem('damaged', cause);
 }
 
 // No platform gives this a code. Browsers say "quota", Android's SQLite "disk is full", and iOS

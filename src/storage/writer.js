@@ -1,134 +1,151 @@
+import { EMPTY_DATA } from '../records';
 import {
-  EMPTY_DATA,
-  ROOT_KEY,
-  SLOTS,
-  asideKey,
+  RESERVE,
+  ROOT_KEYS,
   encodePage,
   encodeRoot,
   encodeWipeMarker,
+  padRoot,
   pageKey,
+  pageKeys,
 } from './format';
-import { NO_SLOTS } from './load';
-import { LOG_NAMES, shotLog } from './log';
+import { MIGRATIONS } from './migrations';
+import { planPages } from './pages';
 import { StorageProblem, isFull } from './problems';
+import { readFrom, searchKeys } from './reading';
+import { createRootCommitter } from './rootCommitter';
+import { encodeSession } from './sessionLines';
 
-/** The pages of `data` that differ from the stored ones, each with the slot it moves to. */
-function planPages(stored, data) {
-  const slots = { ...stored.slots };
-  const moves = [];
-  for (const log of LOG_NAMES.filter((name) => data[name].sealed !== stored.data[name].sealed)) {
-    const moved = data[log].sealed.map((page, index) => {
-      const from = stored.slots[log][index];
-      if (page === stored.data[log].sealed[index]) return from;
-      const to = from === SLOTS[0] ? SLOTS[1] : SLOTS[0];
-      const value = encodePage(log, index, page);
-      moves.push({
-        key: pageKey(log, index, to),
-        value,
-        oldKey: from && pageKey(log, index, from),
-      });
-      return to;
-    });
-    slots[log] = moved.join('');
-  }
-  return { slots, moves };
-}
+const EMPTY_LAYOUT = { pages: [], leftOut: [], oldKeyCount: 0, hasLeftovers: false, wipe: null };
 
-/**
- * Every write to storage, for one caller at a time. `loaded` is what load() found there.
- * Writing the root is the only commit point: pages go first, into slots that nothing refers to.
- */
+const countShots = ({ finishedSessions, openSession }) =>
+  finishedSessions.reduce((sum, { shots }) => sum + shots.length, openSession?.shots.length ?? 0);
+
+/** Only what frees room, or lets the player get to where they can, may use the reserve. */
+const mayUseReserve = (before, after) =>
+  countShots(after) < countShots(before) ||
+  (before.openSession && !after.openSession) ||
+  (!before.profile && countShots(before) > 0);
+
+/** Every write to storage, for one caller at a time. `loaded` is what load() found there. */
 export function createWriter(adapter, loaded) {
-  let stored = { data: EMPTY_DATA, slots: NO_SLOTS, wipe: null, ...loaded };
-  // Roots whose write reported failure. Any of them may have landed all the same.
-  const doubtful = new Set();
+  let { data, needsSaving } = loaded;
+  let layout = { ...EMPTY_LAYOUT, ...loaded.layout };
+  const { claim, commit, tryToRemove } = createRootCommitter(adapter, layout.rootKey, layout.root);
 
-  async function putRoot(root) {
-    doubtful.add(root);
-    await (root === null ? adapter.removeItem(ROOT_KEY) : adapter.setItem(ROOT_KEY, root));
-    doubtful.clear();
+  async function findKeys(keysOf, atLeast) {
+    const { found, isCutShort } = await searchKeys(readFrom(adapter), keysOf, atLeast);
+    if (isCutShort) throw new StorageProblem('unreadable');
+    return found.flat().map(({ key }) => key);
   }
 
-  // A read cannot settle a doubt, because iOS answers from a cache that holds failed writes too.
-  async function claimRoot() {
-    const root = (await adapter.getItem(ROOT_KEY)) ?? null;
-    if (root !== stored.root && !doubtful.has(root)) throw new StorageProblem('conflict');
-    if (doubtful.size > 0) await putRoot(stored.root);
+  const otherRootKeys = ROOT_KEYS.filter((key) => key !== layout.rootKey);
+
+  // Last to first, so that a search after an interruption finds what is left.
+  async function removeAll(keys) {
+    for (const key of [...keys].reverse()) await adapter.removeItem(key);
   }
 
-  // A page that stays behind is harmless: nothing refers to it, and a reset removes it.
-  const tidyAway = (keys) => Promise.allSettled(keys.map(async (key) => adapter.removeItem(key)));
-
-  async function commit(root, moves = []) {
-    try {
-      for (const { key, value } of moves) await adapter.setItem(key, value);
-      await putRoot(root);
-    } catch (error) {
-      if (doubtful.size > 0) await putRoot(stored.root).catch(() => {});
-      // While a doubtful root may be the stored one, its pages have to stay.
-      if (doubtful.size === 0) await tidyAway(moves.map(({ key }) => key));
-      throw isFull(error) ? new StorageProblem('full', error) : error;
-    }
-    stored = { ...stored, root };
-  }
-
-  async function write(data, room) {
-    const { slots, moves } = planPages(stored, data);
-    await commit(encodeRoot(data, slots, room), moves);
-    stored = { ...stored, data, slots };
-    if (moves.length > 0) await tidyAway(moves.map(({ oldKey }) => oldKey).filter(Boolean));
-  }
-
-  async function countAsides() {
-    let count = 0;
-    while ((await adapter.getItem(asideKey(count))) != null) count += 1;
-    return count;
+  /** Removes the values that a migration or a late read has taken in. */
+  async function removeLeftovers() {
+    const keysOf = (number) => MIGRATIONS.flatMap((migration) => migration.pageKeys(number));
+    const keys = [...otherRootKeys, ...(await findKeys(keysOf, layout.oldKeyCount))];
+    await removeAll(keys.filter((key) => !layout.leftOut.some((left) => left.keys.includes(key))));
+    layout = { ...layout, hasLeftovers: false };
   }
 
   async function finishWipe() {
-    for (const log of LOG_NAMES) {
-      // One past the last page, since a crash can leave a page that the root never listed.
-      for (let index = 0; index <= stored.wipe[log]; index += 1) {
-        for (const slot of SLOTS) await adapter.removeItem(pageKey(log, index, slot));
-      }
+    const keysOf = (number) => [
+      ...pageKeys(number),
+      ...MIGRATIONS.flatMap((migration) => migration.allKeys(number)),
+    ];
+    const keys = await findKeys(keysOf, layout.wipe.keyCount);
+    await removeAll([RESERVE.key, ...otherRootKeys, ...keys]);
+    await commit(null);
+    layout = { ...layout, wipe: null, hasReserve: false };
+  }
+
+  async function write(next, { withReserve }) {
+    const { finishedSessions, openSession, ...records } = next;
+    // The open session's last line is in the root, which makes a shot one write.
+    const openLines = openSession ? encodeSession(openSession) : [];
+    const hasPagedOpenLines = [data, next].some(
+      ({ openSession: open }) => open && encodeSession(open).length > 1,
+    );
+    const pages =
+      needsSaving || hasPagedOpenLines || finishedSessions !== data.finishedSessions
+        ? planPages(layout.pages, [
+            ...finishedSessions.flatMap(encodeSession),
+            ...openLines.slice(0, -1),
+          ])
+        : layout.pages;
+    const moved = pages === layout.pages ? [] : [...pages.keys()];
+    // The last page first: a line that changes page is then never on none.
+    const numbers = moved.filter((number) => pages[number] !== layout.pages[number]).reverse();
+    const values = numbers.map((number) => ({
+      key: pageKey(number, pages[number].slot),
+      value: encodePage(number, pages[number]),
+    }));
+    const root = encodeRoot({ ...layout, pages }, records, openLines.at(-1) ?? null);
+    await commit(root, withReserve && !layout.hasReserve ? [RESERVE, ...values] : values);
+
+    const replaced = numbers.filter((number) => layout.pages[number]);
+    const oldKeys = replaced.map((number) => pageKey(number, layout.pages[number].slot));
+    layout = { ...layout, pages, root, hasReserve: withReserve };
+    [data, needsSaving] = [next, false];
+    if (oldKeys.length > 0) await tryToRemove(oldKeys);
+  }
+
+  async function giveUpReserve() {
+    layout = { ...layout, hasReserve: false };
+    await adapter.removeItem(RESERVE.key);
+    // Format 1 kept its reserve as padding in the root.
+    const unpadded = layout.root?.endsWith(' .') && padRoot([layout.root.slice(0, -1).trimEnd()]);
+    if (unpadded && unpadded.length < layout.root.length) await commit(unpadded);
+  }
+
+  async function withRoom(task, canUseReserve) {
+    try {
+      await task({ withReserve: true }).catch(async (error) => {
+        if (!isFull(error) || !canUseReserve()) throw error;
+        await giveUpReserve();
+        await task({ withReserve: false });
+      });
+    } catch (error) {
+      throw isFull(error) ? new StorageProblem('full', { cause: error }) : error;
     }
-    for (let left = await countAsides(); left > 0; left -= 1) {
-      await adapter.removeItem(asideKey(left - 1));
-    }
-    await putRoot(null);
-    stored = { ...stored, root: null, wipe: null };
+  }
+
+  async function save(next) {
+    await claim();
+    if (layout.wipe) await finishWipe();
+    const canUseReserve = () => next === data || mayUseReserve(data, next);
+    await withRoom((room) => write(next, room), canUseReserve);
+    if (layout.hasLeftovers) await removeLeftovers().catch(() => {});
   }
 
   return {
-    finishWipe,
+    save,
 
-    async save(data) {
-      await claimRoot();
-      if (stored.wipe) await finishWipe();
-      try {
-        await write(data, { reserve: true });
-      } catch (error) {
-        // A new shot may not use the reserve, or there would be none left to delete with.
-        const addsShots = shotLog.count(data.shots) > shotLog.count(stored.data.shots);
-        if (error.problem !== 'full' || addsShots || stored.root === null) throw error;
-        await commit(encodeRoot(stored.data, stored.slots, { reserve: false }));
-        await write(data, { reserve: false });
-      }
+    /** Ends what an earlier run or the load left to do. Any save does it too. */
+    async catchUp() {
+      if (layout.wipe) await finishWipe();
+      else if (needsSaving) await save(data);
+      else if (layout.hasLeftovers) await removeLeftovers();
     },
 
     /** The marker is the commit point. If the removals then fail, the next save or start ends them. */
     async wipe() {
-      await claimRoot();
-      const { shots, sessions } = stored.slots;
-      const wipe = stored.wipe ?? { shots: shots.length, sessions: sessions.length };
-      await commit(encodeWipeMarker(wipe));
-      stored = { ...stored, data: EMPTY_DATA, slots: NO_SLOTS, wipe };
+      // Storage that cannot be read may still be reset.
+      await claim().catch((error) => error.problem === 'conflict' && Promise.reject(error));
+      const keyCount = layout.wipe?.keyCount ?? Math.max(layout.pages.length, layout.oldKeyCount);
+      await withRoom(
+        () => commit(encodeWipeMarker(keyCount)),
+        () => true,
+      );
+      layout = { ...layout, ...EMPTY_LAYOUT, root: null, wipe: { keyCount } };
+      [data, needsSaving] = [EMPTY_DATA, false];
       await finishWipe().catch(() => {});
-    },
-
-    /** Keeps a copy of a damaged root before a mended one takes its place. */
-    async setRootAside() {
-      if (stored.root !== null) await adapter.setItem(asideKey(await countAsides()), stored.root);
     },
   };
 }

@@ -1,0 +1,7 @@
+// Every change to the player's data, as (data, now, input) => data. What one returns is stored in
+// a single write, together with the milestones and insights that follow from it.
+
+export * from './coaching';
+export * from './profile';
+export * from './sessions';
+export * from './shots';

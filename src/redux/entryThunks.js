@@ -1,0 +1,83 @@
+import { stopwatch } from '../clock';
+import { nextStepOf } from '../coach';
+import * as changes from './changes';
+import { entryEvent, selectEntry } from './entrySlice';
+import { failureShown, trackChange } from './reporting';
+import { noticeShown } from './runtimeSlice';
+import { selectOpenSession, selectProfile } from './storedSlice';
+import { checkDay, thunkOf } from './thunks';
+
+// Feeds taps to the shot entry machine, and stores the steps that it queues.
+
+const STEPS = {
+  log: { change: changes.logShot, done: 'shotLogged', failed: 'shotFailed' },
+  correct: { change: changes.correctShot, done: 'shotCorrected', failed: 'shotFailed' },
+  undo: { change: changes.undoShot, done: 'shotUndone', failed: 'changeFailed' },
+};
+
+const send = (type, details) => (dispatch, getState, services) => {
+  const session = selectOpenSession(getState());
+  const moment = services.clock.now();
+  if (session)
+    dispatch(entryEvent({ type, session, moment, stopwatchMs: stopwatch(), ...details }));
+};
+
+const storeStep = (step) => async (dispatch, _getState, services) => {
+  const { change, done, failed } = STEPS[step.type];
+  const { zone, outcome, timedOut } = step;
+  function onStored(before, after) {
+    const session = after.openSession;
+    const kick = { zone, outcome, keeper: session.keeper };
+    dispatch(entryEvent({ type: 'stepStored', session }));
+    dispatch(
+      noticeShown(timedOut ? { message: 'timedOut', tone: 'warning' } : { message: done, kick }),
+    );
+    trackChange(services.track, before, after);
+  }
+  try {
+    await services.write((data) => change(data, step.moment, step), onStored);
+  } catch (error) {
+    dispatch(send('stepFailed'));
+    dispatch(failureShown(failed, error));
+  }
+};
+
+const storeQueue = () => (dispatch, getState, services) =>
+  services.inTurn(async () => {
+    for (let step; (step = nextStepOf(selectEntry(getState())));) await dispatch(storeStep(step));
+  });
+
+const sendAndStore = (type, details) => (dispatch) => {
+  dispatch(checkDay());
+  dispatch(send(type, details));
+  return dispatch(storeQueue());
+};
+
+export const pickZone = (zone) => send('zonePicked', { zone });
+export const tapOutcome = (outcome) => sendAndStore('outcomeTapped', { outcome });
+export const undoLast = () => sendAndStore('undoTapped');
+export const retryUnsaved = () => sendAndStore('retried');
+export const discardUnsaved = () => sendAndStore('discarded');
+export const runOutOfTime = () => sendAndStore('timeRanOut');
+export const cancelCountdown = () => send('countdownCancelled');
+export const startCountdown = () => (dispatch, getState) =>
+  dispatch(send('readyTapped', { seconds: selectProfile(getState()).pressureSeconds }));
+
+/**
+ * A change that ends the open session, once its unsaved shots are stored. Resolves to 'done' or
+ * 'failed', or to 'unsaved' if they cannot be. With `discardsUnsaved` it then goes on without them.
+ */
+function afterUnsavedShots(change) {
+  const changeThunk = thunkOf(change);
+  return (input, { discardsUnsaved } = {}) =>
+    async (dispatch, getState) => {
+      await dispatch(sendAndStore('endingBegan'));
+      const isBlocked = selectEntry(getState()).queue.length > 0 && !discardsUnsaved;
+      if (!isBlocked && (await dispatch(changeThunk(input)))) return 'done';
+      dispatch(send('endingStopped'));
+      return isBlocked ? 'unsaved' : 'failed';
+    };
+}
+
+export const startSession = afterUnsavedShots(changes.startSession);
+export const endSession = afterUnsavedShots(changes.endSession);
