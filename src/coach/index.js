@@ -1,7 +1,8 @@
 export { againstOf, lostTo, scoreOf, summarise } from './counts';
 export { drillOf, hintedZone, phaseOf, shotsPerZone } from './drillPlan';
-export { recommendDrill } from './drills';
+export { drillForZone } from './drills';
 export { FILTERS, UNFILTERED, applyFilters } from './filters';
+export { listFollowUps } from './followUps';
 export {
   between,
   countAttempts,
@@ -10,7 +11,7 @@ export {
   lastBelievableDay,
   splitByDay,
 } from './history';
-export { reviewInsights } from './insights';
+export { isOpenInsight, reviewInsights } from './insights';
 export { KEEPER_MEMORY, keeperView } from './keeper';
 export {
   MILESTONES,
@@ -19,7 +20,9 @@ export {
   findPastMilestones,
 } from './milestones';
 export { accuracyOf } from './numbers';
+export { choosePenalty } from './penalty';
 export { PROFILE_CHOICES, PROFILE_NUMBERS, parseProfileNumber } from './profile';
+export { recommendDrill } from './recommendation';
 export { EMPTY_ENTRY, describePad, nextEntry, nextStepOf } from './shotEntry';
 export * from './stats';
 export { TRAINING_DAYS_NEEDED_A_WEEK, streakOf } from './streak';

@@ -1,52 +1,43 @@
-import { daysUpTo } from '../history';
-import { accuracyOf } from '../numbers';
-import { fisherBelow, withoutWorstDay } from '../significance';
-import { countOf, scoreOf, subtractTally } from '../tally';
-import { goalsAsHits, lessonForLosses, levelFit } from './common';
-import { weakZonesIn } from './weakZone';
+import { zip } from 'd3-array';
 
-const WINDOW = 7;
-const NEEDS = 10;
+import { scoreOf } from '../counts';
+import { drillForLevel } from '../drills';
+import { inLastDays } from '../history';
+import { shortfallBetweenSessions, splitByConditions } from '../likeWithLike';
+import { RECENT_DAYS } from '../recent';
+import { compareHistories } from './gap';
+
+const WEEK = 7;
+const SHOTS_NEEDED = 10;
 const GAP = 15;
-const CLEAR_LEVEL = 0.005;
+const CLEAR_SHORTFALL = 3.7;
 
-function look(history, today) {
-  const recent = countOf(history.tallyOfDays(daysUpTo(today, WINDOW)));
-  const earlier = countOf(history.tallyOfDays(daysUpTo(today - WINDOW, WINDOW)));
-  return {
-    recent,
-    earlier,
-    recentNeeded: Math.max(0, NEEDS - recent.shots),
-    earlierNeeded: Math.max(0, NEEDS - earlier.shots),
-  };
-}
-
-// Practising a weak zone lowers accuracy with no loss of form. A zone counts if it is weak now or
-// was as these days began.
-function weakZoneDrillShots(history, days) {
-  const recent = history.tallyOfDays(days);
-  const weak = [history.total, subtractTally(history.total, recent)].flatMap(weakZonesIn);
-  const zones = [...new Set(weak.map(({ subject }) => subject))];
-  return countOf(recent, { zones, drill: true }).shots;
+function shortfallOfLastDays(history, today, days) {
+  const dip = inLastDays(history, today, days);
+  const earlier = inLastDays(history, today - days, RECENT_DAYS - days);
+  return shortfallBetweenSessions(zip(splitByConditions(dip), splitByConditions(earlier)));
 }
 
 export default {
   type: 'declining_form',
+  subjects: [null],
+  measuresAim: false,
 
   find(history, today) {
-    const { recent, earlier, recentNeeded, earlierNeeded } = look(history, today);
-    const margin = accuracyOf(earlier) - accuracyOf(recent) - GAP;
-    if (recentNeeded > 0 || earlierNeeded > 0 || margin < 0) return [];
-    const days = daysUpTo(today, WINDOW);
-    const scores = days.map((day) => ({ day, ...history.scoreOn(day) }));
-    const clear = fisherBelow(withoutWorstDay(recent, scores, earlier), earlier) <= CLEAR_LEVEL;
-    const weakZoneShots = weakZoneDrillShots(history, days);
-    return [{ subject: null, recent, earlier, weakZoneShots, margin, clear }];
+    const weeks = [today, today - WEEK].map((lastDay) => inLastDays(history, lastDay, WEEK));
+    const gap = compareHistories(...weeks, GAP);
+    if (Math.min(gap.count.shots, gap.usual.shots) < SHOTS_NEEDED || gap.margin < 0) return [];
+    const isClear =
+      gap.cause === null && shortfallOfLastDays(history, today, WEEK) >= CLEAR_SHORTFALL;
+    return [{ subject: null, strength: isClear ? 'clear' : 'early', ...gap }];
   },
 
-  watch: look,
-  measure: (tally) => goalsAsHits(scoreOf(tally)),
-  evidenceSpan: ({ recent }) => recent.shots,
-  fit: levelFit,
-  lessonFor: ({ recent }) => lessonForLosses(recent),
+  drillFor: (_pattern, profile) => drillForLevel('declining_form', profile),
+
+  evidenceIn: (history, today) => inLastDays(history, today, WEEK),
+
+  measure(history) {
+    const { goals, shots } = scoreOf(history);
+    return { hits: goals, shots };
+  },
 };

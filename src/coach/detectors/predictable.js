@@ -1,40 +1,47 @@
-import { KEEPER_LIMIT, keeperView } from '../keeper';
+import { countByZone, countZones } from '../counts';
+import { drillAwayFrom } from '../drills';
+import { countAttempts, listLastShots } from '../history';
+import { KEEPER_MEMORY, keeperView } from '../keeper';
+import { recentPartOf } from '../recent';
 import { binomialAtLeast } from '../significance';
-import { countOf } from '../tally';
-import { directionOf, zonesOf } from '../zones';
+import { DIRECTIONS, zonesOf } from '../zones';
 
-const CLEAR_LEVEL = 0.01;
+const FREE_SHOTS_TESTED = 120;
+const CLEAR_CHANCE = 0.0002;
 
-function look(history) {
-  const { directions, ...view } = keeperView(history);
-  return view;
+const lastShotsOf = (history, count) =>
+  listLastShots(history, count).map(({ day, session, shot }) => ({ day, session, shots: [shot] }));
+
+const measure = (history, direction) => ({
+  hits: countZones(countByZone(history), zonesOf(direction)).shots,
+  shots: countAttempts(history),
+});
+
+// A drill dictates the aim, so only free shots can show a habit. The test is against one half,
+// since a sound taker may use both corners and never the center.
+function isClear(history, today, direction) {
+  const free = recentPartOf(history, today).filter(({ session }) => session.drillId === null);
+  const { hits, shots } = measure(lastShotsOf(free, FREE_SHOTS_TESTED), direction);
+  return binomialAtLeast(hits, shots) <= CLEAR_CHANCE;
 }
 
 export default {
   type: 'predictable',
+  subjects: DIRECTIONS,
+  measuresAim: true,
 
-  find(history) {
-    const view = look(history);
-    if (!view.readable) return [];
-    const clear = binomialAtLeast(view.met, view.shots) <= CLEAR_LEVEL;
-    return [{ ...view, subject: view.direction, margin: view.share - KEEPER_LIMIT, clear }];
+  find(history, today) {
+    const view = keeperView(history, today);
+    if (!view.isPredictable) return [];
+    const { direction, hits, shots, share, drillShots, pointsOverLimit } = view;
+    const strength = isClear(history, today, direction) ? 'clear' : 'early';
+    const numbers = { hits, shots, share, drillShots };
+    return [{ subject: direction, strength, margin: pointsOverLimit, cause: null, ...numbers }];
   },
 
-  watch: look,
+  drillFor: ({ subject }, profile) => drillAwayFrom(subject, profile),
 
-  measure: (tally, direction, match) => ({
-    hits: countOf(tally, { ...match, zones: zonesOf(direction) }).shots,
-    shots: countOf(tally, match).shots,
-  }),
-  hitsAreBad: true,
-  // A drill dictates the aim, so only free shots can show that the habit has changed.
-  progressShots: { drill: false },
-  evidenceSpan: ({ shots }) => shots,
+  evidenceIn: (history) => lastShotsOf(history, KEEPER_MEMORY),
 
-  fit({ targetZones }, direction) {
-    const away = targetZones.filter((zone) => directionOf(zone) !== direction).length;
-    return away * 3 >= targetZones.length * 2 ? away / targetZones.length : 0;
-  },
-
-  lessonFor: () => 'staying-hard-to-read',
+  measure,
 };

@@ -1,46 +1,64 @@
-import { accuracyOf, withoutScore } from '../numbers';
-import { fisherBelow } from '../significance';
-import { countOf } from '../tally';
+import { addCounts, countByZone } from '../counts';
+import { drillForZone } from '../drills';
+import { scoreWithoutTimeouts, shortfallOf, splitByKeeper } from '../likeWithLike';
+import { withoutScore } from '../numbers';
+import { recentPartOf } from '../recent';
 import { ZONES } from '../zones';
-import { goalsAsHits, lessonForLosses } from './common';
+import { compareCounts, gradeGap } from './gap';
 
-const NEEDS = 5;
+const ATTEMPTS_NEEDED = 5;
 const GAP = 20;
-const CLEAR_LEVEL = 0.001;
+const CLEAR_SHORTFALL = 3.8;
 
-/** The zones with enough attempts to judge, furthest below the overall accuracy first. */
-function judgeZones(tally) {
-  const overall = countOf(tally);
-  return ZONES.map((zone) => ({ subject: zone, score: countOf(tally, { zones: [zone] }), overall }))
-    .filter(({ score }) => score.shots >= NEEDS)
-    .map((zone) => ({ ...zone, margin: accuracyOf(overall) - accuracyOf(zone.score) - GAP }))
-    .sort((a, b) => b.margin - a.margin);
+/** Each zone against all shots, its own included, in the order of ZONES. */
+function compareZones(history) {
+  const byZone = splitByKeeper(history).map(countByZone);
+  const overall = byZone.map(addCounts);
+  return ZONES.map((zone) =>
+    compareCounts(
+      byZone.map((counts) => counts[zone]),
+      overall,
+      GAP,
+    ),
+  );
 }
 
-export const weakZonesIn = (tally) => judgeZones(tally).filter(({ margin }) => margin >= 0);
+const isWeak = ({ count, margin }) => count.shots >= ATTEMPTS_NEEDED && margin >= 0;
+
+// A zone is set against the other shots of the same session, so a bad day cannot count against it.
+function isBeyondLuck(recent, zone) {
+  const pairs = recent.map((sessionDay) => {
+    const atZone = scoreWithoutTimeouts([sessionDay], zone);
+    return [atZone, withoutScore(scoreWithoutTimeouts([sessionDay]), atZone)];
+  });
+  return shortfallOf(pairs) >= CLEAR_SHORTFALL;
+}
 
 export default {
   type: 'weak_zone',
+  subjects: ZONES,
+  measuresAim: false,
 
-  find: (history) =>
-    weakZonesIn(history.total).map((zone) => ({
-      ...zone,
-      clear: fisherBelow(zone.score, withoutScore(zone.overall, zone.score)) <= CLEAR_LEVEL,
-    })),
-
-  watch(history) {
-    const most = Math.max(...ZONES.map((zone) => countOf(history.total, { zones: [zone] }).shots));
-    return { ...judgeZones(history.total)[0], shotsNeeded: Math.max(0, NEEDS - most) };
+  find(history, today) {
+    const recent = recentPartOf(history, today);
+    const [allTime, lately] = [history, recent].map(compareZones);
+    return ZONES.flatMap((zone, index) => {
+      const isClear = isWeak(lately[index]) && isBeyondLuck(recent, zone);
+      if (!isClear && !isWeak(allTime[index])) return [];
+      return { subject: zone, ...gradeGap(allTime[index], lately[index], isClear) };
+    });
   },
 
-  measure: (tally, zone) => goalsAsHits(countOf(tally, { zones: [zone] })),
-  evidenceSpan: () => null,
+  drillFor: ({ subject, detail }, profile) => drillForZone(subject, detail.count, profile),
 
-  // A drill with no training goal exists for its first zone alone; its other zones are padding.
-  fit({ targetZones, goals }, zone) {
-    if (goals.length === 0) return targetZones[0] === zone ? 1 : 0;
-    return targetZones.filter((target) => target === zone).length / targetZones.length;
+  evidenceIn(history, today, zone) {
+    const recent = recentPartOf(history, today);
+    const isClear = isWeak(compareZones(recent)[ZONES.indexOf(zone)]) && isBeyondLuck(recent, zone);
+    return isClear ? recent : history;
   },
 
-  lessonFor: ({ score, subject }) => lessonForLosses(score, subject),
+  measure(history, zone) {
+    const { goals, shots } = countByZone(history)[zone];
+    return { hits: goals, shots };
+  },
 };
