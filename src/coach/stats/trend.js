@@ -1,40 +1,91 @@
-import { daysUpTo } from './history';
-import { accuracyOf, withoutScore } from './numbers';
-import { readTimeline } from './timeline';
+import { weekOf } from '../../clock';
+import { scoreOf } from '../counts';
+import { groupByDay, lastBelievableDay } from '../history';
+import { accuracyOf } from '../numbers';
 
 const MOST_POINTS = 60;
+const POINTS_IN_AVERAGE = 5;
+const MOST_TICKS = 4;
 
-const toPoint = ({ day, shots, goals }) => ({
-  day,
-  shots,
-  goals,
-  accuracy: accuracyOf({ shots, goals }),
+const FEW_DAYS = 3;
+const GAP_AFTER_FEW_DAYS = 180;
+const GAP_AFTER_MANY_DAYS = 3650;
+
+/**
+ * How many of the first `days` lie so long before the rest that they would flatten it. A real break
+ * from training must stay in the chart, so more than a few days need a gap of many years.
+ */
+function countEarlyStrays(days) {
+  const lastDay = days[days.length - 1].day;
+  for (let index = days.length - 1; index > 0; index -= 1) {
+    const gap = days[index].day - days[index - 1].day;
+    const areFew = index <= FEW_DAYS && index < days.length - index;
+    const longGap = areFew ? GAP_AFTER_FEW_DAYS : GAP_AFTER_MANY_DAYS;
+    if (gap > Math.max(longGap, lastDay - days[index].day)) return index;
+  }
+  return 0;
+}
+
+function addDays(days) {
+  const sum = { firstDay: days[0].day, day: days[days.length - 1].day, shots: 0, goals: 0 };
+  for (const { shots, goals } of days) {
+    sum.shots += shots;
+    sum.goals += goals;
+  }
+  return { ...sum, accuracy: accuracyOf(sum) };
+}
+
+/** Groups of whole weeks, counted back from the last one. */
+function groupByWeeks(days) {
+  const lastWeek = weekOf(days[days.length - 1].day);
+  const weeksPerPoint = Math.ceil((lastWeek - weekOf(days[0].day) + 1) / MOST_POINTS);
+  const groups = new Map();
+  for (const day of days) {
+    const key = Math.floor((lastWeek - weekOf(day.day)) / weeksPerPoint);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(day);
+  }
+  return { weeksPerPoint, groups: [...groups.values()] };
+}
+
+const withAverage = (point, index, points) => ({
+  ...point,
+  average: addDays(points.slice(Math.max(0, index + 1 - POINTS_IN_AVERAGE), index + 1)).accuracy,
 });
 
-// Groups of whole weeks that end on the last day with shots, each plotted on its final day.
-function groupedTrend(timeline) {
-  const span = timeline.lastDay - timeline.firstDay + 1;
-  const weeksPerPoint = Math.ceil(span / 7 / MOST_POINTS);
-  const step = weeksPerPoint * 7;
-  const scores = [];
-  let upToEnd = timeline.scoreUpTo(timeline.lastDay);
-  for (let day = timeline.lastDay; day >= timeline.firstDay; day -= step) {
-    const upToStart = timeline.scoreUpTo(day - step);
-    scores.unshift({ day, ...withoutScore(upToEnd, upToStart) });
-    upToEnd = upToStart;
-  }
-  return { scores, weeksPerPoint };
+/** Evenly spaced days that end on `lastDay`, and reach back to `firstDay` or just before it. */
+function ticksBetween(firstDay, lastDay) {
+  if (firstDay === lastDay) return [lastDay - 1, lastDay, lastDay + 1];
+  const count = Math.min(MOST_TICKS, lastDay - firstDay + 1);
+  const step = Math.ceil((lastDay - firstDay) / (count - 1));
+  return Array.from({ length: count }, (_, index) => lastDay - step * (count - 1 - index));
 }
 
-function trendScores(history, today, { period, mode }) {
-  const daily = (days) => ({ scores: days.map((day) => ({ day, ...history.scoreOn(day, mode) })) });
-  if (period !== 'all') return daily(daysUpTo(today, period));
-  const timeline = readTimeline(history, mode);
-  return timeline.dayCount > MOST_POINTS ? groupedTrend(timeline) : daily(timeline.everyDay());
-}
-
-/** Accuracy over time. A rest day has no point. `weeksPerPoint` is null for a point a day. */
-export function trendOf(history, today, filter) {
-  const { scores, weeksPerPoint = null } = trendScores(history, today, filter);
-  return { points: scores.filter(({ shots }) => shots > 0).map(toPoint), weeksPerPoint };
+/**
+ * Accuracy over time, for a countFiltered() that has shots. A point is a day with shots or, when
+ * `weeksPerPoint` is not null, the days from `firstDay` to `day`. Days far from the rest are no part
+ * of the line: they are in `before` and `after`. The time axis runs from end to end of `ticks`.
+ */
+export function trendOf({ history, filters: { period } }, today) {
+  const days = groupByDay(history).map(({ day, sessionDays }) => ({
+    day,
+    ...scoreOf(sessionDays),
+  }));
+  const end = days.filter(({ day }) => day <= lastBelievableDay(today)).length || days.length;
+  const start = countEarlyStrays(days.slice(0, end));
+  const drawn = days.slice(start, end);
+  const { groups, weeksPerPoint = null } =
+    drawn.length > MOST_POINTS ? groupByWeeks(drawn) : { groups: drawn.map((day) => [day]) };
+  const points = groups.map(addDays).map(withAverage);
+  const pointOfDay = (day) => addDays([day]);
+  return {
+    points,
+    weeksPerPoint,
+    before: days.slice(0, start).map(pointOfDay),
+    after: days.slice(end).map(pointOfDay),
+    ticks:
+      period === 'all'
+        ? ticksBetween(points[0].day, points[points.length - 1].day)
+        : ticksBetween(today - period + 1, today),
+  };
 }

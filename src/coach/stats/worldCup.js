@@ -1,4 +1,4 @@
-import { DIRECTIONS, HEIGHTS, sideOf } from './zones';
+import { DIRECTIONS, HEIGHTS, sideOf } from '../zones';
 
 // Totals of the 279 kicks in World Cup shoot-outs from 1982 to 2018, worked out from the records
 // compiled by Pablo López Landeros (github.com/pablolopez2733/9plus6).
