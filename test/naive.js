@@ -79,7 +79,8 @@ export function insightIds(shots, today) {
   ].sort();
 }
 
-export function streak(shots, today) {
+export function streak(all, today) {
+  const shots = all.filter((shot) => dateOf(shot) <= daysBefore(today, -1));
   const sunday = utc(today).endOf('week').toISODate();
   const days = (weeksAgo) => new Set(inDays(shots, sunday, 7, 7 * weeksAgo).map(dateOf)).size;
   const first = days(0) >= 3 ? 0 : 1;
@@ -88,23 +89,35 @@ export function streak(shots, today) {
   return { weeks, daysThisWeek: days(0) };
 }
 
-/** The milestones that hold for these shots. `targetOn(date)` is that day's daily target. */
-export function milestonesMet(shots, today, targetOn) {
+function hasStreakOfFour(dates) {
+  const mondays = dates.map((date) => utc(date).startOf('week').toISODate());
+  const isKept = (monday) => mondays.filter((other) => other === monday).length >= 3;
+  return mondays.some((monday) => [0, 7, 14, 21].every((back) => isKept(daysBefore(monday, back))));
+}
+
+/**
+ * The milestones that hold for these shots. `targetOn(date)` is that day's daily target, and
+ * `setIds` are the shots that were just logged or edited.
+ */
+export function milestonesMet(shots, targetOn, setIds = []) {
   const goals = shots.filter(({ outcome }) => outcome === 'goal');
   const perDay = {};
   shots.forEach((shot) => (perDay[dateOf(shot)] = (perDay[dateOf(shot)] ?? 0) + 1));
+  const marks = inOrder(shots).map(({ id, outcome }) =>
+    outcome === 'goal' ? (setIds.includes(id) ? 'G' : 'g') : ' ',
+  );
   const met = {
     first_shot: shots.length >= 1,
     shots_100: shots.length >= 100,
     shots_500: shots.length >= 500,
     shots_1000: shots.length >= 1000,
-    goal_run_10: shots
-      .map(({ outcome }) => outcome[0])
+    goal_run_10: marks
       .join('')
-      .includes('g'.repeat(10)),
+      .split(' ')
+      .some((run) => run.length >= 10 && run.includes('G')),
     daily_goal_7:
       Object.entries(perDay).filter(([date, taken]) => taken >= targetOn(date)).length >= 7,
-    streak_4: streak(shots, today).weeks >= 4,
+    streak_4: hasStreakOfFour(Object.keys(perDay)),
     all_zones: ZONES.every((zone) => inZones(goals, [zone]).length > 0),
     pressure_goals_10: inMode(goals, 'pressure').length >= 10,
   };

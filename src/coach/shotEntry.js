@@ -68,7 +68,7 @@ function logKick(entry, kick) {
     ...enqueue(entry, step),
     pickedZone: null,
     countdown: null,
-    isCorrecting: step.timedOut,
+    correctableKick: step.timedOut ? null : 0,
   };
 }
 

@@ -37,8 +37,8 @@ export function targetChangesAsOf(today, profile, history) {
   // Back-dated shots keep the first target, even if it is changed on its first day.
   const [first] = targetChanges;
   const changes = [
-    { ...first, fromDay: Math.min(first.fromDay, today - 1) },
-    ...targetChanges.slice(1).filter(({ fromDay }) => fromDay !== today),
+    ...(first.fromDay >= today ? [{ ...first, fromDay: today - 1 }] : []),
+    ...targetChanges.filter(({ fromDay }) => fromDay !== today),
     { fromDay: today, target },
   ].sort((a, b) => a.fromDay - b.fromDay);
   return changes.length > MOST_TARGET_CHANGES ? withoutOneChange(changes, history) : changes;

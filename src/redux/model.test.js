@@ -1,14 +1,24 @@
-import { DateTime } from 'luxon';
+import { DateTime, FixedOffsetZone } from 'luxon';
 
 import * as redux from '.';
 import { memoryStorage } from '../../test/adapters';
-import { PROFILE, pickFrom, randomFrom } from '../../test/histories';
+import { DAY_MS, PROFILE, pickFrom, randomFrom } from '../../test/histories';
 import * as naive from '../../test/naive';
-import { openStore, recordsShown, testClock } from '../../test/openStore';
-import { MODES, PERIODS, summarise, tallyOfPeriod } from '../coach';
+import { dataIn, openStore, shotsIn, testClock } from '../../test/openStore';
+import { FILTERS, applyFilters, summarise } from '../coach';
 
 const STEPS = 260;
-const ZONES = ['Europe/Berlin', 'America/Los_Angeles', 'Pacific/Auckland', 'Asia/Kathmandu'];
+const TIME_ZONES = ['Europe/Berlin', 'America/Los_Angeles', 'Pacific/Auckland', 'Asia/Kathmandu'];
+const ZONES = [1, 2, 3, 4, 5, 6, 7, 8, 9];
+const FIELDS = ['id', 'sessionId', 'zone', 'outcome', 'timedOut', 'pressure', 'keeper'];
+
+const dayNumber = (date) => Date.parse(date) / DAY_MS;
+
+function onDate(date, { takenAt, utcOffset }) {
+  const { year, month, day } = DateTime.fromISO(date);
+  const time = DateTime.fromMillis(takenAt, { zone: FixedOffsetZone.instance(utcOffset) });
+  return { takenAt: time.set({ year, month, day }).toMillis(), utcOffset };
+}
 
 /** A player who does things at random, to the real store and to a plain list of shots alike. */
 async function createPlayer(seed) {
@@ -16,7 +26,7 @@ async function createPlayer(seed) {
   const any = (items) => pickFrom(random, items);
   const storage = memoryStorage();
   // Before the end of daylight saving, and New Year.
-  let time = DateTime.fromISO('2026-10-12T18:00', { zone: ZONES[0] });
+  let time = DateTime.fromISO('2026-10-12T18:00', { zone: TIME_ZONES[0] });
   const clock = testClock(time.toISO());
   let store = await openStore(storage, { clock });
   await store.dispatch(redux.createProfile({ ...PROFILE, dailyTarget: 10 }));
@@ -26,160 +36,179 @@ async function createPlayer(seed) {
     open: null,
     sessions: 0,
     logged: 0,
+    keeper: true,
     unlocked: new Set(),
-    insights: [],
   };
-  const targets = [{ from: '', target: 10 }];
-  let changedOn = null;
+  const targets = new Map([['', 10]]);
+  let target = 10;
   const today = () => time.toISODate();
-  const send = async (thunk) => expect(await store.dispatch(thunk)).toBe(true);
-  const targetOn = (date) => targets.findLast(({ from }) => from <= date).target;
-  const unlock = () =>
-    naive.milestonesMet(model.shots, today(), targetOn).forEach((key) => model.unlocked.add(key));
-
-  function review() {
-    const allowed = [
-      ...model.insights,
-      ...(changedOn ? naive.insightIds(model.shots, changedOn) : []),
-    ];
-    model.insights = naive.insightIds(model.shots, today()).filter((id) => allowed.includes(id));
-    changedOn = null;
+  const now = () => ({ takenAt: time.toMillis(), utcOffset: time.offset });
+  const pastDate = () => time.minus({ days: any([1, 2, 6, 20]) }).toISODate();
+  const send = async (thunk) =>
+    expect([true, 'done', undefined]).toContain(await store.dispatch(thunk));
+  const targetOn = (date) =>
+    targets.get([...targets.keys()].sort().findLast((from) => from <= date));
+  function unlock(setIds) {
+    if (targetOn(today()) !== target) targets.set(today(), target);
+    naive.milestonesMet(model.shots, targetOn, setIds).forEach((key) => model.unlocked.add(key));
   }
-  function corrected(shots) {
-    [model.shots, changedOn] = [shots, today()];
-    unlock();
-    review();
-  }
-  function endSession() {
-    if (model.shots.at(-1)?.sessionId === model.open?.id && model.open) changedOn = today();
-    model.open = null;
-    review();
+  const change = (matches, edit) =>
+    (model.shots = model.shots.map((shot) => (matches(shot) ? { ...shot, ...edit(shot) } : shot)));
+  const shotsOf = (sessionId) => model.shots.filter((shot) => shot.sessionId === sessionId);
+  const finishedShot = () =>
+    any(model.shots.filter(({ sessionId }) => sessionId !== model.open?.sessionId));
+  function add(shot) {
+    model.shots.push({ ...shot, id: String((model.logged += 1)) });
+    return String(model.logged);
   }
   function move(next) {
-    time = next;
-    clock.set(time.toISO());
+    clock.set((time = next).toISO());
     store.dispatch(redux.checkDay());
   }
 
   const moves = {
-    async start() {
-      const pressure = random() < 0.3;
-      await send(redux.startSession({ pressure }));
-      if (model.open) endSession();
-      model.open = { id: String((model.sessions += 1)), pressure };
+    async start(date = today()) {
+      const pressure = date === today() && random() < 0.3;
+      await send(redux.startSession({ pressure, day: dayNumber(date) }));
+      const when = date === today() ? null : onDate(date, now());
+      model.open = {
+        sessionId: String((model.sessions += 1)),
+        pressure,
+        keeper: model.keeper,
+        ...when,
+      };
     },
+    startOnPastDay: () => moves.start(pastDate()),
     async shoot() {
       if (!model.open) await moves.start();
       const [favourite, chance] = [any([1, 5, 7, 9]), any([0.3, 0.7, 0.95])];
+      const ids = [];
       for (let left = any([1, 3, 8, 20, 45]); left > 0; left -= 1) {
-        const { id: sessionId, pressure } = model.open;
-        const timedOut = pressure && random() < 0.1;
-        const zone = timedOut
-          ? null
-          : random() < 0.5
-            ? favourite
-            : any([1, 2, 3, 4, 5, 6, 7, 8, 9]);
+        const timedOut = model.open.pressure && random() < 0.1;
+        const zone = timedOut ? null : any([favourite, any(ZONES)]);
         const outcome = timedOut ? 'miss' : random() < chance ? 'goal' : any(['saved', 'miss']);
-        await send(redux.logShot({ zone, outcome, timedOut }));
-        const when = { takenAt: time.toMillis(), utcOffset: time.offset };
-        model.shots.push({
-          id: String((model.logged += 1)),
-          sessionId,
-          zone,
-          outcome,
-          timedOut,
-          pressure,
-          ...when,
-        });
+        if (model.open.pressure) await send(redux.startCountdown());
+        if (zone) await send(redux.pickZone(zone));
+        await send(timedOut ? redux.runOutOfTime() : redux.tapOutcome(outcome));
+        ids.push(add({ ...now(), ...model.open, zone, outcome, timedOut }));
+        if (!model.unlocked.has('goal_run_10')) unlock(ids.slice(-1));
       }
-      changedOn = today();
       unlock();
     },
     async undo() {
-      await send(redux.undoShot());
-      if (!model.open || model.shots.at(-1)?.sessionId !== model.open.id) return;
-      [model.shots, changedOn] = [model.shots.slice(0, -1), today()];
+      await send(redux.undoLast());
+      const last = shotsOf(model.open?.sessionId).at(-1);
+      model.shots = model.shots.filter((shot) => shot !== last);
     },
     async end() {
       await send(redux.endSession());
-      endSession();
+      model.open = null;
     },
     async edit() {
-      const { id } = any(model.shots);
-      const edit = any([{ zone: 2 }, { outcome: 'goal' }, { zone: 6, outcome: 'miss' }]);
-      await send(redux.editShot({ id, ...edit }));
-      const edited = (shot) => ({ ...shot, ...edit, timedOut: shot.timedOut && !edit.outcome });
-      corrected(model.shots.map((shot) => (shot.id === id ? edited(shot) : shot)));
+      const { id, sessionId } = any(model.shots);
+      const edit = any([{ zone: 2 }, { zone: 1, outcome: 'goal' }, { zone: 6, outcome: 'miss' }]);
+      await send(redux.editShot({ sessionId, shotId: id, ...edit }));
+      change(
+        (shot) => shot.id === id,
+        ({ timedOut }) => ({ ...edit, timedOut: timedOut && !edit.outcome }),
+      );
+      unlock([id]);
+    },
+    async addForgottenShot() {
+      const { sessionId } = finishedShot() ?? {};
+      if (!sessionId) return;
+      const kick = { zone: any(ZONES), outcome: any(['goal', 'saved']) };
+      await send(redux.addForgottenShot({ sessionId, ...kick }));
+      unlock([add({ ...shotsOf(sessionId).at(-1), ...kick, timedOut: false })]);
+    },
+    async moveSession() {
+      const [{ sessionId } = {}, date] = [finishedShot(), pastDate()];
+      if (!sessionId) return;
+      await send(redux.moveSession({ sessionId, day: dayNumber(date) }));
+      change(
+        (shot) => shot.sessionId === sessionId,
+        (shot) => onDate(date, shot),
+      );
+      naive.milestonesMet(model.shots, targetOn).forEach((key) => model.unlocked.add(key));
+    },
+    async switchKeeper() {
+      const { sessionId, keeper } = any(model.shots);
+      await send(redux.setKeeper({ sessionId, keeper: !keeper }));
+      change(
+        (shot) => shot.sessionId === sessionId,
+        () => ({ keeper: !keeper }),
+      );
+      if (sessionId === model.open?.sessionId) model.keeper = model.open.keeper = !keeper;
     },
     async deleteShot() {
-      const { id } = any(model.shots);
-      await send(redux.deleteShot(id));
-      corrected(model.shots.filter((shot) => shot.id !== id));
+      const { id, sessionId } = any(model.shots);
+      await send(redux.deleteShot({ sessionId, shotId: id }));
+      if (random() < 0.5) return (model.shots = model.shots.filter((shot) => shot.id !== id));
+      await send(redux.restoreShot(redux.selectNotice(store.getState()).deleted));
+      unlock([id]);
     },
     async deleteSession() {
       const { sessionId } = any(model.shots);
       await send(redux.deleteSession(sessionId));
-      if (model.open?.id === sessionId) model.open = null;
-      corrected(model.shots.filter((shot) => shot.sessionId !== sessionId));
+      if (model.open?.sessionId === sessionId) model.open = null;
+      model.shots = model.shots.filter((shot) => shot.sessionId !== sessionId);
     },
     async retarget() {
-      const target = any([5, 12, 30]);
-      await send(redux.editProfile({ dailyTarget: target }));
-      if (target !== targets.at(-1).target)
-        targets.push({ from: [today(), targets.at(-1).from].sort()[1], target });
+      await send(redux.editProfile({ dailyTarget: (target = any([5, 12, 30])) }));
       unlock();
-      review();
-    },
-    async showHome() {
-      await send(redux.reviewInsights());
-      review();
     },
     restart: async () => (store = await openStore(storage, { clock })),
     wait: () => move(time.plus({ hours: any([3, 14, 24, 30, 50]) })),
     setClockBack: () => move(time.minus({ hours: any([1, 30]) })),
-    fly: () => move(time.setZone(any(ZONES))),
+    fly: () => move(time.setZone(any(TIME_ZONES))),
   };
-  const menu = [...Object.keys(moves), ...Array(7).fill('shoot'), ...Array(6).fill('wait')];
+  const menu = [
+    ...Object.keys(moves),
+    ...Array(9).fill('shoot'),
+    ...Array(8).fill('wait'),
+    'restart',
+  ];
 
-  return {
-    model,
-    step: () => moves[model.shots.length === 0 ? 'shoot' : any(menu)](),
-    check() {
-      const state = store.getState();
-      const { shots, sessions, openSession, milestones } = recordsShown(store);
-      const row = (shot) =>
-        Object.keys(model.shots[0])
-          .map((field) => shot[field])
-          .join();
-      expect(shots.map(row).join('\n')).toBe(model.shots.map(row).join('\n'));
-      const finished = new Set(
-        model.shots.map(({ sessionId }) => sessionId).filter((id) => id !== model.open?.id),
-      );
-      expect([sessions.map(({ id }) => id), openSession?.id]).toEqual([
-        [...finished],
-        model.open?.id,
-      ]);
-      expect(new Set(milestones.map(({ key }) => key))).toEqual(model.unlocked);
-      expect(
-        redux
-          .selectInsights(state)
-          .map(({ id }) => id)
-          .sort(),
-      ).toEqual(model.insights);
-      expect(redux.selectStreak(state)).toEqual(naive.streak(model.shots, today()));
+  function check() {
+    const state = store.getState();
+    const rows = (shots) =>
+      shots
+        .map((shot) => [naive.dateOf(shot), ...FIELDS.map((field) => shot[field])].join())
+        .sort();
+    expect(rows(shotsIn(store)).join('\n')).toBe(rows(model.shots).join('\n'));
+    const { finishedSessions, openSession, milestones } = dataIn(store);
+    expect(finishedSessions.filter(({ shots }) => shots.length === 0)).toEqual([]);
+    expect(openSession?.id).toBe(model.open?.sessionId);
+    expect(new Set(milestones.map(({ key }) => key))).toEqual(model.unlocked);
+    expect(redux.selectStreak(state)).toEqual(naive.streak(model.shots, today()));
 
-      const [period, mode] = [any(PERIODS), any(MODES)];
-      const inPeriod = period === 'all' ? model.shots : naive.inDays(model.shots, today(), period);
-      const tally = tallyOfPeriod(redux.selectHistory(state), redux.selectToday(state), period);
-      expect(summarise(tally, mode)).toEqual(naive.summary(naive.inMode(inPeriod, mode)));
-      const sessionId = any(model.shots)?.sessionId ?? '1';
-      const inSession = model.shots.filter((shot) => shot.sessionId === sessionId);
-      expect(redux.selectSessionSummary(state, sessionId)).toMatchObject(naive.summary(inSession));
-    },
-  };
+    // A weak zone may also fire on the last eight weeks alone.
+    const byTheRules = naive.insightIds(model.shots, today());
+    const shown = redux.selectInsights(state);
+    const extra = shown.filter(({ id }) => !byTheRules.includes(id));
+    expect(
+      extra.filter(({ type, strength }) => type !== 'weak_zone' || strength !== 'clear'),
+    ).toEqual([]);
+    if (dataIn(store).insights.shotsChangedOn === dayNumber(today())) {
+      expect(shown.map(({ id }) => id)).toEqual(expect.arrayContaining(byTheRules));
+    }
+
+    const [period, mode, against] = Object.values(FILTERS).map(({ options }) => any(options));
+    const inPeriod = period === 'all' ? model.shots : naive.inDays(model.shots, today(), period);
+    const filtered = applyFilters(
+      redux.selectHistory(state),
+      { period, mode, against },
+      dayNumber(today()),
+    );
+    expect(summarise(filtered)).toMatchObject(
+      naive.summary(naive.against(naive.inMode(inPeriod, mode), against)),
+    );
+  }
+
+  return { model, check, step: () => moves[model.shots.length === 0 ? 'shoot' : any(menu)]() };
 }
 
-test('random training, corrections, restarts and clock changes agree with a naive model', async () => {
+test('random logging, back-dating, moving, deleting and restarts agree with a naive model', async () => {
   const unlocked = new Set();
   for (const seed of [1, 2, 3, 4]) {
     const player = await createPlayer(seed);

@@ -1,15 +1,17 @@
 import * as redux from '.';
 import { seed } from '../../scripts/replay';
-import { contentOf, failingStorage } from '../../test/adapters';
-import { DAY_MS, NOW, evenKicks, historyWith, kicks, session } from '../../test/histories';
-import { openStore, recordsShown, testClock } from '../../test/openStore';
+import { contentOf, failingStorage, intercepted } from '../../test/adapters';
+import { DAY_MS, NOW, PROFILE, evenKicks, historyWith, kicks, session } from '../../test/histories';
+import { dataIn, openStore, shotsIn, storeShot, testClock } from '../../test/openStore';
 import { expectWriteFailures } from '../../test/quietConsole';
+import { TODAY } from '../../test/shots';
 import { LESSONS } from '../content';
-import { selectLastDrillUse as lastUse } from './sessionsSlice';
 
 expectWriteFailures();
 
 const GOAL = { zone: 3, outcome: 'goal' };
+const kick = ({ zone, outcome } = GOAL) => [redux.pickZone(zone), redux.tapOutcome(outcome)];
+const daysFromNow = (days) => new Date(Date.parse(NOW) + days * DAY_MS).toISOString();
 
 async function open(sessions = [], profile) {
   const storage = failingStorage(await seed(historyWith(sessions, profile)));
@@ -21,102 +23,239 @@ async function open(sessions = [], profile) {
   };
   const milestone = (key) =>
     redux.selectMilestones(store.getState()).find((one) => one.key === key);
-  return { storage, store, clock, events, send, milestone };
+  const notice = () => redux.selectNotice(store.getState());
+  const days = () => redux.selectHistory(store.getState()).map(({ day }) => TODAY - day);
+  return { storage, store, clock, events, send, milestone, notice, days };
 }
 
-test('a failed shot counts and unlocks nothing, and its retry saves one', async () => {
-  const { storage, store, send, milestone } = await open([session([], { open: true })]);
-  const before = contentOf(storage);
-  storage.failing = true;
-  await send(redux.logShot(GOAL));
-  expect([recordsShown(store).shots, milestone('first_shot').unlock]).toEqual([[], null]);
-  expect(contentOf(storage)).toEqual(before);
-  storage.failing = false;
-  await send(redux.logShot(GOAL));
-  expect(recordsShown(await openStore(storage))).toMatchObject({
-    shots: [GOAL],
-    milestones: [{ key: 'first_shot' }],
+describe('an unsaved shot', () => {
+  async function withFailedShot() {
+    const player = await open([session(kicks(9, 1, 0), { open: true })]);
+    player.storage.failing = true;
+    await player.send(...kick());
+    return player;
+  }
+
+  test('counts and unlocks nothing, and its retry saves one', async () => {
+    const { storage, store, send, milestone } = await open([session([], { open: true })]);
+    const before = contentOf(storage);
+    storage.failing = true;
+    await send(...kick());
+    expect([shotsIn(store), milestone('first_shot').unlock]).toEqual([[], null]);
+    expect(contentOf(storage)).toEqual(before);
+    storage.failing = false;
+    await send(redux.retryUnsaved(), redux.retryUnsaved());
+    expect(shotsIn(await openStore(storage))).toMatchObject([GOAL]);
+    expect(milestone('first_shot').unlock).toMatchObject({ sessionId: '1' });
+  });
+
+  test.each([
+    ['End', redux.endSession],
+    ['a new session', redux.startSession],
+  ])('is stored before %s, or else the player is asked', async (_name, ending) => {
+    const { storage, store } = await withFailedShot();
+    expect(await store.dispatch(ending({}))).toBe('unsaved');
+    storage.failing = false;
+    expect(await store.dispatch(ending({}))).toBe('done');
+    expect(shotsIn(store)).toMatchObject([{ zone: 9 }, { ...GOAL, sessionId: '1' }]);
+  });
+
+  test('is kept if End fails too, even when the player chose to go on without it', async () => {
+    const { store } = await withFailedShot();
+    expect(await store.dispatch(redux.endSession({}, { discardsUnsaved: true }))).toBe('failed');
+    expect(redux.selectPad(store.getState()).failedStep).toMatchObject(GOAL);
+  });
+
+  test('that hangs is kept through End, and kicks after End are not taken', async () => {
+    let release;
+    const hang = new Promise((resolve) => (release = resolve));
+    const { storage } = await open([session([], { open: true })]);
+    const store = await openStore(
+      intercepted(
+        storage,
+        async ({ method }, perform) => (method === 'setItem' && (await hang), perform()),
+      ),
+    );
+    const pending = [...kick(), redux.endSession(), ...kick(), ...kick()].map(store.dispatch);
+    expect(redux.selectPad(store.getState())).toMatchObject({ kickCount: 1, takesOutcome: false });
+    release();
+    await Promise.all(pending);
+    expect(dataIn(store)).toMatchObject({
+      openSession: null,
+      finishedSessions: [{ shots: [GOAL] }],
+    });
   });
 });
 
-test('an edit can unlock a milestone, over a page edge and across sessions', async () => {
-  const run = [session([...kicks(7, 245, 0), ...kicks(7, 5, 4)]), session(kicks(9, 5))];
-  const { send, milestone } = await open(run);
-  expect(milestone('goal_run_10')).toMatchObject({ unlock: null, reached: 5 });
-  await send(redux.editShot({ id: '250', outcome: 'goal' }));
-  expect(milestone('goal_run_10').unlock).not.toBeNull();
+describe('milestones', () => {
+  const brokenRun = [session(kicks(7, 5)), session(kicks(8, 2, 0)), session(kicks(9, 5))];
+
+  test('an edit in a run unlocks it across sessions, and is announced at the edit', async () => {
+    const { send, milestone, notice } = await open([
+      session([...kicks(7, 245, 0), ...kicks(7, 5, 4)]),
+      session(kicks(9, 5)),
+      session(kicks(9, 1, 0), { open: true }),
+    ]);
+    expect(milestone('goal_run_10')).toMatchObject({ unlock: null, reached: 5 });
+    await send(redux.editShot({ sessionId: '1', shotId: '250', outcome: 'goal' }));
+    expect(milestone('goal_run_10').unlock).toMatchObject({ sessionId: null });
+    expect(notice()).toMatchObject({ message: 'shotEdited', unlocked: ['goal_run_10'] });
+  });
+
+  test('a run made by a deletion unlocks nothing until a goal adds to it', async () => {
+    const unlockAfter = async (...shots) => {
+      const { send, milestone } = await open(brokenRun);
+      await send(
+        redux.deleteSession('2'),
+        redux.editProfile({ foot: 'left' }),
+        redux.startSession({}),
+      );
+      await send(...shots.flatMap(kick));
+      return milestone('goal_run_10');
+    };
+    expect(await unlockAfter()).toMatchObject({ unlock: null, reached: 9 });
+    expect((await unlockAfter({ zone: 1, outcome: 'miss' }, GOAL)).unlock).toBeNull();
+    expect((await unlockAfter(GOAL)).unlock).not.toBeNull();
+  });
+
+  test('those of a session that gets no summary are announced as the next one starts', async () => {
+    const { send, notice } = await open([session(kicks(7, 1), { open: true })]);
+    await send(redux.startSession({}));
+    expect(notice().unlocked).toEqual(['first_shot']);
+  });
+
+  test('reading every lesson unlocks one, and reading a lesson twice counts once', async () => {
+    const { send, milestone, notice } = await open();
+    await send(...[LESSONS[1], ...LESSONS.slice(1)].map(({ id }) => redux.markLessonRead(id)));
+    expect(milestone('all_lessons')).toMatchObject({ unlock: null, reached: LESSONS.length - 1 });
+    await send(redux.markLessonRead(LESSONS[0].id));
+    expect(notice().unlocked).toEqual(['all_lessons']);
+  });
+
+  test('the 1000th shot unlocks one', async () => {
+    const { send, milestone } = await open([session(evenKicks(999, 500), { open: true })]);
+    expect(milestone('shots_1000').unlock).toBeNull();
+    await send(...kick());
+    expect(milestone('shots_1000').unlock).not.toBeNull();
+  });
 });
 
-test('each day is held to the target that was in force on it', async () => {
-  const days = [6, 5, 4, 3, 2, 1, 0].map((daysAgo) =>
-    session(evenKicks(daysAgo > 3 ? 10 : 6, 3), { daysAgo }),
+describe('the daily target', () => {
+  async function trainOn({ clock, send }, day, shots) {
+    clock.set(daysFromNow(day));
+    await send(redux.startSession({}), ...Array(shots).fill(storeShot(GOAL)));
+  }
+
+  test('holds each day to the one that was in force on it', async () => {
+    const days = [6, 5, 4, 3, 2, 1, 0].map((daysAgo) =>
+      session(evenKicks(daysAgo > 3 ? 10 : 6, 3), { daysAgo }),
+    );
+    const { send, milestone } = await open(days, { dailyTarget: 10 });
+    await send(redux.editProfile({ dailyTarget: 200 }), redux.editProfile({ dailyTarget: 5 }));
+    expect(milestone('daily_goal_7').reached).toBe(4);
+  });
+
+  test.each([365, -20_000])(
+    'changed with the clock %i days out, still counts, as do later changes',
+    async (out) => {
+      const player = await open([session(evenKicks(10, 5), { daysAgo: 2 })]);
+      player.clock.set(daysFromNow(out));
+      await player.send(redux.editProfile({ dailyTarget: 10 }));
+      await trainOn(player, 0, 10);
+      player.clock.set(daysFromNow(1));
+      await player.send(redux.editProfile({ dailyTarget: 5 }));
+      await trainOn(player, 1, 5);
+      await trainOn(player, 366, 5);
+      expect(player.milestone('daily_goal_7').reached).toBe(3);
+    },
   );
-  const { send, milestone } = await open(days, { dailyTarget: 10 });
-  await send(redux.editProfile({ dailyTarget: 200 }), redux.editProfile({ dailyTarget: 5 }));
-  expect(milestone('daily_goal_7').reached).toBe(4);
+
+  test('changed every day for years keeps the root small and the days on target', async () => {
+    const player = await open([session([], { open: true })]);
+    for (let day = 0; day < 700; day += 1) {
+      player.clock.set(daysFromNow(day));
+      await player.send(redux.editProfile({ dailyTarget: day % 2 ? 5 : 6 }));
+      // Five shots meet the target on days 1, 3 and 51, and fall short on the others.
+      if ([1, 2, 3, 50, 51, 60].includes(day)) await trainOn(player, day, 5);
+    }
+    expect(player.milestone('daily_goal_7').reached).toBe(3);
+    expect(player.storage.values.get('penalties:root').length).toBeLessThan(12_000);
+  });
 });
 
-test('reading every lesson unlocks its milestone, and reading one twice counts once', async () => {
-  const { send, milestone } = await open();
-  await send(...[LESSONS[1], ...LESSONS.slice(1)].map(({ id }) => redux.markLessonRead(id)));
-  expect(milestone('all_lessons')).toMatchObject({ unlock: null, reached: LESSONS.length - 1 });
-  await send(redux.markLessonRead(LESSONS[0].id));
-  expect(milestone('all_lessons').unlock).not.toBeNull();
+describe('logging afterwards', () => {
+  test('a session on a past day keeps its shots on that day, through midnight and a restart', async () => {
+    const { storage, clock, send, days } = await open([session(kicks(7, 1))]);
+    await send(redux.startSession({ day: TODAY - 3 }), ...kick());
+    clock.set(daysFromNow(1));
+    await send(...kick(), redux.endSession());
+    expect(days()).toEqual([3, 0]);
+    expect(redux.selectHistory((await openStore(storage)).getState())[0].shots).toHaveLength(2);
+  });
+
+  test('a session that crossed midnight is on both days, and moves to one', async () => {
+    const { send, days } = await open([session(kicks(7, 1), { daysAgo: 2, open: true })]);
+    await send(...kick(), redux.endSession());
+    expect(days()).toEqual([2, 0]);
+    await send(redux.moveSession({ sessionId: '1', day: TODAY - 9 }));
+    await send(redux.addForgottenShot({ sessionId: '1', ...GOAL }));
+    expect(days()).toEqual([9]);
+  });
+
+  test('a deleted shot comes back in its place, and brings back a session that went with it', async () => {
+    const { store, send, notice } = await open([session(kicks(1, 1)), session(evenKicks(3, 2))]);
+    const before = dataIn(store).finishedSessions;
+    for (const shot of [
+      { sessionId: '1', shotId: '1' },
+      { sessionId: '2', shotId: '3' },
+    ]) {
+      await send(redux.deleteShot(shot));
+      expect(shotsIn(store)).toHaveLength(3);
+      await send(redux.restoreShot(notice().deleted));
+      expect(dataIn(store).finishedSessions).toEqual(before);
+    }
+  });
 });
 
-test('the 1000th shot unlocks its milestone', async () => {
-  const { send, milestone } = await open([session(evenKicks(999, 500), { open: true })]);
-  expect(milestone('shots_1000').unlock).toBeNull();
-  await send(redux.logShot(GOAL));
-  expect(milestone('shots_1000').unlock).not.toBeNull();
+test('a new session takes the last choice of keeper, which a change in History is not', async () => {
+  const { store, send } = await open([session(kicks(7, 1))]);
+  const keeperOfNext = async () => (
+    await send(redux.startSession({})),
+    dataIn(store).openSession.keeper
+  );
+  await send(redux.setKeeper({ sessionId: '1', keeper: false }));
+  expect(await keeperOfNext()).toBe(true);
+  await send(redux.setKeeper({ sessionId: '2', keeper: false }), redux.endSession());
+  expect(await keeperOfNext()).toBe(false);
 });
 
-test('a finished drill moves the recommendation on, wherever in the history it lies', async () => {
-  const later = Array.from({ length: 260 }, (_, index) => session(kicks(7 + (index % 3), 1)));
-  const { store } = await open([
-    session(evenKicks(3, 3), { drillId: 'accuracy-along-the-ground' }),
-    ...later,
+test('an insight keeps its date and stays hidden while it holds, and a review with no news writes nothing', async () => {
+  const { storage, store, clock, send } = await open([session(kicks(7, 25), { open: true })]);
+  const [{ id, createdAt }] = redux.selectInsights(store.getState());
+  clock.set(daysFromNow(1));
+  await send(redux.setInsightHidden({ id, hidden: true }), ...kick(), redux.endSession());
+  expect(redux.selectInsights(store.getState())).toMatchObject([
+    { id, createdAt, dismissed: true },
   ]);
-  expect(redux.selectRecommendation(store.getState()).drill.id).toBe('zones-compass');
-});
-
-test('a review with no news writes nothing', async () => {
-  const { storage, store } = await open([session(kicks(7, 25))]);
-  storage.failing = true;
-  expect(await store.dispatch(redux.reviewInsights())).toBe(true);
+  const write = jest.spyOn(storage, 'setItem');
+  await send(redux.recordInsights());
+  expect(write).not.toHaveBeenCalled();
 });
 
 describe('analytics', () => {
-  const play = () => [
-    redux.startSession({ pressure: false }),
-    redux.logShot(GOAL),
-    redux.endSession(),
-  ];
+  const play = () => [redux.startSession({}), ...kick(), redux.endSession()];
 
   test('is silent until the player opts in, and again after Reset', async () => {
-    const { store, send, events } = await open();
-    const { profile } = recordsShown(store);
+    const { send, events } = await open();
     await send(...play(), redux.editProfile({ analyticsOptIn: true }), redux.resetEverything());
-    await send(
-      redux.createProfile({
-        foot: profile.foot,
-        level: profile.level,
-        goal: profile.goal,
-        dailyTarget: 9,
-      }),
-      ...play(),
-    );
+    await send(redux.createProfile(PROFILE), ...play());
     expect(events).toEqual([]);
   });
 
   test('sends counts only, and nothing for a discarded session or a failed write', async () => {
     const { storage, send, events } = await open();
-    await send(
-      redux.editProfile({ analyticsOptIn: true }),
-      redux.startSession({ pressure: true }),
-      ...play(),
-    );
-    await send(...play().slice(0, 2));
+    await send(redux.editProfile({ analyticsOptIn: true }), redux.startSession({}), ...play());
+    await send(...play().slice(0, -1));
     storage.failing = true;
     await send(redux.endSession());
     expect(events).toEqual([
@@ -124,28 +263,4 @@ describe('analytics', () => {
       ['session_finished', { shots: 1, goals: 1 }],
     ]);
   });
-});
-
-test('the last use of each drill is found on whichever page it lies', async () => {
-  const drillAt = { 3: 'early', 200: 'twice', 240: 'early', 420: 'twice', 600: 'late' };
-  const { store, send } = await open(
-    Array.from({ length: 760 }, (_, index) => session([GOAL], { drillId: drillAt[index + 1] })),
-  );
-  const uses = () => ['early', 'twice', 'late'].map((id) => lastUse(store.getState()).get(id));
-  expect(uses()).toEqual([240, 420, 600]);
-  await send(redux.deleteSession('420'), redux.deleteSession('600'));
-  expect(uses()).toEqual([240, 200, undefined]);
-});
-
-test('a target changed every day for years keeps the root small and the days on target', async () => {
-  const { storage, store, clock, send, milestone } = await open([session([], { open: true })]);
-  for (let day = 0; day < 700; day += 1) {
-    clock.set(new Date(Date.parse(NOW) + day * DAY_MS).toISOString());
-    await send(redux.editProfile({ dailyTarget: day % 2 ? 5 : 6 }));
-    // Five shots meet the target on days 1, 3 and 51, and fall short on the others.
-    if ([1, 2, 3, 50, 51, 60].includes(day)) await send(...Array(5).fill(redux.logShot(GOAL)));
-  }
-  expect(milestone('daily_goal_7').reached).toBe(3);
-  expect(redux.selectProfile(store.getState()).pastTargets).toHaveLength(100);
-  expect(storage.values.get('penalties:root').length).toBeLessThan(20_000);
 });

@@ -142,7 +142,7 @@ describe('reads that fail', () => {
   test.each([
     ['the root', () => (key) => key === ROOT_KEY],
     ['one page', () => (key) => key === PAGE_KEY],
-    ['every page', () => (key) => key.includes(':page:')],
+    ['every page', () => (key) => key.includes(':page:') && key in VALUES],
     ['a root key that is not in use', () => (key) => key === ROOT_KEYS[1]],
   ])(
     'of %s: Retry opens everything, and so does a restart after carrying on',
