@@ -2,6 +2,8 @@ const js = require('@eslint/js');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
+const { MISSING_GLOBALS, MISSING_METHODS, MISSING_STATICS } = require('./test/hermesGaps');
+
 // What each part of src/ may import. Everything else in src/ is closed to it.
 const LAYERS = {
   navigation: ['screens', 'redux', 'components', 'theme', 'clock.js'],
@@ -35,6 +37,25 @@ const frameworks = {
   message: 'The coach is pure: it knows no React or Redux.',
 };
 
+const notOnHermes = { message: 'The Hermes that React Native ships does not have this.' };
+const missingProperties = [
+  ...Object.entries(MISSING_STATICS).flatMap(([object, properties]) =>
+    properties.map((property) => ({ object, property, ...notOnHermes })),
+  ),
+  ...MISSING_METHODS.map((property) => ({ property, ...notOnHermes })),
+  { property: 'formatToParts', message: 'On iOS, Hermes gives the parts the wrong types.' },
+];
+const typedArrayFrom = {
+  selector: 'MemberExpression[object.name=/^(Big)?(Int|Uint|Float).+Array$/][property.name="from"]',
+  message: 'Hermes makes an empty array of an iterator. Use the constructor on a plain array.',
+};
+const iteratorHelper = {
+  selector:
+    'MemberExpression[property.name=/^(map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find)$/]' +
+    ' > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]',
+  message: 'Hermes has no iterator helpers. Spread the iterator into an array first.',
+};
+
 module.exports = [
   { ignores: ['dist/', 'dist-native/', '.expo/', 'test-results/'] },
   js.configs.recommended,
@@ -54,7 +75,16 @@ module.exports = [
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
       'no-restricted-imports': ['error', { paths: [luxon], patterns: [barrels] }],
-      'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'Intl'],
+      'no-restricted-globals': [
+        'error',
+        'window',
+        'document',
+        'localStorage',
+        'Intl',
+        ...MISSING_GLOBALS,
+      ],
+      'no-restricted-properties': ['error', ...missingProperties],
+      'no-restricted-syntax': ['error', typedArrayFrom, iteratorHelper],
     },
   },
   {

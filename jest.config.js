@@ -13,7 +13,7 @@ const shared = {
     `/node_modules/(?!${UNBUILT})`,
     '/node_modules/@react-native/babel-preset/',
   ],
-  setupFiles: ['<rootDir>/test/hermesIntl.js'],
+  setupFiles: ['<rootDir>/test/hermesBuiltIns.js'],
 };
 // Components are tested as they ship: through React Compiler.
 const AS_METRO = { name: 'metro', bundler: 'metro', platform: 'ios', supportsReactCompiler: true };

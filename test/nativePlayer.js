@@ -5,23 +5,27 @@ import App from '../App';
 import { seed } from '../scripts/replay';
 import { failingStorage } from './adapters';
 import { NOW } from './histories';
+import { layOutNewViews } from './layout';
 
 // Drives the native components under fake timers. e2e/player.js does the same in Chromium.
 
 // Long enough for the double-tap guard, and for a screen to slide in.
 const BETWEEN_TAPS_MS = 700;
 
-const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
-
-/** `path` is a test id, or several from the outside in. */
-function findAll(path) {
-  const ids = [path].flat();
-  const scope = ids.slice(0, -1).reduce((outer, id) => within(outer.getByTestId(id)), screen);
-  return scope.queryAllByTestId(ids.at(-1));
+async function wait(ms) {
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+  await layOutNewViews();
 }
 
-function find(path, index = 0) {
-  const element = findAll(path)[index];
+/** `path` is a test id, or several from the outside in. */
+function findAll(path, options) {
+  const ids = [path].flat();
+  const scope = ids.slice(0, -1).reduce((outer, id) => within(outer.getByTestId(id)), screen);
+  return scope.queryAllByTestId(ids.at(-1), options);
+}
+
+function find(path, index = 0, options) {
+  const element = findAll(path, options)[index];
   if (!element) throw new Error(`Nothing on screen has the test id ${path}`);
   return element;
 }

@@ -1,5 +1,5 @@
 import { weakMapMemoize } from 'reselect';
-import { bisectRight } from 'd3-array';
+import { bisectRight, sort } from 'd3-array';
 
 import { scoreOf } from './tally';
 
@@ -18,15 +18,13 @@ function extend(line, day, shots, goals) {
 // All three modes in one walk, so that changing the filter never has to walk the days again.
 const linesOf = weakMapMemoize((quarter) => {
   const lines = { all: emptyLine(), normal: emptyLine(), pressure: emptyLine() };
-  Int32Array.from(quarter.keys())
-    .sort()
-    .forEach((day) => {
-      const normal = scoreOf(quarter.get(day), 'normal');
-      const pressure = scoreOf(quarter.get(day), 'pressure');
-      extend(lines.all, day, normal.shots + pressure.shots, normal.goals + pressure.goals);
-      extend(lines.normal, day, normal.shots, normal.goals);
-      extend(lines.pressure, day, pressure.shots, pressure.goals);
-    });
+  sort(quarter.keys()).forEach((day) => {
+    const normal = scoreOf(quarter.get(day), 'normal');
+    const pressure = scoreOf(quarter.get(day), 'pressure');
+    extend(lines.all, day, normal.shots + pressure.shots, normal.goals + pressure.goals);
+    extend(lines.normal, day, normal.shots, normal.goals);
+    extend(lines.pressure, day, pressure.shots, pressure.goals);
+  });
   return lines;
 });
 
@@ -39,7 +37,7 @@ export function readTimeline({ quarters }, mode) {
   // A line of the lines, with each quarter's score on its first day.
   const whole = emptyLine();
   let dayCount = 0;
-  for (const number of Int32Array.from(quarters.keys()).sort()) {
+  for (const number of sort(quarters.keys())) {
     const line = linesOf(quarters.get(number))[mode];
     const { length } = line.days;
     if (length > 0) lines.push(line);
