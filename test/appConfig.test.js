@@ -28,3 +28,14 @@ test('the app is portrait, at the package’s version, and tied to no account', 
   expect(config).toMatchObject({ orientation: 'portrait', version, updates: { enabled: false } });
   expect(JSON.stringify([config.owner, config.extra, eas])).not.toMatch(/projectId|channel|owner/);
 });
+
+test('iOS has the scene manifest that a build from Xcode 27 needs to launch', () => {
+  const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(1);
+});
+
+test('neither platform mirrors the app for a right-to-left language', () => {
+  expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+  const strings = android.strings.resources.string;
+  expect(strings.find(({ $ }) => $.name === 'ExpoLocalization_supportsRTL')._).toBe('false');
+});
