@@ -6,17 +6,18 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
 import { createTracker } from './src/analytics';
-import { systemClock } from './src/clock';
 import { DoubleTapGuard, ThemeProvider } from './src/components';
+import { deviceClock, followDeviceRegion } from './src/deviceClock';
 import './src/i18n';
 import { Root } from './src/navigation';
 import { createStore } from './src/redux';
 
 preventAutoHideAsync();
+followDeviceRegion();
 
 const postEvent = createTracker(process.env.EXPO_PUBLIC_ANALYTICS_URL);
 
-export default function App({ storage = AsyncStorage, clock = systemClock, track = postEvent }) {
+export default function App({ storage = AsyncStorage, clock = deviceClock, track = postEvent }) {
   const [store] = useState(() => createStore({ storage, clock, track }));
   return (
     <Provider store={store}>

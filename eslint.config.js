@@ -16,6 +16,7 @@ const LAYERS = {
   theme: [],
   i18n: [],
   'clock.js': [],
+  'deviceClock.js': ['clock.js'],
   'analytics.js': [],
 };
 const folders = Object.keys(LAYERS).filter((name) => !name.endsWith('.js'));
@@ -37,6 +38,7 @@ const frameworks = {
   message: 'The coach is pure: it knows no React or Redux.',
 };
 
+const BROWSER_GLOBALS = ['window', 'document', 'localStorage'];
 const notOnHermes = { message: 'The Hermes that React Native ships does not have this.' };
 const missingProperties = [
   ...Object.entries(MISSING_STATICS).flatMap(([object, properties]) =>
@@ -75,14 +77,7 @@ module.exports = [
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
       'no-restricted-imports': ['error', { paths: [luxon], patterns: [barrels] }],
-      'no-restricted-globals': [
-        'error',
-        'window',
-        'document',
-        'localStorage',
-        'Intl',
-        ...MISSING_GLOBALS,
-      ],
+      'no-restricted-globals': ['error', ...BROWSER_GLOBALS, 'Intl', ...MISSING_GLOBALS],
       'no-restricted-properties': ['error', ...missingProperties],
       'no-restricted-syntax': ['error', typedArrayFrom, iteratorHelper],
     },
@@ -93,6 +88,10 @@ module.exports = [
     rules: {
       'no-restricted-imports': ['error', { paths: [luxon], patterns: [barrels, frameworks] }],
     },
+  },
+  {
+    files: ['src/clock.js', 'src/deviceClock.js'],
+    rules: { 'no-restricted-globals': ['error', ...BROWSER_GLOBALS, ...MISSING_GLOBALS] },
   },
   { files: ['src/clock.js'], rules: { 'no-restricted-imports': 'off' } },
   { files: ['**/*.test.js', 'test/**'], languageOptions: { globals: globals.jest } },

@@ -105,6 +105,6 @@ test('100,000 shots open, with the trend grouped and History virtualised', async
   await player.hears('trend', /^First, .*Latest, 6 Jan 2027: \d+%\. Highest, .*Lowest, /);
   await player.sees('trend-note', /each point covers the 12 weeks/);
   await player.tap('back', 'go-history');
-  await player.sees('session-row', /Wed 6 Jan 2027/);
+  await player.sees('session-row', /Wed 6 January 2027/);
   expect(await player.page.getByTestId('session-row').count()).toBeLessThan(100);
 });

@@ -16,7 +16,45 @@ function localTime(at, utcOffset = 0) {
   return DateTime.fromMillis(at, { zone: FixedOffsetZone.instance(utcOffset), locale: 'en-US' });
 }
 
-export const systemClock = { now: () => momentOf(DateTime.now()) };
+// Luxon's named zones need formatToParts, which Hermes gets wrong on iOS, so this reads the text.
+function offsetInZone(timeZone, at) {
+  const fields = ['year', 'month', 'day', 'hour', 'minute'].map((field) => [field, 'numeric']);
+  const text = new Intl.DateTimeFormat('en-US', { timeZone, ...Object.fromEntries(fields) }).format(
+    at,
+  );
+  const [month, day, year, shownHour, minute] = text.match(/\d+/g).map(Number);
+  // An iPhone's own 24-hour setting can override the locale's.
+  const hour = /[AP]M/i.test(text) ? (shownHour % 12) + (/PM/i.test(text) ? 12 : 0) : shownHour;
+  return Date.UTC(year, month - 1, day, hour, minute) / MINUTE_MS - Math.floor(at / MINUTE_MS);
+}
+
+function currentOffset(timeZone, at) {
+  try {
+    return offsetInZone(timeZone, at);
+  } catch {
+    // Hermes on iOS has refused names that the phone itself gives, such as Asia/Kolkata.
+    return DateTime.fromMillis(at).offset;
+  }
+}
+
+/**
+ * A clock in the IANA zone that `readTimeZone()` names. Date's own offset will not do: Hermes keeps
+ * it until a restart. Intl is slow, and clocks change only on a quarter hour, so it is asked that often.
+ */
+export function createClock(readTimeZone) {
+  let known = {};
+  return {
+    now() {
+      const at = Math.floor(Date.now() / 1000) * 1000;
+      const timeZone = readTimeZone();
+      const quarterHour = Math.floor(at / (15 * MINUTE_MS));
+      if (timeZone !== known.timeZone || quarterHour !== known.quarterHour) {
+        known = { timeZone, quarterHour, utcOffset: currentOffset(timeZone, at) };
+      }
+      return { at, utcOffset: known.utcOffset };
+    },
+  };
+}
 
 /** Milliseconds that only ever run forward, for spans that setting the clock must not disturb. */
 export const stopwatch = () => performance.now();
@@ -40,6 +78,51 @@ const FIRST_MONDAY = localTime(0).startOf('week').toMillis() / DAY_MS;
 
 export const weekOf = (day) => Math.floor((day - FIRST_MONDAY) / 7);
 
-export const formatDay = (day, pattern) => localTime(day * DAY_MS).toFormat(pattern);
+export const firstDayOfWeek = (day) => FIRST_MONDAY + 7 * weekOf(day);
 
-export const formatTime = (at, utcOffset, pattern) => localTime(at, utcOffset).toFormat(pattern);
+const dateOfDay = (day) => localTime(day * DAY_MS);
+
+export const firstDayOfMonth = (day) => day - dateOfDay(day).day + 1;
+
+export const addMonths = (firstDay, count) =>
+  dateOfDay(firstDay).plus({ months: count }).toMillis() / DAY_MS;
+
+export const isoDate = (day) => dateOfDay(day).toISODate();
+
+// Patterns, because each phone's Intl words a date in its own way, and slowly.
+const DAY_FIRST_PATTERNS = {
+  short: 'd LLL',
+  full: 'd LLL yyyy',
+  weekday: 'ccc d LLL',
+  heading: 'ccc d LLLL',
+  headingWithYear: 'ccc d LLLL yyyy',
+  month: 'LLLL yyyy',
+  monthShort: 'LLL yyyy',
+};
+const MONTH_FIRST_PATTERNS = {
+  ...DAY_FIRST_PATTERNS,
+  short: 'LLL d',
+  full: 'LLL d, yyyy',
+  weekday: 'ccc, LLL d',
+  heading: 'ccc, LLLL d',
+  headingWithYear: 'ccc, LLLL d, yyyy',
+};
+const MONTH_FIRST_REGIONS = 'US AS GU MP PR UM VI CA PH FM MH PW CN TW JP KR KP MN HU LT'.split(
+  ' ',
+);
+
+let dayPatterns = DAY_FIRST_PATTERNS;
+let timePattern = 'HH:mm';
+
+/** Sets the order and the clock that formatDay and formatTime use. They start as Britain's. */
+export function setRegion({ regionCode, uses24hourClock }) {
+  dayPatterns = MONTH_FIRST_REGIONS.includes(regionCode)
+    ? MONTH_FIRST_PATTERNS
+    : DAY_FIRST_PATTERNS;
+  timePattern = uses24hourClock ? 'HH:mm' : 'h:mm a';
+}
+
+/** `style` is a key of DAY_FIRST_PATTERNS. */
+export const formatDay = (day, style) => dateOfDay(day).toFormat(dayPatterns[style]);
+
+export const formatTime = (at, utcOffset) => localTime(at, utcOffset).toFormat(timePattern);

@@ -8,6 +8,11 @@ jest.mock(
 jest.mock('@shopify/react-native-skia', () =>
   require('@shopify/react-native-skia/lib/module/mock').Mock(global.CanvasKit),
 );
+jest.mock('expo-localization', () => ({
+  __esModule: true,
+  getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' }],
+  getCalendars: () => [{ timeZone: 'UTC', uses24hourClock: true }],
+}));
 jest.mock('expo-keep-awake', () => {
   const { useEffect } = require('react');
   const holders = { count: 0 };

@@ -25,6 +25,18 @@ function statsOf(history, today, profile) {
   );
 }
 
+function datesOf(at, utcOffset) {
+  const day = clock.dayOf(at, utcOffset);
+  const nextMonth = clock.addMonths(clock.firstDayOfMonth(day), 1);
+  const inRegion = (regionCode, uses24hourClock) => {
+    clock.setRegion({ regionCode, uses24hourClock });
+    const days = ['full', 'headingWithYear'].map((style) => clock.formatDay(day, style));
+    return [...days, clock.formatTime(at, utcOffset)];
+  };
+  const isoDates = [clock.firstDayOfWeek(day), nextMonth].map(clock.isoDate);
+  return [...isoDates, ...inRegion('US', false), ...inRegion('GB', true)];
+}
+
 function everythingShown(store) {
   const state = store.getState();
   const [history, today] = [redux.selectHistory(state), redux.selectToday(state)];
@@ -38,9 +50,7 @@ function everythingShown(store) {
     recommendation: redux.selectRecommendation(state),
     milestones: redux.selectMilestones(state),
     summaries: records.sessions.map(({ id }) => redux.selectSessionSummary(state, id)),
-    dates: records.sessions.map(({ startedAt, utcOffset }) =>
-      clock.formatTime(startedAt, utcOffset, 'ccc d LLL yyyy, HH:mm'),
-    ),
+    dates: records.sessions.map(({ startedAt, utcOffset }) => datesOf(startedAt, utcOffset)),
   };
 }
 

@@ -4,7 +4,7 @@ import { anyShots, seeded } from '../../test/arbitraries';
 import { NOW, kicks } from '../../test/histories';
 import * as naive from '../../test/naive';
 import { TODAY, historyFrom, withAll } from '../../test/shots';
-import { formatDay } from '../clock';
+import { isoDate } from '../clock';
 import { MODES, PERIODS } from './stats';
 import { trendOf } from './trend';
 
@@ -31,7 +31,7 @@ test('the points hold every shot once, a day each until there are over 60 days',
     expect(points.length).toBeLessThanOrEqual(60);
     expect(points.reduce((sum, point) => sum + point.shots, 0)).toBe(shots.length);
     for (const { day, ...point } of points) {
-      const covered = naive.inDays(shots, formatDay(day, 'yyyy-MM-dd'), weeksPerPoint * 7 || 1);
+      const covered = naive.inDays(shots, isoDate(day), weeksPerPoint * 7 || 1);
       expect(naive.count(covered)).toMatchObject(point);
     }
   });

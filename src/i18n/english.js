@@ -25,7 +25,7 @@ export default {
   },
 
   // Luxon patterns.
-  dates: { short: 'd LLL', full: 'd LLL yyyy', time: 'HH:mm', dayAndTime: 'ccc d LLL yyyy, HH:mm' },
+  dates: { dayAndTime: '{{day}}, {{time}}' },
 
   zone: {
     group: 'Where you aimed',

@@ -1,7 +1,7 @@
 import { pickFrom, randomFrom } from '../../test/histories';
 import * as naive from '../../test/naive';
 import { TODAY, recordsFrom } from '../../test/shots';
-import { formatDay } from '../clock';
+import { isoDate } from '../clock';
 import { MODES, streakOf, summarise, trendOf } from '../coach';
 import { detect } from '../coach/insights';
 import { fisherBelow } from '../coach/significance';
@@ -11,7 +11,6 @@ import { historyOf } from './history';
 
 // Histories long enough for several books of pages and several quarters of days.
 
-const dateOfDay = (day) => formatDay(day, 'yyyy-MM-dd');
 const byDate = (shots) => {
   const dates = {};
   shots.forEach((shot) => (dates[naive.dateOf(shot)] ??= []).push(shot));
@@ -71,7 +70,7 @@ test.each([5000, 5001, 10_400])('%i shots agree with a naive count through edits
     const inMode = naive.inMode(model, mode);
     expect(points.reduce((sum, { shots }) => sum + shots, 0)).toBe(inMode.length);
     for (const { day, ...point } of points) {
-      const covered = naive.inDays(inMode, dateOfDay(day), weeksPerPoint * 7);
+      const covered = naive.inDays(inMode, isoDate(day), weeksPerPoint * 7);
       expect(naive.count(covered)).toMatchObject(point);
     }
   }
@@ -83,7 +82,7 @@ test('a streak runs across quarters, whichever day it is read on', () => {
   const lengths = [];
   for (let today = TODAY - 540; today < TODAY + 30; today += 6) {
     const streak = streakOf(history, today);
-    expect(streak).toEqual(naive.streak(shots, dateOfDay(today)));
+    expect(streak).toEqual(naive.streak(shots, isoDate(today)));
     lengths.push(streak.weeks);
   }
   expect(Math.max(...lengths)).toBeGreaterThan(26);

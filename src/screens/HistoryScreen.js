@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { formatTime } from '../clock';
 import { Badge, Note, Row } from '../components';
 import { selectSessionList, selectSessionSummary } from '../redux';
-import { LongList, Screen, sessionTitle } from './parts';
+import { LongList, Screen, sessionStart, sessionTitle } from './parts';
 
 function SessionRow({ session, onPress }) {
   const { t } = useTranslation();
@@ -14,7 +13,7 @@ function SessionRow({ session, onPress }) {
   const score = [t('common.shots', { count: shots })];
   if (shots > 0)
     score.push(t('common.goals', { count: goals }), t('common.percent', { value: accuracy }));
-  const when = formatTime(session.startedAt, session.utcOffset, t('dates.dayAndTime'));
+  const when = sessionStart(t, session);
   const kind = session.pressure ? 'timer-outline' : 'soccer';
   return (
     <Row

@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { formatTime } from '../clock';
+import { dayOf, formatDay } from '../clock';
 import { Icon, Inline, Meter, Text, Tile } from '../components';
 import { selectMilestones } from '../redux';
 import { Screen } from './parts';
 
 function Milestone({ milestone: { key, icon, needed, reached, unlock } }) {
   const { t } = useTranslation();
-  const date = unlock && formatTime(unlock.unlockedAt, unlock.utcOffset, t('dates.full'));
+  const date = unlock && formatDay(dayOf(unlock.unlockedAt, unlock.utcOffset), 'full');
   return (
     <Tile testID={`milestone-${key}`} accessible style={styles.tile}>
       <Icon name={icon} size={40} color={unlock ? 'good' : 'quiet'} />

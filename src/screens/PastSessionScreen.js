@@ -6,14 +6,22 @@ import { formatTime } from '../clock';
 import { Caption, Dialog, IconButton, Note, OUTCOME_LOOKS, Row, Stack, Text } from '../components';
 import { deleteSession, selectHistory, selectSessionSummary } from '../redux';
 import { SPACE } from '../theme';
-import { LongList, Screen, TotalsTile, sessionTitle, useGoBack, zoneName } from './parts';
+import {
+  LongList,
+  Screen,
+  TotalsTile,
+  sessionStart,
+  sessionTitle,
+  useGoBack,
+  zoneName,
+} from './parts';
 
 function ShotRow({ shot, number, onPress }) {
   const { t } = useTranslation();
   const { icon, color } = OUTCOME_LOOKS[shot.outcome];
   const facts = [
     t('history.shotNumber', { number }),
-    formatTime(shot.takenAt, shot.utcOffset, t('dates.time')),
+    formatTime(shot.takenAt, shot.utcOffset),
     shot.timedOut && t('outcome.timedOut'),
   ];
   return (
@@ -58,7 +66,7 @@ export function PastSessionScreen({ navigation, route }) {
   const header = (
     <Stack style={{ marginBottom: SPACE.s }}>
       <TotalsTile name="past" summary={summary} />
-      <Caption>{formatTime(session.startedAt, session.utcOffset, t('dates.dayAndTime'))}</Caption>
+      <Caption>{sessionStart(t, session)}</Caption>
     </Stack>
   );
   return (

@@ -15,13 +15,13 @@ export function TrendSection({ history, today, filter }) {
   const { t } = useTranslation();
   const { points, weeksPerPoint } = trendOf(history, today, filter);
   const [first, last] = axisOf(points, today, filter.period);
-  const pattern = t(last - first > 300 ? 'dates.full' : 'dates.short');
+  const style = last - first > 300 ? 'full' : 'short';
   const note = weeksPerPoint
     ? t('trend.grouped', { count: weeksPerPoint })
     : points.length === 1 && t('trend.oneDay');
   return (
     <Section title={t(weeksPerPoint ? 'trend.groupedTitle' : 'trend.title')} help={t('trend.help')}>
-      <TrendChart points={points} days={[first, last]} dateOf={(day) => formatDay(day, pattern)} />
+      <TrendChart points={points} days={[first, last]} dateOf={(day) => formatDay(day, style)} />
       {note && (
         <Text testID="trend-note" variant="small" color="quiet">
           {note}

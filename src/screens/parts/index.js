@@ -6,4 +6,4 @@ export { showDrillFor, showOverHome, useGoBack } from './routes';
 export { Screen } from './Screen';
 export { useFreshInsights } from './useFreshInsights';
 export { useSessionStart } from './useSessionStart';
-export { measureRow, sessionTitle, zoneName } from './words';
+export { measureRow, sessionStart, sessionTitle, zoneName } from './words';
