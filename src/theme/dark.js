@@ -21,8 +21,9 @@ export default {
   toast: CHALK,
   onToast: INK,
   toastIcon: mint(30),
-  selector: mint(22),
-  onSelector: CHALK,
+  selector: KEYS.sage,
+  selectorTrack: slate(20),
+  onSelector: INK,
 
   frame: slate(72),
   grid: slate(32),

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { MD2DarkTheme, MD2LightTheme, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,7 +6,7 @@ import dark from './dark';
 import light from './light';
 import { FONTS } from './type';
 
-export { FONTS, FONT_FILES, TYPE } from './type';
+export { FONT_FILES, TYPE } from './type';
 
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
 export const RADIUS = { tile: 15, control: 8 };
@@ -15,6 +15,11 @@ export const BAR_HEIGHT = 56;
 export const COLUMN_WIDTH = 560;
 /** How far text may grow where it sits in a drawing or in a control of fixed size. */
 export const TIGHT_TEXT = 1.3;
+/** For the goal and the charts, where left means left whatever the phone's language. */
+export const LEFT_TO_RIGHT = Platform.select({
+  web: { writingDirection: 'ltr' },
+  default: { direction: 'ltr' },
+});
 
 const ROOMY_HEIGHT = 720;
 

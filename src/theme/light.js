@@ -19,6 +19,7 @@ export default {
   onToast: grey(100),
   toastIcon: mint(60),
   selector: mint(50),
+  selectorTrack: blue(91),
   onSelector: grey(10),
 
   frame: blue(30),
