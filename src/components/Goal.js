@@ -1,8 +1,9 @@
 import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
+import { Defs, Path, Pattern, Rect } from 'react-native-svg';
 
-import { themedStyles, useRoles } from '../theme';
+import { LEFT_TO_RIGHT, themedStyles, useRoles } from '../theme';
+import { StretchingSvg } from './StretchingSvg';
 
 const ROWS = [
   [1, 2, 3],
@@ -39,22 +40,20 @@ export function Goal({ fillOf, renderZone, size = 'plain', style, ...props }) {
   const { grid } = useRoles();
   const thumb = size === 'thumb';
   return (
-    <View style={style} {...props}>
+    <View style={[LEFT_TO_RIGHT, style]} {...props}>
       <View style={[styles.frame, thumb && styles.thumbFrame]}>
-        <View aria-hidden style={StyleSheet.absoluteFill}>
-          <Svg width="100%" height="100%">
-            {!thumb && <Net />}
-            {ROWS.flat().map((zone) => (
-              <Cell
-                key={zone}
-                zone={zone}
-                fill={fillOf(zone) || 'none'}
-                stroke={grid}
-                strokeWidth={thumb ? 1 : 1.5}
-              />
-            ))}
-          </Svg>
-        </View>
+        <StretchingSvg aria-hidden style={StyleSheet.absoluteFill}>
+          {!thumb && <Net />}
+          {ROWS.flat().map((zone) => (
+            <Cell
+              key={zone}
+              zone={zone}
+              fill={fillOf(zone) || 'none'}
+              stroke={grid}
+              strokeWidth={thumb ? 1 : 1.5}
+            />
+          ))}
+        </StretchingSvg>
         {renderZone &&
           ROWS.map((zones) => (
             <View key={zones[0]} style={styles.row}>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SPACE, themedStyles } from '../../theme';
+import { LEFT_TO_RIGHT, SPACE, themedStyles } from '../../theme';
 import { Text } from '../Text';
 import { BarButton, BarCanvas, BarSpace, Outline, factsOf, measureBars } from './bars';
 
@@ -66,7 +66,7 @@ export function DirectionBars({ bars, chosen, onChoose }) {
 }
 
 const useStyles = themedStyles((roles) => ({
-  chart: { flexDirection: 'row' },
+  chart: { ...LEFT_TO_RIGHT, flexDirection: 'row' },
   column: { flex: 1, paddingTop: LABEL_ROOM },
   plot: { height: PLOT_HEIGHT },
   // A label on top of the longest bar overflows upwards, into the room left for it.

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACE } from '../../theme';
+import { LEFT_TO_RIGHT, SPACE } from '../../theme';
 import { Inline } from '../Stack';
 import { Text } from '../Text';
 import { BarButton, BarCanvas, BarSpace, Outline, factsOf, measureBars } from './bars';
@@ -16,7 +16,7 @@ export function HeightBars({ bars, chosen, onChoose }) {
   const { t } = useTranslation();
   const sizes = measureBars(bars);
   return (
-    <View>
+    <View style={LEFT_TO_RIGHT}>
       {bars.map((bar, index) => (
         <BarButton
           key={bar.band}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SPACE, themedStyles, useRoles } from '../../theme';
+import { LEFT_TO_RIGHT, SPACE, themedStyles, useRoles } from '../../theme';
 import { Meters } from '../Meter';
 import { Inline } from '../Stack';
 import { Text } from '../Text';
@@ -41,7 +41,7 @@ export function TrendChart({ points, days, dateOf }) {
   const dates = [days[0], (days[0] + days[1]) / 2, days[1]].map(dateOf);
   const small = { variant: 'small', color: 'quiet', allowFontScaling: false };
   return (
-    <View testID="trend" accessible role="img" aria-label={label}>
+    <View testID="trend" accessible role="img" aria-label={label} style={LEFT_TO_RIGHT}>
       <View style={styles.plot}>
         {[100, 50, 0].map((value) => (
           <View key={value} style={styles.level}>
