@@ -2,6 +2,8 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web/LoadSkiaW
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { useEffect, useState } from 'react';
 
+import { releaseCanvasesSoon, watchCanvases } from './webCanvases';
+
 // On the web Skia is 8 MB of WebAssembly, which has to be running before victory-native is
 // imported, and it needs WebGL.
 
@@ -11,6 +13,7 @@ let loaded = { plots: null, unavailable: false };
 async function loadPlots() {
   await LoadSkiaWeb({ locateFile: () => canvasKitUrl });
   if (!new OffscreenCanvas(1, 1).getContext('webgl2')) throw new Error('No WebGL');
+  watchCanvases();
   return import('./plots');
 }
 
@@ -23,6 +26,7 @@ export function usePlots() {
       () => (loaded = { plots: null, unavailable: true }),
     );
     loading.then(setState);
+    return releaseCanvasesSoon;
   }, []);
   return state;
 }
