@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog as PaperDialog, Portal } from 'react-native-paper';
+import { Dialog as PaperDialog } from 'react-native-paper';
 
 import { RADIUS, SPACE, themedStyles } from '../theme';
 import { Button } from './Button';
+import { Overlay } from './Overlay';
 import { Inline } from './Stack';
 import { Heading } from './Text';
 
@@ -15,7 +16,7 @@ export function Dialog({ title, actions = [], cancelLabel, onCancel, typing, chi
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Portal>
+    <Overlay>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
         <View role="dialog" aria-modal aria-label={title} style={styles.fill}>
           <PaperDialog
@@ -47,7 +48,7 @@ export function Dialog({ title, actions = [], cancelLabel, onCancel, typing, chi
           </PaperDialog>
         </View>
       </KeyboardAvoidingView>
-    </Portal>
+    </Overlay>
   );
 }
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { List } from 'react-native-paper';
+import { TouchableRipple } from 'react-native-paper';
 
 import { SPACE } from '../theme';
 import { useSingleTap } from './DoubleTapGuard';
@@ -10,26 +10,33 @@ import { Text } from './Text';
 export function Row({ icon, iconColor, title, description, trailing, onPress, style, ...props }) {
   const pressOnce = useSingleTap(onPress);
   const end = trailing ?? (onPress && <Icon name="chevron-right" color="quiet" />);
-  const side = (content) => content && (() => <View style={styles.side}>{content}</View>);
-  return (
-    <List.Item
-      // The app's own text is quicker than Paper's, which merges a theme on every render.
-      title={() => <Text selectable={false}>{title}</Text>}
-      description={
-        description &&
-        (() => (
+  const content = (
+    <View style={styles.content}>
+      {icon && (
+        <View style={styles.side}>
+          <Icon name={icon} color={iconColor} />
+        </View>
+      )}
+      <View style={styles.words}>
+        <Text selectable={false}>{title}</Text>
+        {description && (
           <Text variant="detail" color="quiet" selectable={false}>
             {description}
           </Text>
-        ))
-      }
-      left={side(icon && <Icon name={icon} color={iconColor} />)}
-      right={side(end)}
-      role={onPress && 'button'}
-      onPress={onPress && pressOnce}
-      style={[styles.row, style]}
-      {...props}
-    />
+        )}
+      </View>
+      {end && <View style={styles.side}>{end}</View>}
+    </View>
+  );
+  // Paper disables a row that has no action, and a screen reader then says so.
+  return onPress ? (
+    <TouchableRipple role="button" onPress={pressOnce} style={[styles.row, style]} {...props}>
+      {content}
+    </TouchableRipple>
+  ) : (
+    <View accessible style={[styles.row, style]} {...props}>
+      {content}
+    </View>
   );
 }
 
@@ -48,6 +55,13 @@ export function SwitchRow({ value, onChange, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 56, justifyContent: 'center', paddingVertical: SPACE.xs },
+  row: {
+    minHeight: 56,
+    justifyContent: 'center',
+    paddingVertical: SPACE.xs,
+    paddingHorizontal: SPACE.s,
+  },
+  content: { flexDirection: 'row' },
+  words: { flex: 1, justifyContent: 'center', marginVertical: 6, paddingLeft: SPACE.s },
   side: { justifyContent: 'center', paddingHorizontal: SPACE.s },
 });

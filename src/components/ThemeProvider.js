@@ -8,6 +8,7 @@ import { PaperProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BAR_HEIGHT, COLUMN_WIDTH, FONT_FILES, THEMES } from '../theme';
+import { BehindOverlays, OverlayProvider } from './Overlay';
 
 /** The fonts, the system's light or dark mode, and the centred column of a wide screen. */
 export function ThemeProvider({ children }) {
@@ -29,9 +30,11 @@ export function ThemeProvider({ children }) {
       <StatusBar style="light" />
       {/* The bar runs on past the column, or the status bar would be white on near-white there. */}
       <View style={[styles.bar, { height: top + BAR_HEIGHT, backgroundColor: bar }]} />
-      <PaperProvider theme={theme}>
-        {ready && <View style={styles.column}>{children}</View>}
-      </PaperProvider>
+      <OverlayProvider>
+        <PaperProvider theme={theme}>
+          {ready && <BehindOverlays style={styles.column}>{children}</BehindOverlays>}
+        </PaperProvider>
+      </OverlayProvider>
     </View>
   );
 }
