@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import { useRoles } from '../theme';
@@ -15,6 +15,16 @@ function Item({ onPress, ...props }) {
 /** Three dots that hold rare actions: { title, onPress, testID }. */
 export function MoreMenu({ label, items }) {
   const [open, setOpen] = useState(false);
+  // Paper closes the menu on Back but lets the press go on, to leave the screen as well.
+  useEffect(() => {
+    if (!open || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setOpen(false);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [open]);
+
   const button = (
     <IconButton
       testID="more"
@@ -26,7 +36,8 @@ export function MoreMenu({ label, items }) {
   );
   if (!open) return button;
   return (
-    <Menu visible anchor={button} onDismiss={() => setOpen(false)}>
+    // Edge to edge, the anchor's place already counts the status bar, which Paper would add again.
+    <Menu visible statusBarHeight={0} anchor={button} onDismiss={() => setOpen(false)}>
       <Items items={items} onChosen={() => setOpen(false)} />
     </Menu>
   );
