@@ -47,7 +47,7 @@ export function ResetDialog({ onCancel }) {
     testID: 'confirm',
     color: 'error',
     label: t('settings.resetConfirm'),
-    disabled: typed.trim() !== RESET_WORD,
+    disabled: typed.trim().toUpperCase() !== RESET_WORD,
     onPress: () => dispatch(resetEverything()),
   };
   return (
@@ -58,7 +58,7 @@ export function ResetDialog({ onCancel }) {
         label={t('settings.resetLabel', { word: RESET_WORD })}
         autoCapitalize="characters"
         value={typed}
-        onChangeText={(text) => setTyped(text.toUpperCase())}
+        onChangeText={setTyped}
       />
     </Dialog>
   );
