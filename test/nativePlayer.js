@@ -36,11 +36,13 @@ const textOf = (node) => (typeof node === 'string' ? node : node.children.map(te
 export async function launch(history, { storage, window = { width: 390, height: 844 } } = {}) {
   jest.useFakeTimers({ now: Date.parse(NOW) });
   Dimensions.set({ window: { ...window, scale: 3, fontScale: 1 } });
-  const appStateListeners = new Set();
-  AppState.addEventListener.mockImplementation((_event, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
+  const appStateListeners = { change: new Set(), blur: new Set() };
+  AppState.addEventListener.mockImplementation((event, listener) => {
+    appStateListeners[event].add(listener);
+    return { remove: () => appStateListeners[event].delete(listener) };
   });
+  const emitAppState = (event, state) =>
+    act(async () => [...appStateListeners[event]].forEach((listener) => listener(state)));
   const device = storage ?? failingStorage(history && (await seed(history)));
   const events = [];
   async function open() {
@@ -77,8 +79,8 @@ export async function launch(history, { storage, window = { width: 390, height: 
       screen.unmount();
       await open();
     },
-    setAppState: (state) =>
-      act(async () => [...appStateListeners].forEach((listener) => listener(state))),
+    setAppState: (state) => emitAppState('change', state),
+    pullDownShade: () => emitAppState('blur'),
     /** Cuts the network. The function that it returns checks that nothing tried to use it. */
     async goOffline() {
       const request = jest.fn(() => Promise.reject(new TypeError('Network request failed')));

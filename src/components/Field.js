@@ -3,10 +3,12 @@ import { TextInput } from 'react-native-paper';
 import { useRoles } from '../theme';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /** A labelled text field, with its error or else its hint beneath. */
 export function Field({ label, hint, error, ...props }) {
   const message = error || hint;
+  useAnnouncement(error);
   return (
     <Stack gap="xs">
       <Text variant="label">{label}</Text>

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { RADIUS, SPACE, themedStyles } from '../theme';
 import { Heading, Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /** A rounded surface on the tinted ground. `flush` leaves the padding to its rows. */
 export function Tile({ flush, style, ...props }) {
@@ -14,9 +15,13 @@ export const Caption = (props) => (
   <Heading variant="caption" color="quiet" style={useStyles().caption} {...props} />
 );
 
-/** A tinted card: an empty state that says what to do next, or a note. `inset` is for a sheet. */
+/**
+ * A tinted card: an empty state that says what to do next, or a note. `inset` is for a sheet. With
+ * role="alert", its title and text are announced.
+ */
 export function Note({ title, text, inset, style, children, ...props }) {
   const styles = useStyles();
+  useAnnouncement(props.role === 'alert' && [title, text].filter(Boolean).join('. '));
   return (
     <View style={[styles.note, styles.padded, inset && styles.inset, style]} {...props}>
       {title && <Text variant="strong">{title}</Text>}

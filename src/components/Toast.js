@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { RADIUS, SPACE, themedStyles } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /** A passing message that takes no touches. A new `id` shows and announces it afresh. */
 export function Toast({ id, message, cause, failed }) {
@@ -15,8 +16,8 @@ export function Toast({ id, message, cause, failed }) {
   useEffect(() => {
     arrived.set(0);
     arrived.set(withTiming(1, { duration: 150 }));
-    AccessibilityInfo.announceForAccessibility([message, cause].filter(Boolean).join('. '));
   }, [id, message, cause, arrived]);
+  useAnnouncement([message, cause].filter(Boolean).join('. '), id);
 
   const ink = failed ? 'onError' : 'onToast';
   return (

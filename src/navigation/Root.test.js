@@ -78,7 +78,7 @@ test('a render error shows a recovery screen that leads back to Home', async () 
 
 test('a screen reader hears each toast, and a timeout', async () => {
   const player = await launch(NEW_PLAYER);
-  AccessibilityInfo.announceForAccessibility.mockClear();
+  AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
   await player.tap(
     'go-pressure',
     'zone-1',
@@ -90,7 +90,9 @@ test('a screen reader hears each toast, and a timeout', async () => {
     'ready',
   );
   await player.wait(5000);
-  const heard = AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+  const heard = AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(
+    ([text]) => text,
+  );
   expect(heard).toEqual(['Shot saved', 'Shot saved', 'Time ran out: saved as a miss']);
 });
 

@@ -1,7 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Countdown, Inline, Stack, Text } from '../../components';
+import {
+  AnnouncedText,
+  Button,
+  Countdown,
+  Inline,
+  Stack,
+  Text,
+  useAnnouncement,
+} from '../../components';
 import { SPACE } from '../../theme';
 import { zoneName } from '../parts';
 
@@ -14,9 +22,9 @@ export function DrillComplete({ onFinish, onKeepGoing }) {
   const { t } = useTranslation();
   return (
     <Stack testID="drill-complete" gap="s">
-      <Text role="alert" variant="headline" color="good" center tight>
+      <AnnouncedText variant="headline" color="good" center tight>
         {t('session.drillComplete')}
-      </Text>
+      </AnnouncedText>
       <Inline>
         <Button
           kind="outlined"
@@ -44,9 +52,9 @@ export function Unsaved({ shots, onRetry }) {
   const result = t(timedOut ? 'outcome.timedOut' : `outcome.${outcome}`);
   return (
     <Inline>
-      <Text testID="unsaved" variant="label" color="error" tight style={styles.half}>
+      <AnnouncedText testID="unsaved" variant="label" color="error" tight style={styles.half}>
         {t('session.unsaved', { count: shots.length, zone: zoneName(t, zone), result })}
-      </Text>
+      </AnnouncedText>
       <Button kind="outlined" testID="retry" tight label={t('common.retry')} onPress={onRetry} />
     </Inline>
   );
@@ -54,15 +62,17 @@ export function Unsaved({ shots, onRetry }) {
 
 function Hint({ zone, brief }) {
   const { t } = useTranslation();
+  const target = t('session.hint', { zone, place: t(`zone.place.${zone}`) });
+  useAnnouncement(`${t('session.nextTarget')}. ${target}`);
   return (
-    <Stack accessible aria-live="polite">
+    <Stack accessible role="status">
       {!brief && (
         <Text variant="caption" color="quiet" center tight>
           {t('session.nextTarget')}
         </Text>
       )}
       <Text testID="drill-hint" variant={brief ? 'value' : 'headline'} color="primary" center tight>
-        {t('session.hint', { zone, place: t(`zone.place.${zone}`) })}
+        {target}
       </Text>
     </Stack>
   );
@@ -73,9 +83,9 @@ function Advice({ entry: { zone, zoneMissing, countdown }, pressure }) {
   const counting = countdown.run ? 'breathe' : 'beforeReady';
   const step = zone === null ? 'pickZone' : 'pickOutcome';
   return zoneMissing ? (
-    <Text testID="advice" role="alert" variant="strong" color="error" center tight>
+    <AnnouncedText testID="advice" variant="strong" color="error" center tight>
       {t('session.zoneFirst')}
-    </Text>
+    </AnnouncedText>
   ) : (
     <Text testID="advice" color="quiet" center tight>
       {t(`session.${pressure ? counting : step}`, { zone })}

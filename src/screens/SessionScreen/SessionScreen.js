@@ -1,18 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useKeepAwake } from 'expo-keep-awake';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useStore } from 'react-redux';
 
-import { Button } from '../../components';
+import { Button, KeepAwake } from '../../components';
 import { endSession, selectOpenSession, selectSession } from '../../redux';
 import { Screen, sessionTitle, showOverHome } from '../parts';
 import { Pitch } from './Pitch';
-
-function KeepAwake() {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
-}
 
 export function SessionScreen({ navigation }) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { stopwatch } from '../../clock';
+import { useAppFocusLost } from '../../components';
 
 /**
  * A countdown to a deadline. Each run ends exactly once: by finish(), by `onTimeout`, or by being
@@ -46,17 +46,8 @@ export function useCountdown(seconds, onTimeout) {
     return () => clearTimeout(timer);
   }, [run]);
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = AppState.addEventListener('change', (state) => {
-        if (state !== 'active') cancel();
-      });
-      return () => {
-        subscription.remove();
-        cancel();
-      };
-    }, [cancel]),
-  );
+  useAppFocusLost(cancel);
+  useFocusEffect(useCallback(() => cancel, [cancel]));
 
   return { run, start, finish, cancel };
 }

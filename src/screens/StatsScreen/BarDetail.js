@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { DIRECTIONS, directionOf, drillsFor, heightOf, insightId } from '../../coach';
-import { Button, Note, Text } from '../../components';
+import { Button, Note, Text, useAnnouncement } from '../../components';
 import { selectProfile } from '../../redux';
 import { SPACE } from '../../theme';
 
@@ -37,13 +37,13 @@ export function BarDetail({ bar, outline, takeaway }) {
       band: t(`band.${crossBand(zone.zone)}`),
     }),
   );
+  const score = t('barDetail.score', { band: t(`band.${bar.band}`), goals, shots });
+  useAnnouncement(score);
 
   return (
-    <Note testID="bar-detail" aria-live="polite">
+    <Note testID="bar-detail" role="status">
       <Text>
-        <Text variant="strong">
-          {t('barDetail.score', { band: t(`band.${bar.band}`), goals, shots })}
-        </Text>
+        <Text variant="strong">{score}</Text>
         {range && ` ${t('barDetail.range', { low: range[0], high: range[1] })}`}
       </Text>
       <Text>
