@@ -1,7 +1,7 @@
 import { ascending, least } from 'd3-array';
 
 import { DRILLS } from '../content';
-import { lostTo } from './counts';
+import { lostTo, scoreOf } from './counts';
 import { directionOf } from './zones';
 
 function suits(drill, { level, foot }) {
@@ -34,3 +34,12 @@ export const drillForLevel = (type, profile) =>
     drillsThatFix(type, profile),
     (a, b) => a.levels.length - b.levels.length || ascending(a.id, b.id),
   );
+
+/** The { goals, shots } of each drill's latest finished session, by the drill's id. */
+export function lastScoresByDrill(history) {
+  const latest = new Map();
+  for (const { session } of history) {
+    if (session.drillId !== null && session.endedAt !== null) latest.set(session.drillId, session);
+  }
+  return new Map(Array.from(latest, ([drillId, session]) => [drillId, scoreOf([session])]));
+}

@@ -9,8 +9,7 @@ const RECENT_SHOTS_NEEDED = 30;
 const ATTEMPTS_NEEDED = 5;
 
 // A zone's own shots count for half once it has this many, and likewise a row's or a column's.
-const ZONE_WEIGHT = 40;
-const BAND_WEIGHT = 20;
+const WEIGHT_IN_SHOTS = 40;
 
 const SIDE_ZONES = ZONES.filter((zone) => directionOf(zone) !== 'center');
 
@@ -22,9 +21,9 @@ function chanceAt(zone, byZone) {
   // Laplace's rule, so that a perfect record never promises a certain goal.
   const overall = pulledTowards(0.5, countZones(byZone, ZONES), 2);
   const edgeOf = (band) =>
-    pulledTowards(overall, countZones(byZone, zonesOf(band)), BAND_WEIGHT) - overall;
+    pulledTowards(overall, countZones(byZone, zonesOf(band)), WEIGHT_IN_SHOTS) - overall;
   const fromBands = overall + edgeOf(heightOf(zone)) + edgeOf(directionOf(zone));
-  return pulledTowards(Math.min(1, Math.max(0, fromBands)), byZone[zone], ZONE_WEIGHT);
+  return pulledTowards(Math.min(1, Math.max(0, fromBands)), byZone[zone], WEIGHT_IN_SHOTS);
 }
 
 function chooseFrom(history, against, isRecent) {

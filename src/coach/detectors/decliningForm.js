@@ -2,7 +2,7 @@ import { zip } from 'd3-array';
 
 import { scoreOf } from '../counts';
 import { drillForLevel } from '../drills';
-import { inLastDays } from '../history';
+import { countAttempts, inLastDays } from '../history';
 import { shortfallBetweenSessions, splitByConditions } from '../likeWithLike';
 import { RECENT_DAYS } from '../recent';
 import { compareHistories } from './gap';
@@ -10,13 +10,20 @@ import { compareHistories } from './gap';
 const WEEK = 7;
 const SHOTS_NEEDED = 10;
 const GAP = 15;
-const CLEAR_SHORTFALL = 3.7;
 
-function shortfallOfLastDays(history, today, days) {
-  const dip = inLastDays(history, today, days);
-  const earlier = inLastDays(history, today - days, RECENT_DAYS - days);
-  return shortfallBetweenSessions(zip(splitByConditions(dip), splitByConditions(earlier)));
-}
+// A slump that began just over a week ago shows better in ten days than in seven.
+const CLEAR_DIPS = [
+  { days: WEEK, shortfall: 3.9 },
+  { days: 10, shortfall: 3.35 },
+];
+
+const isBeyondLuck = (history, today) =>
+  CLEAR_DIPS.some(({ days, shortfall }) => {
+    const dip = inLastDays(history, today, days);
+    const earlier = inLastDays(history, today - days, RECENT_DAYS - days);
+    const pairs = zip(splitByConditions(dip), splitByConditions(earlier));
+    return shortfallBetweenSessions(pairs) >= shortfall;
+  });
 
 export default {
   type: 'declining_form',
@@ -27,9 +34,9 @@ export default {
     const weeks = [today, today - WEEK].map((lastDay) => inLastDays(history, lastDay, WEEK));
     const gap = compareHistories(...weeks, GAP);
     if (Math.min(gap.count.shots, gap.usual.shots) < SHOTS_NEEDED || gap.margin < 0) return [];
-    const isClear =
-      gap.cause === null && shortfallOfLastDays(history, today, WEEK) >= CLEAR_SHORTFALL;
-    return [{ subject: null, strength: isClear ? 'clear' : 'early', ...gap }];
+    const isClear = gap.cause === null && isBeyondLuck(history, today);
+    const drillShots = countAttempts(weeks[0].filter(({ session }) => session.drillId !== null));
+    return [{ subject: null, strength: isClear ? 'clear' : 'early', ...gap, drillShots }];
   },
 
   drillFor: (_pattern, profile) => drillForLevel('declining_form', profile),

@@ -58,11 +58,16 @@ function findOtherCause(counts, usualCounts, threshold) {
 
 /**
  * The finding for a gap that is looked for both over all shots and lately. A gap that closed only
- * because the player's other shots got worse is not 'better'.
+ * because the player's other shots got worse is not 'better'. A Clear gap gives the numbers that it
+ * rests on, and `isRecent` says that they leave older shots out.
  */
 export function gradeGap(allTime, lately, isClear) {
   const both = { allTime: allTime.count, lately: lately.count };
-  if (isClear) return { ...lately, ...both, strength: 'clear', cause: null };
+  if (isClear) {
+    const isRecent =
+      lately.count.shots < allTime.count.shots || lately.usual.shots < allTime.usual.shots;
+    return { ...lately, ...both, isRecent, strength: 'clear', cause: null };
+  }
   const isBetter =
     lately.count.shots >= ATTEMPTS_FOR_BETTER &&
     lately.margin < 0 &&

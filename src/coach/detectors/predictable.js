@@ -7,7 +7,7 @@ import { binomialAtLeast } from '../significance';
 import { DIRECTIONS, zonesOf } from '../zones';
 
 const FREE_SHOTS_TESTED = 120;
-const CLEAR_CHANCE = 0.0002;
+const CLEAR_CHANCE = 0.00005;
 
 const lastShotsOf = (history, count) =>
   listLastShots(history, count).map(({ day, session, shot }) => ({ day, session, shots: [shot] }));
