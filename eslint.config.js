@@ -6,16 +6,17 @@ const { MISSING_GLOBALS, MISSING_METHODS, MISSING_STATICS } = require('./test/he
 
 // What each part of src/ may import. Everything else in src/ is closed to it.
 const LAYERS = {
-  navigation: ['screens', 'redux', 'components', 'theme', 'clock.js'],
-  screens: ['redux', 'coach', 'content', 'components', 'theme', 'i18n', 'clock.js'],
-  components: ['theme', 'i18n'],
-  redux: ['storage', 'coach', 'content', 'clock.js'],
-  storage: ['clock.js'],
-  coach: ['content', 'clock.js'],
+  navigation: ['screens', 'redux', 'components', 'theme'],
+  screens: ['redux', 'coach', 'content', 'components', 'theme', 'i18n', 'clock.js', 'records.js'],
+  components: ['theme', 'i18n', 'clock.js', 'records.js'],
+  redux: ['storage', 'coach', 'content', 'clock.js', 'records.js'],
+  storage: ['clock.js', 'records.js'],
+  coach: ['content', 'clock.js', 'records.js'],
   content: [],
   theme: [],
   i18n: [],
   'clock.js': [],
+  'records.js': [],
   'deviceClock.js': ['clock.js'],
   'analytics.js': [],
 };

@@ -1,4 +1,4 @@
-import { systemClock } from '../src/clock';
+import { parseMoment } from '../src/clock';
 import { EMPTY_DATA } from '../src/records';
 import {
   createProfile,
@@ -24,7 +24,7 @@ export function replay(json) {
   const startOf = ({ startedAt, utcOffset }) => ({ at: startedAt, utcOffset });
   let data = createProfile(
     EMPTY_DATA,
-    sessions[0] ? startOf(sessions[0]) : systemClock.now(),
+    sessions[0] ? startOf(sessions[0]) : parseMoment(new Date().toISOString()),
     profile,
   );
   sessions.forEach((session, index) => {

@@ -1,6 +1,7 @@
 export { againstOf, lostTo, scoreOf, summarise } from './counts';
 export { drillOf, hintedZone, phaseOf, shotsPerZone } from './drillPlan';
 export { drillForZone } from './drills';
+export { compareWithEarlierDrills } from './earlierDrills';
 export { FILTERS, UNFILTERED, applyFilters } from './filters';
 export { listFollowUps } from './followUps';
 export {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
+import { RadioButton } from 'react-native-paper';
 
-import { RADIUS, SPACE, themedStyles } from '../theme';
-import { Icon } from './Icon';
+import { RADIUS, SPACE, themedStyles, useRoles } from '../theme';
 import { Stack } from './Stack';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -9,6 +9,7 @@ import { Text } from './Text';
 /** One of a few options: { value, title, description }. */
 export function Choices({ label, options, chosen, onChoose }) {
   const styles = useStyles();
+  const { primary, quiet } = useRoles();
   return (
     <Stack gap="s" role="radiogroup" aria-label={label}>
       {options.map(({ value, title, description }) => (
@@ -21,7 +22,17 @@ export function Choices({ label, options, chosen, onChoose }) {
           style={[styles.option, value === chosen && styles.chosen]}
           onPress={() => onChoose(value)}
         >
-          <Icon name={value === chosen ? 'radiobox-marked' : 'radiobox-blank'} />
+          {/* The whole card is the control. */}
+          <View aria-hidden style={styles.drawing}>
+            <RadioButton.Android
+              role="none"
+              tabIndex={-1}
+              value={value}
+              status={value === chosen ? 'checked' : 'unchecked'}
+              color={primary}
+              uncheckedColor={quiet}
+            />
+          </View>
           <View style={styles.words}>
             <Text variant="heading">{title}</Text>
             {description && (
@@ -40,7 +51,7 @@ const useStyles = themedStyles((roles) => ({
   option: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.m,
+    gap: SPACE.s,
     padding: SPACE.m,
     borderRadius: RADIUS.tile,
     borderWidth: 2,
@@ -48,5 +59,6 @@ const useStyles = themedStyles((roles) => ({
     backgroundColor: roles.surface,
   },
   chosen: { borderColor: roles.primary },
+  drawing: { pointerEvents: 'none' },
   words: { flex: 1 },
 }));

@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -12,58 +12,73 @@ import Animated, {
 import { SPACE, themedStyles } from '../theme';
 import { Text } from './Text';
 
-/** Shows the time left of `seconds`. Every step is timed from `msLeft()`, so none drifts. */
-export function Countdown({ seconds, msLeft, compact }) {
+/** The `secondsLeft` of a countdown of `seconds` that has just begun, and a bar that drains. */
+export function Countdown({ seconds, secondsLeft, large }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [whole, setWhole] = useState(seconds);
-  const still = useReducedMotion();
+  const isStill = useReducedMotion();
   const left = useSharedValue(1);
   const drain = useAnimatedStyle(() => ({ transform: [{ scaleX: left.get() }] }));
 
+  // With reduced motion the bar steps down once a second.
+  const step = isStill ? secondsLeft / seconds : null;
   useEffect(() => {
-    function show(second) {
-      setWhole(second);
-      // With reduced motion the bar steps down once a second.
-      if (still) left.set(second / seconds);
-    }
-    const timers = Array.from({ length: seconds - 1 }, (_, index) => seconds - 1 - index).map(
-      (second) => setTimeout(() => show(second), msLeft() - second * 1000),
-    );
-    if (!still) left.set(withTiming(0, { duration: msLeft(), easing: Easing.linear }));
-    return () => timers.forEach(clearTimeout);
-  }, [left, msLeft, seconds, still]);
+    left.set(step ?? withTiming(0, { duration: seconds * 1000, easing: Easing.linear }));
+  }, [left, seconds, step]);
 
   return (
     <View
       role="timer"
       accessible
-      aria-label={t('session.secondsLeft', { count: whole })}
-      style={styles.box}
+      aria-label={t('session.secondsLeft', { count: secondsLeft })}
+      style={large ? styles.above : styles.beside}
     >
       <Text
         testID="countdown"
-        variant={compact ? 'figure' : 'giant'}
+        variant={large ? 'giant' : 'figure'}
         color="primary"
+        center
         allowFontScaling={false}
+        style={styles.number}
       >
-        {whole}
+        {secondsLeft}
       </Text>
-      <View style={styles.track}>
+      <View style={[styles.track, large ? styles.wide : styles.grow]}>
         <Animated.View testID="countdown-bar" style={[styles.fill, drain]} />
       </View>
     </View>
   );
 }
 
+/** The last seconds and zero, filling their parent so that they read from the penalty spot. */
+export function LastSeconds({ secondsLeft }) {
+  const styles = useStyles();
+  const isOver = secondsLeft === 0;
+  return (
+    <View testID="last-seconds" aria-hidden style={[StyleSheet.absoluteFill, styles.signal]}>
+      <View style={[StyleSheet.absoluteFill, isOver ? styles.over : styles.closing]} />
+      <Text variant="colossal" color={isOver ? 'onError' : 'onCaution'} allowFontScaling={false}>
+        {secondsLeft}
+      </Text>
+    </View>
+  );
+}
+
 const useStyles = themedStyles((roles) => ({
-  box: { alignItems: 'center', paddingHorizontal: SPACE.l },
-  track: {
-    alignSelf: 'stretch',
-    height: 12,
-    borderRadius: 6,
-    overflow: 'hidden',
-    backgroundColor: roles.track,
-  },
+  above: { flex: 1, alignItems: 'center', paddingHorizontal: SPACE.l },
+  beside: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.s },
+  number: { minWidth: 48 },
+  track: { height: 12, borderRadius: 6, overflow: 'hidden', backgroundColor: roles.track },
+  wide: { alignSelf: 'stretch' },
+  grow: { flex: 1 },
   fill: { flex: 1, transformOrigin: 'left', backgroundColor: roles.primary },
+  // The zones show through, and still take taps.
+  signal: {
+    pointerEvents: 'none',
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+  closing: { backgroundColor: roles.caution, opacity: 0.8 },
+  over: { backgroundColor: roles.error, opacity: 0.85 },
 }));

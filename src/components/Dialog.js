@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { Dialog as PaperDialog } from 'react-native-paper';
 
 import { RADIUS, SPACE, themedStyles } from '../theme';
+import { useIsBusy } from './Busy';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 import { Inline } from './Stack';
@@ -10,19 +11,20 @@ import { Heading } from './Text';
 
 /**
  * Open for as long as it is mounted. `actions` are Button props, shown after Cancel. With `typing`,
- * a stray tap outside does not close it and lose the text.
+ * a stray tap outside does not close it and lose the text. While a change is being stored it takes no input.
  */
 export function Dialog({ title, actions = [], cancelLabel, onCancel, typing, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isBusy = useIsBusy();
   return (
     <Overlay>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-        <View role="dialog" aria-modal aria-label={title} style={styles.fill}>
+        <View role="dialog" aria-modal aria-busy={isBusy} aria-label={title} style={styles.fill}>
           <PaperDialog
             visible
-            dismissable={!typing}
-            dismissableBackButton
+            dismissable={!typing && !isBusy}
+            dismissableBackButton={!isBusy}
             onDismiss={onCancel}
             style={styles.dialog}
           >
@@ -39,10 +41,16 @@ export function Dialog({ title, actions = [], cancelLabel, onCancel, typing, chi
                 kind="plain"
                 testID="cancel"
                 label={cancelLabel ?? t('common.cancel')}
+                disabled={isBusy}
                 onPress={onCancel}
               />
               {actions.map((action) => (
-                <Button key={action.label} kind="plain" {...action} />
+                <Button
+                  key={action.label}
+                  kind="plain"
+                  {...action}
+                  disabled={isBusy || action.disabled}
+                />
               ))}
             </Inline>
           </PaperDialog>

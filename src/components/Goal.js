@@ -68,11 +68,13 @@ export function Goal({ fillOf, renderZone, size = 'plain', style, ...props }) {
   );
 }
 
-/** A small goal with some zones filled in a colour role. It is decoration beside words. */
-export function GoalThumb({ zones, color = 'primary' }) {
+/** A small goal with some `zones` filled in a colour role. It is decoration beside words. */
+export function GoalThumb({ zones, color = 'primary', small, ...props }) {
+  const styles = useStyles();
   const fill = useRoles()[color];
   const fillOf = (zone) => zones.includes(zone) && fill;
-  return <Goal aria-hidden size="thumb" fillOf={fillOf} style={useStyles().thumbBox} />;
+  const box = small ? styles.smallThumbBox : styles.thumbBox;
+  return <Goal aria-hidden size="thumb" fillOf={fillOf} style={box} {...props} />;
 }
 
 /** A zone's number and place, as it is read out. */
@@ -91,8 +93,9 @@ const useStyles = themedStyles((roles) => ({
     borderColor: roles.frame,
     backgroundColor: roles.surface,
   },
-  thumbFrame: { borderWidth: 3 },
-  thumbBox: { width: 80, height: 50 },
+  thumbFrame: { borderWidth: 3, marginHorizontal: 3 },
+  smallThumbBox: { width: 60, height: 40 },
+  thumbBox: { width: 76, height: 50 },
   row: { flex: 1, flexDirection: 'row' },
   grass: {
     backgroundColor: roles.grass,
@@ -102,7 +105,7 @@ const useStyles = themedStyles((roles) => ({
   },
   thumb: { height: 3 },
   plain: { height: 10 },
-  pitch: { height: 20, borderRadius: 0 },
+  pitch: { height: 16, borderRadius: 0 },
   spot: {
     width: 7,
     height: 7,

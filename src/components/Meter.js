@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
 
 import { SPACE, themedStyles, useRoles } from '../theme';
 import { Inline, Stack } from './Stack';
@@ -6,10 +7,10 @@ import { Text } from './Text';
 
 /** A bar filled to `percent` in a colour role. The number is always printed near it. */
 export function Meter({ percent, color = 'primary', style }) {
-  const fill = { flex: 1, width: `${percent ?? 0}%`, backgroundColor: useRoles()[color] };
+  const styles = useStyles();
   return (
-    <View style={[useStyles().track, style]}>
-      <View style={fill} />
+    <View aria-hidden style={[styles.box, style]}>
+      <ProgressBar progress={(percent ?? 0) / 100} color={useRoles()[color]} style={styles.track} />
     </View>
   );
 }
@@ -35,7 +36,8 @@ export function Meters({ rows }) {
 }
 
 const useStyles = themedStyles((roles) => ({
-  track: { height: SPACE.m, borderRadius: 2, overflow: 'hidden', backgroundColor: roles.line },
+  box: { height: SPACE.m },
+  track: { height: SPACE.m, borderRadius: 3, backgroundColor: roles.line },
   grow: { flex: 1 },
   label: { width: 76 },
   text: { width: 104, textAlign: 'right' },

@@ -1,24 +1,33 @@
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import { Switch, TouchableRipple } from 'react-native-paper';
 
-import { SPACE } from '../theme';
+import { SPACE, useRoles } from '../theme';
 import { useSingleTap } from './DoubleTapGuard';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** Icon, title, description, and at the end `trailing`, or a chevron if it can be pressed. */
-export function Row({ icon, iconColor, title, description, trailing, onPress, style, ...props }) {
+/** An icon or `leading`, title, description, and then `trailing`, or a chevron if it can be pressed. */
+export function Row({
+  icon,
+  iconColor,
+  leading,
+  title,
+  description,
+  trailing,
+  onPress,
+  style,
+  ...props
+}) {
   const pressOnce = useSingleTap(onPress);
+  const start = leading ?? (icon && <Icon name={icon} color={iconColor} />);
   const end = trailing ?? (onPress && <Icon name="chevron-right" color="quiet" />);
   const content = (
     <View style={styles.content}>
-      {icon && (
-        <View style={styles.side}>
-          <Icon name={icon} color={iconColor} />
-        </View>
-      )}
+      {start && <View style={styles.side}>{start}</View>}
       <View style={styles.words}>
-        <Text selectable={false}>{title}</Text>
+        <Text variant="rowTitle" selectable={false}>
+          {title}
+        </Text>
         {description && (
           <Text variant="detail" color="quiet" selectable={false}>
             {description}
@@ -40,14 +49,20 @@ export function Row({ icon, iconColor, title, description, trailing, onPress, st
   );
 }
 
-/** The whole row is the switch, which makes it a target for a thumb. */
+/** A thumb can press the whole row. A screen reader or a keyboard reaches the switch itself. */
 export function SwitchRow({ value, onChange, ...props }) {
-  const icon = value ? 'toggle-switch' : 'toggle-switch-off-outline';
+  const { primary } = useRoles();
+  const control = (
+    <View style={styles.untouchable}>
+      <Switch aria-label={props.title} value={value} color={primary} onValueChange={onChange} />
+    </View>
+  );
   return (
     <Row
-      role="switch"
-      aria-checked={value}
-      trailing={<Icon name={icon} size={40} color={value ? 'primary' : 'quiet'} />}
+      role="none"
+      accessible={false}
+      tabIndex={-1}
+      trailing={control}
       onPress={() => onChange(!value)}
       {...props}
     />
@@ -61,6 +76,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
     paddingHorizontal: SPACE.s,
   },
+  untouchable: { pointerEvents: 'none' },
   content: { flexDirection: 'row' },
   words: { flex: 1, justifyContent: 'center', marginVertical: 6, paddingLeft: SPACE.s },
   side: { justifyContent: 'center', paddingHorizontal: SPACE.s },

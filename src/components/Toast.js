@@ -3,12 +3,22 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { RADIUS, SPACE, themedStyles } from '../theme';
+import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
-/** A passing message that takes no touches. A new `id` shows and announces it afresh. */
-export function Toast({ id, message, cause, failed }) {
+const TONES = {
+  success: { icon: 'check-circle', iconColor: 'toastIcon', ink: 'onToast' },
+  warning: { icon: 'timer-alert-outline', iconColor: 'onToast', ink: 'onToast' },
+  failure: { icon: 'alert-circle', iconColor: 'onError', ink: 'onError' },
+};
+
+/**
+ * A passing message that takes no touches, except on its `action`, which holds Button props. A new
+ * `id` shows and announces it afresh.
+ */
+export function Toast({ id, message, cause, tone = 'success', action }) {
   const styles = useStyles();
   const arrived = useSharedValue(0);
   const motion = useAnimatedStyle(() => ({ transform: [{ scale: 0.9 + 0.1 * arrived.get() }] }));
@@ -16,17 +26,13 @@ export function Toast({ id, message, cause, failed }) {
   useEffect(() => {
     arrived.set(0);
     arrived.set(withTiming(1, { duration: 150 }));
-  }, [id, message, cause, arrived]);
+  }, [id, arrived]);
   useAnnouncement([message, cause].filter(Boolean).join('. '), id);
 
-  const ink = failed ? 'onError' : 'onToast';
+  const { icon, iconColor, ink } = TONES[tone];
   return (
-    <Animated.View style={[styles.toast, failed && styles.failed, motion]}>
-      <Icon
-        name={failed ? 'alert-circle' : 'check-circle'}
-        size={20}
-        color={failed ? ink : 'toastIcon'}
-      />
+    <Animated.View style={[styles.toast, styles[tone], action && styles.withAction, motion]}>
+      <Icon name={icon} size={20} color={iconColor} />
       <View key={id} role="alert" style={styles.words}>
         <Text testID="toast" variant="label" color={ink} tight>
           {message}
@@ -37,6 +43,7 @@ export function Toast({ id, message, cause, failed }) {
           </Text>
         )}
       </View>
+      {action && <Button kind="plain" color="toastIcon" tight {...action} />}
     </Animated.View>
   );
 }
@@ -44,16 +51,18 @@ export function Toast({ id, message, cause, failed }) {
 const useStyles = themedStyles((roles) => ({
   toast: {
     pointerEvents: 'none',
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.s,
     minHeight: 40,
-    paddingHorizontal: SPACE.s,
+    paddingHorizontal: SPACE.m,
     paddingVertical: SPACE.xs,
-    borderRadius: RADIUS.control,
+    borderRadius: RADIUS.tile + SPACE.xs,
     backgroundColor: roles.toast,
   },
-  failed: { backgroundColor: roles.error },
+  failure: { backgroundColor: roles.error },
+  withAction: { pointerEvents: 'box-none', paddingVertical: 0, paddingRight: 0 },
   words: { flexShrink: 1 },
 }));

@@ -3,8 +3,8 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { usePlots } from '../components';
-import { checkDay, selectProfile, selectStatus } from '../redux';
+import { BusyProvider, usePlots } from '../components';
+import { checkDay, selectIsBusy, selectProfile, selectStatus } from '../redux';
 import { CrashScreen, LoadErrorScreen, LoadingScreen } from '../screens';
 import { AppStack } from './AppStack';
 
@@ -50,8 +50,12 @@ function OpenedApp() {
   );
 }
 
+const Busy = (props) => <BusyProvider isBusy={useSelector(selectIsBusy)} {...props} />;
+
 export const Root = () => (
   <ErrorBoundary FallbackComponent={CrashScreen}>
-    <OpenedApp />
+    <Busy>
+      <OpenedApp />
+    </Busy>
   </ErrorBoundary>
 );

@@ -16,6 +16,7 @@ function storeSeenBy(navigation, store) {
 /**
  * Gives a screen a store whose state stands still while another screen covers it. A shot then runs
  * no selector and renders nothing beneath Session, and a screen catches up as it comes back.
+ * The navigator's freezeOnBlur does this only on a phone: on the web it does nothing.
  */
 export function WhileShown({ navigation, children }) {
   const store = useStore();

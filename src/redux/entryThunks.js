@@ -5,7 +5,7 @@ import { entryEvent, selectEntry } from './entrySlice';
 import { failureShown, trackChange } from './reporting';
 import { noticeShown } from './runtimeSlice';
 import { selectOpenSession, selectProfile } from './storedSlice';
-import { checkDay, thunkOf } from './thunks';
+import { checkDay, thunkOf, whileBusy } from './thunks';
 
 // Feeds taps to the shot entry machine, and stores the steps that it queues.
 
@@ -70,13 +70,13 @@ export const startCountdown = () => (dispatch, getState) =>
 function afterUnsavedShots(change) {
   const changeThunk = thunkOf(change);
   return (input, { discardsUnsaved } = {}) =>
-    async (dispatch, getState) => {
+    whileBusy(async (dispatch, getState) => {
       await dispatch(sendAndStore('endingBegan'));
       const isBlocked = selectEntry(getState()).queue.length > 0 && !discardsUnsaved;
       if (!isBlocked && (await dispatch(changeThunk(input)))) return 'done';
       dispatch(send('endingStopped'));
       return isBlocked ? 'unsaved' : 'failed';
-    };
+    });
 }
 
 export const startSession = afterUnsavedShots(changes.startSession);

@@ -1,8 +1,8 @@
-export { selectEntry } from './entrySlice';
 export * from './entryThunks';
 export {
   noticeExpired,
   noticeScreenLeft,
+  selectIsBusy,
   selectIsStalled,
   selectLoss,
   selectNotice,
@@ -11,5 +11,10 @@ export {
 } from './runtimeSlice';
 export * from './selectors';
 export { createStore } from './store';
-export { selectLessonIsRead, selectOpenSession, selectProfile } from './storedSlice';
+export {
+  selectKnownInsights,
+  selectLessonIsRead,
+  selectOpenSession,
+  selectProfile,
+} from './storedSlice';
 export * from './thunks';

@@ -15,6 +15,8 @@ const slice = createSlice({
     noticesShown: 0,
     // A write has been waiting on storage for a long time.
     isStalled: false,
+    // Shots are not among these: the pad takes the next one meanwhile.
+    changesUnderWay: 0,
   },
   reducers: {
     loadingBegan(runtime) {
@@ -39,6 +41,12 @@ const slice = createSlice({
       if (runtime.notice?.outlivesScreen) runtime.notice.outlivesScreen = false;
       else runtime.notice = null;
     },
+    changeBegan(runtime) {
+      runtime.changesUnderWay += 1;
+    },
+    changeEnded(runtime) {
+      runtime.changesUnderWay -= 1;
+    },
     stallSeen(runtime, { payload }) {
       runtime.isStalled = payload;
     },
@@ -52,6 +60,8 @@ const slice = createSlice({
 });
 
 export const {
+  changeBegan,
+  changeEnded,
   daySeen,
   loadingBegan,
   noticeExpired,
@@ -66,4 +76,5 @@ export const selectStatus = (state) => state.runtime.status;
 export const selectLoss = (state) => state.runtime.loss;
 export const selectToday = (state) => state.runtime.today;
 export const selectNotice = (state) => state.runtime.notice;
+export const selectIsBusy = (state) => state.runtime.changesUnderWay > 0;
 export const selectIsStalled = (state) => state.runtime.isStalled;

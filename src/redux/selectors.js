@@ -49,8 +49,8 @@ export const selectMilestones = createSelector(
     describeMilestones({ history, profile, today, lessonReads }, unlocks),
 );
 
-/** Null while no session is open. */
+/** The open session, its entry and what they make of the pad. Null while no session is open. */
 export const selectPad = createSelector(
   [selectEntry, selectOpenSession],
-  (entry, session) => session && describePad(entry, session),
+  (entry, session) => session && { entry, session, ...describePad(entry, session) },
 );

@@ -2,7 +2,7 @@ import { dayOfMoment, msUntilMidnight } from '../clock';
 import * as changes from './changes';
 import { findSession } from './history';
 import { failureShown, trackChange, unlocksToAnnounce } from './reporting';
-import { daySeen, noticeShown, selectToday } from './runtimeSlice';
+import { changeBegan, changeEnded, daySeen, noticeShown, selectToday } from './runtimeSlice';
 
 /** Moves the app to the current day, and returns the milliseconds until the next. */
 export const checkDay = () => (dispatch, getState, services) => {
@@ -11,14 +11,23 @@ export const checkDay = () => (dispatch, getState, services) => {
   return msUntilMidnight(now);
 };
 
+export const whileBusy = (thunk) => async (dispatch) => {
+  dispatch(changeBegan());
+  const result = await dispatch(thunk);
+  dispatch(changeEnded());
+  return result;
+};
+
 /** Runs `task` in its turn. Resolves to whether it worked, and tells the player if it did not. */
-const attempt = (task) => (dispatch, _getState, services) =>
-  services
-    .inTurn(() => task(services))
-    .then(
-      () => true,
-      (error) => (dispatch(failureShown('changeFailed', error)), false),
-    );
+const attempt = (task) =>
+  whileBusy((dispatch, _getState, services) =>
+    services
+      .inTurn(() => task(services))
+      .then(
+        () => true,
+        (error) => (dispatch(failureShown('changeFailed', error)), false),
+      ),
+  );
 
 /**
  * Makes a thunk of a change. `noticeOf(input, before)` gives its toast, if it has one. The time is

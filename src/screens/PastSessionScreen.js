@@ -1,41 +1,107 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { formatTime } from '../clock';
-import { Caption, Dialog, IconButton, Note, OUTCOME_LOOKS, Row, Stack, Text } from '../components';
-import { deleteSession, selectHistory, selectSessionSummary } from '../redux';
+import { dayOf, firstDayOfMonth, formatDay } from '../clock';
+import { splitByDay, summarise } from '../coach';
+import {
+  Button,
+  Dialog,
+  Icon,
+  IconButton,
+  Inline,
+  KeeperSwitch,
+  Row,
+  Stack,
+  Text,
+  Tile,
+  TinyGoal,
+  describeResult,
+  kickInWords,
+} from '../components';
+import { deleteSession, selectSession, selectToday, setKeeper } from '../redux';
 import { SPACE } from '../theme';
 import {
   LongList,
   Screen,
   TotalsTile,
-  sessionStart,
+  dayInWords,
+  joinFacts,
   sessionTitle,
+  timeInWords,
   useGoBack,
-  zoneName,
+  useLastPresent,
 } from './parts';
 
-function ShotRow({ shot, number, onPress }) {
+// What fits under the totals on a tall phone.
+const FIRST_ROWS = 10;
+
+function ShotRow({ session, shot, number, showsDay, onPress }) {
   const { t } = useTranslation();
-  const { icon, color } = OUTCOME_LOOKS[shot.outcome];
+  const { icon, color } = describeResult(t, shot, session.keeper);
+  const { takenAt, utcOffset } = shot;
   const facts = [
-    t('history.shotNumber', { number }),
-    formatTime(shot.takenAt, shot.utcOffset),
-    shot.timedOut && t('outcome.timedOut'),
+    t('history.kickNumber', { number }),
+    showsDay && formatDay(dayOf(takenAt, utcOffset), 'weekday'),
+    timeInWords(session, takenAt, utcOffset),
+    shot.timedOut && t('history.countsAsMiss'),
   ];
   return (
-    <Row
-      testID="shot-row"
-      icon={icon}
-      iconColor={color}
-      title={t('history.shot', {
-        result: t(`outcome.${shot.outcome}`),
-        zone: zoneName(t, shot.zone),
-      })}
-      description={facts.filter(Boolean).join(t('common.dot'))}
-      onPress={onPress}
-    />
+    <Tile flush style={styles.row}>
+      <Row
+        testID="shot-row"
+        leading={<TinyGoal zone={shot.zone} color={color} />}
+        title={kickInWords(t, shot, session.keeper)}
+        description={joinFacts(t, facts)}
+        trailing={<Icon name={icon} color={color} />}
+        onPress={onPress}
+      />
+    </Tile>
+  );
+}
+
+function Overview({ session, days, navigation }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const today = useSelector(selectToday);
+  const sessionId = session.id;
+  const firstDay = days[0]?.day ?? today;
+  const [first, last] = [firstDay, days.at(-1)?.day ?? today].map((day) => dayInWords(day, today));
+  const when = (
+    <Text testID="past-when" variant="detail" color="quiet" center>
+      {days.length > 1
+        ? t('history.between', { first, last })
+        : joinFacts(t, [first, timeInWords(session, session.startedAt, session.utcOffset)])}
+    </Text>
+  );
+  // A date far from today came from a wrong clock, and the right one is more likely near.
+  const month = firstDayOfMonth(today - firstDay < 365 ? firstDay : today);
+  return (
+    <Stack>
+      <TotalsTile name="past" summary={summarise(days)} header={when} style={styles.totals}>
+        <KeeperSwitch
+          keeper={session.keeper}
+          onChange={(keeper) => dispatch(setKeeper({ sessionId, keeper }))}
+        />
+      </TotalsTile>
+      <Inline spread wrap gap="xs">
+        <Button
+          kind="plain"
+          testID="shot-add"
+          icon="plus"
+          label={t('history.addKick')}
+          onPress={() => navigation.navigate('Shot', { sessionId })}
+        />
+        <Button
+          kind="plain"
+          testID="session-move"
+          icon="calendar-arrow-right"
+          label={t('history.move')}
+          onPress={() => navigation.navigate('DayPicker', { sessionId, month, day: null })}
+        />
+      </Inline>
+    </Stack>
   );
 }
 
@@ -43,14 +109,14 @@ export function PastSessionScreen({ navigation, route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const goBack = useGoBack();
-  const { session } = route.params;
-  const history = useSelector(selectHistory);
-  const summary = useSelector((state) => selectSessionSummary(state, session.id));
-  const [asking, setAsking] = useState(false);
+  const { sessionId } = route.params;
+  const session = useLastPresent((state) => selectSession(state, sessionId));
+  const days = splitByDay(session);
+  const [isAsking, setIsAsking] = useState(false);
 
   async function remove() {
-    if (!(await dispatch(deleteSession(session.id)))) return;
-    setAsking(false);
+    if (!(await dispatch(deleteSession(sessionId)))) return;
+    setIsAsking(false);
     goBack();
   }
 
@@ -60,41 +126,40 @@ export function PastSessionScreen({ navigation, route }) {
       icon="trash-can-outline"
       color="onBar"
       label={t('history.deleteSession')}
-      onPress={() => setAsking(true)}
+      onPress={() => setIsAsking(true)}
     />
-  );
-  const header = (
-    <Stack style={{ marginBottom: SPACE.s }}>
-      <TotalsTile name="past" summary={summary} />
-      <Caption>{sessionStart(t, session)}</Caption>
-    </Stack>
   );
   return (
     <Screen fixed title={sessionTitle(t, session)} action={action}>
       <LongList
-        count={summary.shots}
-        at={(index) => history.slice(summary.from + index, summary.from + index + 1)[0]}
-        header={header}
-        empty={<Note text={t('history.noShots')} />}
-        renderRow={(shot, index) => (
+        data={session.shots}
+        initialNumToRender={FIRST_ROWS}
+        ListHeaderComponent={<Overview {...{ session, days, navigation }} />}
+        renderItem={({ item: shot, index }) => (
           <ShotRow
-            shot={shot}
+            {...{ session, shot }}
             number={index + 1}
-            onPress={() => navigation.navigate('Shot', { shot })}
+            showsDay={days.length > 1}
+            onPress={() => navigation.navigate('Shot', { sessionId, shotId: shot.id })}
           />
         )}
       />
-      {asking && (
+      {isAsking && (
         <Dialog
           title={t('history.deleteTitle')}
-          onCancel={() => setAsking(false)}
+          onCancel={() => setIsAsking(false)}
           actions={[
             { testID: 'confirm', color: 'error', label: t('common.delete'), onPress: remove },
           ]}
         >
-          <Text>{t('history.deleteText', { count: summary.shots })}</Text>
+          <Text>{t('history.deleteText', { count: session.shots.length })}</Text>
         </Dialog>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { marginBottom: SPACE.xs },
+  totals: { gap: SPACE.xs, paddingBottom: SPACE.s },
+});

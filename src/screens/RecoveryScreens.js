@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
+import { formatDay } from '../clock';
 import { Button, Dialog, Note, Page, Stack, Text } from '../components';
-import { reopenStorage } from '../redux';
+import { reopenStorage, selectLoss } from '../redux';
 import { SPACE, useRoles } from '../theme';
+import { Notice, ResetDialog } from './parts';
 
 // The screens that stand in for the stack while it cannot be shown.
 
@@ -32,37 +34,64 @@ export function LoadingScreen() {
   );
 }
 
+function lossInWords(t, { shots, isUpperLimit, firstDay, lastDay, hasLostRecords }) {
+  const [first, last] = [firstDay, lastDay].map((day) => day !== null && formatDay(day, 'full'));
+  const number = shots === null ? 'some' : isUpperLimit ? 'upTo' : 'exactly';
+  const dates = first && last ? (first === last ? 'on' : 'between') : first ? 'from' : 'until';
+  const sentences = [
+    shots !== 0 && t(`loadError.shots.${number}`, { count: shots }),
+    (first || last) && t(`loadError.dates.${dates}`, { first, last }),
+    hasLostRecords && t('loadError.records'),
+  ];
+  return sentences.filter(Boolean).join(' ') || t('loadError.details');
+}
+
 export function LoadErrorScreen({ problem }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const [asking, setAsking] = useState(false);
+  const loss = useSelector(selectLoss);
+  const [asking, setAsking] = useState(null);
+  const close = () => setAsking(null);
   const reopen = (carryOn) => () => dispatch(reopenStorage({ carryOn }));
+  const paragraphs = [loss && lossInWords(t, loss), t(`loadError.${problem}.text`)];
   return (
     <Page title={t('appName')}>
       <Note
         testID="load-error"
         role="alert"
         title={t(`loadError.${problem}.title`)}
-        text={t(`loadError.${problem}.text`)}
+        text={paragraphs.filter(Boolean).join('\n\n')}
       />
       <Button testID="retry" label={t('common.retry')} onPress={reopen(false)} />
-      {problem === 'damaged' && (
+      {loss && (
         <Button
           kind="outlined"
           testID="carry-on"
           label={t('loadError.carryOn')}
-          onPress={() => setAsking(true)}
+          onPress={() => setAsking('carryOn')}
         />
       )}
-      {asking && (
+      {problem !== 'newer' && (
+        <Button
+          kind="plain"
+          color="error"
+          testID="reset"
+          label={t('settings.reset')}
+          onPress={() => setAsking('reset')}
+        />
+      )}
+      {asking === 'reset' && <ResetDialog onCancel={close} />}
+      {asking === 'carryOn' && (
         <Dialog
           title={t('loadError.carryOn')}
-          onCancel={() => setAsking(false)}
+          onCancel={close}
           actions={[{ testID: 'confirm', label: t('loadError.confirm'), onPress: reopen(true) }]}
         >
+          <Text>{lossInWords(t, loss)}</Text>
           <Text>{t('loadError.carryOnText')}</Text>
         </Dialog>
       )}
+      <Notice noBack />
     </Page>
   );
 }

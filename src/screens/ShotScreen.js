@@ -1,62 +1,133 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 
-import { Button, Caption, IconButton, Note, OutcomeButtons, ZonePicker } from '../components';
-import { deleteShot, editShot } from '../redux';
-import { useCompact } from '../theme';
-import { Screen, useGoBack } from './parts';
+import { dayOf } from '../clock';
+import { Button, Dialog, IconButton, OutcomeButtons, Text, ZonePicker } from '../components';
+import { addForgottenShot, deleteShot, editShot, selectSession, selectToday } from '../redux';
+import { SPACE, useCompact } from '../theme';
+import { Screen, dayInWords, joinFacts, sessionTitle, timeInWords } from './parts';
 
-export function ShotScreen({ route }) {
+/** Asks before Back drops what was changed. `leave(screens)` goes without asking. */
+function useLeaving(navigation, hasChanges) {
+  const [isAsking, setIsAsking] = useState(false);
+  const mayLeave = useRef(false);
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        if (!hasChanges || mayLeave.current) return;
+        event.preventDefault();
+        setIsAsking(true);
+      }),
+    [navigation, hasChanges],
+  );
+  function leave(screens = 1) {
+    mayLeave.current = true;
+    setIsAsking(false);
+    navigation.pop(screens);
+  }
+  return { isAsking, leave, stay: () => setIsAsking(false) };
+}
+
+/** Edits the shot `shotId` of the session `sessionId`, or with no `shotId` adds a kick to it. */
+export function ShotScreen({ navigation, route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const goBack = useGoBack();
+  const store = useStore();
   const compact = useCompact();
-  const { shot } = route.params;
-  const [zone, setZone] = useState(shot.zone);
-  // Null until tapped, since even choosing Miss again clears a timeout.
-  const [outcome, setOutcome] = useState(null);
+  const today = useSelector(selectToday);
+  const { sessionId, shotId } = route.params;
+  // As it was when the editor opened, which is what the changes are to.
+  const [session] = useState(() => selectSession(store.getState(), sessionId));
+  const shot = session.shots.find(({ id }) => id === shotId);
+  const [zoneBefore, outcomeBefore] = [
+    shot?.zone ?? null,
+    shot && !shot.timedOut ? shot.outcome : null,
+  ];
+  const [zone, setZone] = useState(zoneBefore);
+  const [outcome, setOutcome] = useState(outcomeBefore);
+  const { isAsking, leave, stay } = useLeaving(
+    navigation,
+    zone !== zoneBefore || outcome !== outcomeBefore,
+  );
 
-  const finishWith = (change) => async () => (await dispatch(change)) && goBack();
-  const action = (
+  async function save() {
+    const change = shot ? editShot : addForgottenShot;
+    if (await dispatch(change({ sessionId, shotId, zone, outcome }))) leave();
+  }
+
+  async function remove() {
+    const isOverItsList = navigation.getState().routes.at(-2).name === 'PastSession';
+    const screens = isOverItsList && session.shots.length === 1 ? 2 : 1;
+    if (await dispatch(deleteShot({ sessionId, shotId }))) leave(screens);
+  }
+
+  const saveButton = {
+    testID: 'confirm',
+    label: t('common.save'),
+    disabled: !shot && (zone === null || outcome === null),
+    onPress: save,
+  };
+  const bin = shot && (
     <IconButton
       testID="shot-delete"
       icon="trash-can-outline"
       color="onBar"
       label={t('shot.delete')}
-      onPress={finishWith(deleteShot(shot.id))}
+      onPress={remove}
     />
   );
-  const save = (
-    <Button
-      testID="confirm"
-      label={t('common.save')}
-      onPress={finishWith(editShot({ id: shot.id, zone, outcome }))}
-    />
-  );
+  const { takenAt, utcOffset } = shot ?? session.shots.at(-1);
+  const facts = [
+    sessionTitle(t, session),
+    dayInWords(dayOf(takenAt, utcOffset), today),
+    shot && timeInWords(session, takenAt, utcOffset),
+  ];
+  const place = { number: session.shots.indexOf(shot) + 1, count: session.shots.length };
 
   return (
-    <Screen title={t('shot.title')} action={action} footer={save}>
-      {shot.timedOut && <Note text={t('shot.timedOut')} />}
-      <Caption>{t('zone.group')}</Caption>
-      <ZonePicker
-        picked={zone}
-        onPick={setZone}
-        style={compact ? styles.compactGoal : styles.goal}
-      />
-      <Caption>{t('outcome.group')}</Caption>
+    <Screen
+      title={shot ? t('shot.title', place) : t('history.addKick')}
+      action={bin}
+      // The dialog's own button takes over while it is open.
+      footer={<Button {...saveButton} testID={isAsking ? undefined : 'confirm'} />}
+    >
+      <Text testID="shot-which" variant="detail" color="quiet" center>
+        {joinFacts(t, facts)}
+      </Text>
+      <Text color={shot?.timedOut ? 'warning' : 'text'} center style={styles.question}>
+        {t(shot?.timedOut ? 'shot.timedOut' : 'shot.question')}
+      </Text>
+      <ZonePicker picked={zone} onPick={setZone} style={styles.goal} />
       <OutcomeButtons
-        chosen={outcome ?? shot.outcome}
+        isChoice
+        keeper={session.keeper}
+        solid={outcome}
         compact={compact}
         onChoose={setOutcome}
         style={{ height: compact ? 56 : 88 }}
       />
+      {isAsking && (
+        <Dialog
+          title={t(shot ? 'shot.keepChanges' : 'shot.keepKick')}
+          onCancel={stay}
+          actions={[
+            {
+              testID: 'shot-discard',
+              color: 'error',
+              label: t('common.discard'),
+              onPress: () => leave(),
+            },
+            saveButton,
+          ]}
+        />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  goal: { height: 260 },
-  compactGoal: { height: 172 },
+  question: { paddingHorizontal: SPACE.s },
+  goal: { flexGrow: 1, flexBasis: 164, maxHeight: 300 },
 });

@@ -1,3 +1,4 @@
+import { DayPickerScreen } from './DayPickerScreen';
 import { DrillScreen } from './DrillScreen';
 import { DrillsScreen } from './DrillsScreen';
 import { HistoryScreen } from './HistoryScreen';
@@ -30,6 +31,7 @@ export const SCREENS = {
   Milestones: MilestonesScreen,
   History: HistoryScreen,
   PastSession: PastSessionScreen,
+  DayPicker: DayPickerScreen,
   Shot: ShotScreen,
   Settings: SettingsScreen,
 };

@@ -1,12 +1,13 @@
 import Color from 'color';
 
 import dark from './dark';
+import { heatOf } from './heat';
 import light from './light';
 
-// Every ground that text is drawn on, with the roles drawn on it. It covers the heatmap and the
-// goal, whose SVG grounds axe cannot see.
+// Every ground that text is drawn on, with the roles drawn on it. It covers the goal, whose SVG
+// grounds axe cannot see.
 const TEXT_ON = {
-  background: ['text', 'quiet', 'primary', 'good', 'error'],
+  background: ['text', 'quiet', 'primary', 'good', 'error', 'warning'],
   surface: ['text', 'quiet', 'primary', 'good', 'error', 'goalButton', 'savedButton', 'missButton'],
   tint: ['text', 'quiet', 'primary'],
   chosenBar: ['text', 'quiet'],
@@ -15,7 +16,10 @@ const TEXT_ON = {
   bar: ['onBar'],
   primary: ['onPrimary'],
   error: ['onError'],
-  toast: ['onToast'],
+  toast: ['onToast', 'toastIcon'],
+  caution: ['onCaution'],
+  trainedDay: ['text'],
+  selectorTrack: ['quiet'],
   selector: ['onSelector'],
   goalButton: ['onOutcome'],
   savedButton: ['onOutcome'],
@@ -25,12 +29,9 @@ const contrast = (a, b) => Color(a).contrast(Color(b));
 
 describe.each(Object.entries({ light, dark }))('the %s theme', (_name, roles) => {
   test('keeps all text at 4.5:1 or better', () => {
-    const pairs = [
-      ...Object.entries(TEXT_ON).flatMap(([ground, inks]) =>
-        inks.map((ink) => [roles[ground], roles[ink]]),
-      ),
-      ...roles.heat.map((ground, step) => [ground, roles.onHeat[step]]),
-    ];
+    const pairs = Object.entries(TEXT_ON).flatMap(([ground, inks]) =>
+      inks.map((ink) => [roles[ground], roles[ink]]),
+    );
     expect(pairs.filter(([ground, ink]) => contrast(ground, ink) < 4.5)).toEqual([]);
   });
 
@@ -42,5 +43,18 @@ describe.each(Object.entries({ light, dark }))('the %s theme', (_name, roles) =>
       contrast(missBar, goalBar),
     ];
     expect(Math.min(...gaps)).toBeGreaterThan(1.8);
+  });
+});
+
+describe('the heat scale', () => {
+  const accuracies = Array.from({ length: 101 }, (_, accuracy) => accuracy);
+
+  test('keeps its text at 4.5:1 or better, pale or not', () => {
+    const cells = accuracies.flatMap((accuracy) => [heatOf(accuracy), heatOf(accuracy, true)]);
+    expect(cells.filter(({ fill, ink }) => contrast(fill, ink) < 4.5)).toEqual([]);
+  });
+
+  test('is flat up to 25% and from 95%, and has a colour for each percent between', () => {
+    expect(new Set(accuracies.map((accuracy) => heatOf(accuracy).fill)).size).toBe(71);
   });
 });

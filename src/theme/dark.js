@@ -18,9 +18,12 @@ export default {
   good: KEYS.sage,
   error: KEYS.coral,
   onError: INK,
+  warning: '#F5B964',
+  caution: '#FFC02E',
+  onCaution: INK,
   toast: CHALK,
   onToast: INK,
-  toastIcon: mint(30),
+  toastIcon: mint(24),
   selector: KEYS.sage,
   selectorTrack: slate(20),
   onSelector: INK,
@@ -42,7 +45,7 @@ export default {
   chosenBar: slate(18),
   trend: KEYS.sage,
 
-  heat: [mint(15), mint(25), mint(44), mint(72)],
-  onHeat: [CHALK, CHALK, INK, INK],
+  weak: '#F0925F',
+  trainedDay: mint(17),
   noHeat: '#24272C',
 };

@@ -6,6 +6,7 @@ import dark from './dark';
 import light from './light';
 import { FONTS } from './type';
 
+export { heatOf } from './heat';
 export { FONT_FILES, TYPE } from './type';
 
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
@@ -53,8 +54,10 @@ export function themedStyles(build) {
   };
 }
 
-/** Whether the window is too short for the roomy layouts. */
-export function useCompact() {
+export function useUsableHeight() {
   const { top, bottom } = useSafeAreaInsets();
-  return useWindowDimensions().height - top - bottom < ROOMY_HEIGHT;
+  return useWindowDimensions().height - top - bottom;
 }
+
+/** Whether the window is too short for the roomy layouts. */
+export const useCompact = () => useUsableHeight() < ROOMY_HEIGHT;

@@ -15,6 +15,9 @@ export default {
   good: mint(30),
   error: KEYS.red,
   onError: grey(100),
+  warning: '#8F4700',
+  caution: '#FFC02E',
+  onCaution: grey(10),
   toast: slate(15),
   onToast: grey(100),
   toastIcon: mint(60),
@@ -40,7 +43,7 @@ export default {
   chosenBar: blue(95),
   trend: KEYS.mint,
 
-  heat: [mint(90), mint(73), mint(50), mint(30)],
-  onHeat: [grey(10), grey(10), grey(10), grey(100)],
+  weak: '#E2703A',
+  trainedDay: mint(83),
   noHeat: grey(87),
 };

@@ -19,12 +19,15 @@ const style = (weight, fontSize, lineHeight, more) => ({
 });
 
 export const TYPE = {
+  colossal: style('bold', 190, 210),
   giant: style('bold', 80, 84),
   figure: style('bold', 34, 40),
   headline: style('bold', 26, 32),
   value: style('bold', 20, 24),
+  faintValue: style('regular', 20, 24),
   title: style('medium', 20, 26),
   heading: style('medium', 17, 23),
+  rowTitle: style('medium', 16, 22),
   body: style('regular', 16, 22),
   strong: style('bold', 16, 22),
   detail: style('regular', 14, 19),

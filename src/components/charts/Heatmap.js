@@ -1,27 +1,29 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { SPACE, useRoles } from '../../theme';
-import { Goal, zoneBox, zoneTitle } from '../Goal';
+import { LEFT_TO_RIGHT, heatOf, useRoles } from '../../theme';
+import { Goal, GoalThumb, zoneBox, zoneTitle } from '../Goal';
 import { Inline } from '../Stack';
 import { Text } from '../Text';
 
-// The accuracies at which the colour steps up.
-const STEPS = [40, 60, 80];
-const stepOf = (accuracy) => STEPS.filter((step) => accuracy >= step).length;
+const PALE_UNDER = 5;
+const LEGEND_STEPS = [0, 25, 60, 75, 95, 100];
 
 /** Accuracy for each of `zones`, { accuracy, shots } in zone order. Test ids are `${name}-${zone}`. */
 export function Heatmap({ zones, name, mini }) {
   const { t } = useTranslation();
   const roles = useRoles();
-  const fillOf = (zone) => {
+  function heatIn(zone) {
     const { shots, accuracy } = zones[zone - 1];
-    return shots === 0 ? roles.noHeat : roles.heat[stepOf(accuracy)];
-  };
+    return shots === 0
+      ? { fill: roles.noHeat, ink: roles.quiet }
+      : heatOf(accuracy, shots < PALE_UNDER);
+  }
 
   function renderZone(zone) {
     const { shots, accuracy } = zones[zone - 1];
-    const ink = { color: shots === 0 ? roles.quiet : roles.onHeat[stepOf(accuracy)] };
+    const ink = { color: heatIn(zone).ink };
     const title = zoneTitle(t, zone);
     const label = t(shots === 0 ? 'heatmap.empty' : 'heatmap.cell', {
       title,
@@ -37,45 +39,56 @@ export function Heatmap({ zones, name, mini }) {
         aria-label={label}
         style={zoneBox}
       >
-        <Text variant={mini ? 'strong' : 'value'} tight style={ink}>
+        <Text variant={shots < PALE_UNDER ? 'faintValue' : 'value'} tight style={ink}>
           {shots === 0 ? t('common.none') : t('common.percent', { value: accuracy })}
         </Text>
         {shots > 0 && (
-          <Text variant="label" tight style={ink}>
+          <Text variant="detail" tight style={ink}>
             {t('heatmap.attempts', { shots })}
           </Text>
         )}
-        {!mini && (
-          <Text variant="small" allowFontScaling={false} style={[styles.number, ink]}>
-            {zone}
-          </Text>
-        )}
+        <Text variant="small" allowFontScaling={false} style={[styles.number, ink]}>
+          {zone}
+        </Text>
       </View>
     );
   }
 
+  const fillOf = (zone) => heatIn(zone).fill;
   return <Goal fillOf={fillOf} renderZone={renderZone} style={mini ? styles.mini : styles.full} />;
 }
 
+/** One session has few shots at any zone, so here none is pale. */
+export const HeatThumb = ({ zones }) => (
+  <GoalThumb
+    small
+    fillOf={(zone) => zones[zone - 1].shots > 0 && heatOf(zones[zone - 1].accuracy).fill}
+  />
+);
+
 export function HeatLegend() {
   const { t } = useTranslation();
-  const word = (key) => (
+  const words = (text) => (
     <Text variant="small" color="quiet">
-      {t(`heatmap.${key}`)}
+      {text}
     </Text>
   );
   return (
     <Inline spread wrap gap="xs">
-      {word('view')}
-      <Inline gap="xs" aria-hidden>
-        {word('low')}
-        {useRoles().heat.map((backgroundColor) => (
-          <View
-            key={backgroundColor}
-            style={{ width: SPACE.m, height: SPACE.m, backgroundColor }}
-          />
-        ))}
-        {word('high')}
+      {words(t('heatmap.legend', { shots: PALE_UNDER }))}
+      <Inline gap="xs" aria-hidden style={LEFT_TO_RIGHT}>
+        {words(t('common.percent', { value: 0 }))}
+        <Svg width={72} height={10}>
+          <Defs>
+            <LinearGradient id="heat" x1="0" y1="0" x2="1" y2="0">
+              {LEGEND_STEPS.map((step) => (
+                <Stop key={step} offset={step / 100} stopColor={heatOf(step).fill} />
+              ))}
+            </LinearGradient>
+          </Defs>
+          <Rect width={72} height={10} rx={5} fill="url(#heat)" />
+        </Svg>
+        {words(t('common.percent', { value: 100 }))}
       </Inline>
     </Inline>
   );
@@ -83,6 +96,6 @@ export function HeatLegend() {
 
 const styles = StyleSheet.create({
   full: { height: 224 },
-  mini: { height: 180, width: '100%', maxWidth: 290, alignSelf: 'center' },
+  mini: { height: 180, width: '100%', maxWidth: 310, alignSelf: 'center' },
   number: { position: 'absolute', top: 2, left: 6 },
 });

@@ -1,6 +1,6 @@
 export { BarLegend } from './BarLegend';
 export { DirectionBars } from './DirectionBars';
-export { HeatLegend, Heatmap } from './Heatmap';
+export { HeatLegend, HeatThumb, Heatmap } from './Heatmap';
 export { HeightBars } from './HeightBars';
 export { KeeperStrip } from './KeeperStrip';
 export { TrendChart } from './TrendChart';

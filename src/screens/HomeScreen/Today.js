@@ -1,25 +1,72 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { DAYS_A_WEEK, accuracyOf } from '../../coach';
-import { Icon, Inline, Ring, Stack, Text, Tile } from '../../components';
+import { firstDayOfWeek } from '../../clock';
+import {
+  TRAINING_DAYS_NEEDED_A_WEEK,
+  accuracyOf,
+  between,
+  lastBelievableDay,
+  scoreOf,
+} from '../../coach';
+import { Icon, Inline, Ring, Stack, Text, Tile, WEEKDAYS } from '../../components';
 import { selectHistory, selectProfile, selectStreak, selectToday } from '../../redux';
-import { useCompact } from '../../theme';
+import { themedStyles, useCompact } from '../../theme';
 
-function Streak() {
+/** What the rest of the week can do for the streak. */
+function outlookOf({ weeks, daysThisWeek }, daysStillFree) {
+  const count = TRAINING_DAYS_NEEDED_A_WEEK - daysThisWeek;
+  if (count <= 0) return { key: 'counted', count: daysThisWeek };
+  if (count > daysStillFree) return { key: 'outOfReach', count: TRAINING_DAYS_NEEDED_A_WEEK };
+  return { key: weeks > 0 ? 'keeps' : 'starts', count };
+}
+
+function Streak({ history, today }) {
   const { t } = useTranslation();
-  const { weeks, daysThisWeek } = useSelector(selectStreak);
-  const week = daysThisWeek > DAYS_A_WEEK ? 'home.daysOver' : 'home.days';
+  const styles = useStyles();
+  const streak = useSelector(selectStreak);
+  const monday = firstDayOfWeek(today);
+  const thisWeek = between(history, monday, lastBelievableDay(today));
+  const isTrained = (weekday) => thisWeek.some(({ day }) => day === monday + weekday);
+  const daysStillFree = WEEKDAYS.filter(
+    (weekday) => monday + weekday >= today && !isTrained(weekday),
+  );
+  const { key, count } = outlookOf(streak, daysStillFree.length);
+  const title = t('home.streak', streak);
+  const outlook = t(`home.week.${key}`, { count });
+  const label = t('home.streakLabel', { title, count: streak.daysThisWeek, outlook });
   return (
-    <Stack testID="streak" accessible>
+    <Stack testID="streak" accessible role="group" aria-label={label} gap="xs">
       <Inline gap="xs">
-        <Icon name="fire" color={weeks > 0 ? 'good' : 'quiet'} />
-        <Text variant="heading" style={{ flex: 1 }}>
-          {t('home.streak', { weeks })}
+        <Icon name="fire" color={streak.weeks > 0 ? 'good' : 'quiet'} />
+        <Text variant="heading" style={styles.grow}>
+          {title}
         </Text>
       </Inline>
-      <Text variant="detail" color="quiet">
-        {t(week, { days: daysThisWeek, needed: DAYS_A_WEEK })}
+      <View aria-hidden style={styles.week}>
+        {WEEKDAYS.map((weekday) => (
+          <View
+            key={weekday}
+            testID={isTrained(weekday) ? 'trained-day' : undefined}
+            style={[
+              styles.day,
+              monday + weekday === today && styles.today,
+              isTrained(weekday) && styles.trained,
+            ]}
+          >
+            <Text
+              variant="small"
+              color={isTrained(weekday) ? 'onOutcome' : 'text'}
+              allowFontScaling={false}
+            >
+              {t(`calendar.initials.${weekday}`)}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <Text variant="small" color="quiet">
+        {outlook}
       </Text>
     </Stack>
   );
@@ -28,36 +75,58 @@ function Streak() {
 export function Today() {
   const { t } = useTranslation();
   const { dailyTarget } = useSelector(selectProfile);
-  const score = useSelector(selectHistory).scoreOn(useSelector(selectToday));
+  const [history, today] = [useSelector(selectHistory), useSelector(selectToday)];
+  const score = scoreOf(between(history, today, today));
   const { shots, goals } = score;
+  const isDone = shots >= dailyTarget;
   const label = t('home.ring', { shots, dailyTarget });
   return (
     <Tile>
       <Inline testID="today" gap="l">
-        <Ring reached={shots} needed={dailyTarget} label={label} size={useCompact() ? 96 : 114}>
-          <Text variant={shots < 1000 ? 'figure' : 'value'} allowFontScaling={false}>
+        <Ring reached={shots} needed={dailyTarget} label={label} size={useCompact() ? 88 : 110}>
+          <Text variant={shots < 1000 ? 'headline' : 'value'} allowFontScaling={false}>
             {shots}
           </Text>
           <Text variant="small" color="quiet" allowFontScaling={false}>
             {t('home.ofTarget', { dailyTarget })}
           </Text>
         </Ring>
-        <Stack fill gap="m">
+        <Stack fill gap="xs">
           <Stack accessible>
-            <Text variant="heading">
-              {shots >= dailyTarget
+            <Text variant="heading" color={isDone ? 'good' : 'text'}>
+              {isDone
                 ? t('home.goalMet')
-                : t('home.toGo', { count: dailyTarget - shots })}
+                : t(shots === 0 ? 'home.toTake' : 'home.toGo', { count: dailyTarget - shots })}
             </Text>
             <Text variant="detail" color="quiet">
               {shots === 0
                 ? t('home.noneToday')
-                : t('home.soFar', { count: goals, accuracy: accuracyOf(score) })}
+                : t(isDone ? 'home.scored' : 'home.soFar', {
+                    count: goals,
+                    accuracy: accuracyOf(score),
+                  })}
             </Text>
           </Stack>
-          <Streak />
+          <Streak history={history} today={today} />
         </Stack>
       </Inline>
     </Tile>
   );
 }
+
+const useStyles = themedStyles((roles) => ({
+  grow: { flex: 1 },
+  week: { flexDirection: 'row', gap: 3 },
+  day: {
+    flex: 1,
+    maxWidth: 28,
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: 14,
+    borderColor: roles.grid,
+  },
+  today: { borderColor: roles.primary },
+  trained: { borderColor: roles.goalButton, backgroundColor: roles.goalButton },
+}));

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Goal, Icon } from '../../components';
-import { SPACE, useRoles } from '../../theme';
+import { SPACE, heatOf, useRoles } from '../../theme';
 
 const ART = {
   foot: { zones: [7], icon: 'shoe-cleat' },
@@ -12,13 +12,13 @@ const ART = {
 
 /** A goal that fills up as the steps go by. */
 export function StepArt({ field }) {
-  const { heat, primary } = useRoles();
+  const { primary } = useRoles();
   const { zones, icon } = ART[field];
   return (
     <View aria-hidden style={styles.art}>
       <Goal
         size="pitch"
-        fillOf={(zone) => zones.includes(zone) && heat[1 + (zone % 2)]}
+        fillOf={(zone) => zones.includes(zone) && heatOf(zone % 2 ? 85 : 72).fill}
         style={styles.goal}
       />
       <View style={[styles.badge, { backgroundColor: primary }]}>

@@ -1,97 +1,114 @@
-import { useDeferredValue, useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 
-import { hintedZone } from '../../coach';
-import { OutcomeButtons, ZonePicker } from '../../components';
-import { findDrill } from '../../content';
-import { selectProfile, selectSessionSummary, undoShot } from '../../redux';
-import { SPACE, useCompact } from '../../theme';
-import { Notice, TotalsTile, zoneName } from '../parts';
-import { LastShot } from './LastShot';
-import { DrillComplete, Prompt, Unsaved } from './Prompt';
-import { useShotEntry } from './useShotEntry';
+import { splitByDay, summarise } from '../../coach';
+import { Button, IconButton, Inline, LastSeconds, Stack, ZonePicker } from '../../components';
+import { pickZone, selectPad, undoLast } from '../../redux';
+import { SPACE, TOUCH } from '../../theme';
+import { Notice, useLastPresent } from '../parts';
+import { Actions, needsDecision } from './Actions';
+import { Guidance, StatusLine } from './Guidance';
+import { KeeperChoice } from './KeeperChoice';
+import { useSessionLayout } from './layout';
+import { Outcomes } from './Outcomes';
+import { Scoreboard, ShotCount } from './Scoreboard';
+import { useCountdown } from './useCountdown';
 
-/** All of Session that a shot changes. Its `ref` has cancel(), for a running countdown. */
-export function Pitch({ ref, session, focused, onEnd, onFix }) {
+const SIGNALLED_SECONDS = 3;
+
+function Undo({ disabled, isTiny }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const compact = useCompact();
-  const summary = useSelector((state) => selectSessionSummary(state, session.id));
-  // The totals and a drill's next target are painted first, and the rest in the next frame.
-  const { zones, last } = useDeferredValue(summary);
-  const seconds = useSelector(selectProfile).pressureSeconds;
-  const [keepGoing, setKeepGoing] = useState(false);
+  const onPress = () => void dispatch(undoLast());
+  const props = { testID: 'undo', icon: 'undo', label: t('session.undo'), disabled, onPress };
+  return isTiny ? <IconButton {...props} /> : <Button kind="plain" tight {...props} />;
+}
 
-  const { pressure } = session;
-  const drill = findDrill(session.drillId);
-  const hint = drill && hintedZone(drill, summary.shots);
-  const entry = useShotEntry({ pressure, seconds, hint });
-  const { run, cancel } = entry.countdown;
-  const complete = summary.shots === drill?.shotCount && !keepGoing && !run;
+/** All of Session that a shot changes. */
+export function Pitch({ focused, onEnd }) {
+  const dispatch = useDispatch();
+  const pad = useLastPresent(selectPad);
+  const { session, drill, kickCount } = pad;
+  const layout = useSessionLayout(session, drill);
+  const { isRoomy, isTiny } = layout;
+  const summary = summarise(splitByDay(session));
+  const secondsLeft = useCountdown(pad.entry.countdown);
 
-  useImperativeHandle(ref, () => ({ cancel }), [cancel]);
-
-  function undo() {
-    cancel();
-    return dispatch(undoShot());
-  }
+  const guidance = <Guidance pad={pad} layout={layout} />;
+  const actions = <Actions {...{ pad, layout, secondsLeft, onEnd }} />;
+  const keeperChoice = (
+    <KeeperChoice session={session} kickCount={kickCount} iconsOnly={!isRoomy} />
+  );
+  const hasRoomForToast = isRoomy && !drill && !session.pressure && !pad.failedStep;
+  const notice = focused && <Notice inline={hasRoomForToast} />;
 
   return (
     <>
-      <TotalsTile
-        name="shot"
-        summary={summary}
-        outOf={drill?.shotCount}
-        compact={compact}
-        style={styles.totals}
-      />
-      <View style={[styles.stage, compact && styles.compactStage]}>
-        <View style={styles.notice}>
-          {focused && <Notice inline={!compact && entry.unsaved.length === 0} />}
-        </View>
-        {entry.unsaved.length > 0 && !run && (
-          <Unsaved shots={entry.unsaved} onRetry={entry.retry} />
-        )}
-        {complete ? (
-          <DrillComplete onFinish={onEnd} onKeepGoing={() => setKeepGoing(true)} />
-        ) : (
-          <Prompt {...{ entry, pressure, seconds, hint, compact }} />
-        )}
+      {isTiny ? (
+        <Inline style={styles.tinyTop}>
+          <ShotCount shots={summary.shots} outOf={drill?.shotCount} />
+          <Stack fill>{guidance}</Stack>
+          {notice}
+        </Inline>
+      ) : (
+        <>
+          <Scoreboard {...{ pad, summary, layout }} />
+          {isRoomy && <View style={styles.keeper}>{keeperChoice}</View>}
+          <View style={[styles.stage, { height: layout.stageHeight }]}>
+            <View style={styles.notice}>{notice}</View>
+            {guidance}
+            {actions}
+          </View>
+        </>
+      )}
+      <View style={[styles.goal, isTiny && styles.tinyGoal]}>
+        <ZonePicker
+          size={isTiny ? 'plain' : 'pitch'}
+          picked={pad.zone}
+          hinted={pad.isDrillComplete ? null : pad.hint}
+          scores={summary.zones}
+          onPick={(zone) => dispatch(pickZone(zone))}
+          style={styles.fill}
+        />
+        {secondsLeft !== null &&
+          secondsLeft <= SIGNALLED_SECONDS &&
+          (secondsLeft > 0 || pad.lastKick?.timedOut) && <LastSeconds secondsLeft={secondsLeft} />}
       </View>
-      <ZonePicker
-        size="pitch"
-        picked={entry.zone}
-        hinted={hint}
-        scores={zones}
-        onPick={entry.pick}
-        style={styles.goal}
-      />
-      <LastShot shot={last} compact={compact} onUndo={undo} onFix={() => onFix(last)} />
-      <OutcomeButtons
-        note={drill && zoneName(t, entry.zone ?? hint)}
-        disabled={!entry.canChoose}
-        compact={compact}
-        onChoose={entry.choose}
-        style={[styles.outcomes, { height: compact ? 60 : 104 }]}
-      />
+      <Inline gap="xs" style={styles.row}>
+        {isRoomy && <StatusLine pad={pad} style={styles.status} />}
+        {!isRoomy && !(isTiny && needsDecision(pad)) && keeperChoice}
+        {!isRoomy && <Stack fill>{isTiny && actions}</Stack>}
+        <Undo disabled={kickCount === 0} isTiny={isTiny} />
+      </Inline>
+      <Outcomes pad={pad} layout={layout} />
     </>
   );
 }
 
-// The heights follow the window alone, never the content, so no control moves between shots.
 const styles = StyleSheet.create({
-  totals: { marginTop: SPACE.s, marginHorizontal: SPACE.s },
-  stage: { flex: 3, minHeight: 0, justifyContent: 'flex-end', gap: SPACE.xs, padding: SPACE.s },
-  compactStage: { flex: 2, minHeight: 124, gap: 2, paddingVertical: SPACE.xs },
+  fill: { flex: 1 },
+  tinyTop: { height: 40, paddingHorizontal: SPACE.m },
+  keeper: { marginTop: SPACE.xs },
+  stage: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    gap: 2,
+    paddingHorizontal: SPACE.s,
+    paddingBottom: SPACE.s,
+  },
   notice: {
     position: 'absolute',
-    top: SPACE.s,
-    left: SPACE.xl,
-    right: SPACE.xl,
-    pointerEvents: 'none',
+    top: 0,
+    bottom: SPACE.xl + SPACE.s,
+    left: SPACE.l,
+    right: SPACE.l,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
   },
-  goal: { flex: 4, minHeight: 172, maxHeight: 400 },
-  outcomes: { marginHorizontal: SPACE.s, marginBottom: SPACE.m },
+  goal: { flexGrow: 8, flexBasis: 170, maxHeight: 420 },
+  tinyGoal: { flexBasis: 162 },
+  row: { height: TOUCH, paddingHorizontal: SPACE.s },
+  status: { flex: 1, paddingLeft: SPACE.s },
 });

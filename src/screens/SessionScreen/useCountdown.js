@@ -1,53 +1,45 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { range } from 'd3-array';
+import { useCallback, useEffect, useState } from 'react';
+import { useDispatch } from 'react-redux';
 
 import { stopwatch } from '../../clock';
 import { useAppFocusLost } from '../../components';
+import { cancelCountdown, runOutOfTime } from '../../redux';
+
+const ZERO_SHOWN_MS = 2500;
 
 /**
- * A countdown to a deadline. Each run ends exactly once: by finish(), by `onTimeout`, or by being
- * cancelled, which leaving the screen or the app also does.
+ * Runs the entry's `countdown` to its deadline, and cancels it if the screen or the app is left.
+ * Returns the whole seconds left: 0 for a moment after a timeout, and otherwise null with none running.
  */
-export function useCountdown(seconds, onTimeout) {
-  // The ref decides who ends a run, as two events can arrive before the next render.
-  const current = useRef(null);
-  const [run, setRun] = useState(null);
+export function useCountdown(countdown) {
+  const dispatch = useDispatch();
+  const [latest, setLatest] = useState(null);
 
-  const cancel = useCallback(() => {
-    current.current = null;
-    setRun(null);
-  }, []);
-
-  function start() {
-    if (current.current) return;
-    const began = stopwatch();
-    const elapsed = () => stopwatch() - began;
-    current.current = { seconds, elapsed, msLeft: () => Math.max(0, seconds * 1000 - elapsed()) };
-    setRun(current.current);
-  }
-
-  /** The milliseconds taken, or null if no run was going or its deadline had passed. */
-  function finish() {
-    const ended = current.current;
-    if (!ended) return null;
-    cancel();
-    if (ended.msLeft() > 0) return Math.round(ended.elapsed());
-    onTimeout();
-    return null;
-  }
-
-  const expire = useEffectEvent((expired) => {
-    if (current.current !== expired) return;
-    cancel();
-    onTimeout();
-  });
   useEffect(() => {
-    const timer = run && setTimeout(() => expire(run), run.msLeft());
-    return () => clearTimeout(timer);
-  }, [run]);
+    if (!countdown) return undefined;
+    function reach(secondsLeft) {
+      setLatest({ countdown, secondsLeft });
+      if (secondsLeft === 0) dispatch(runOutOfTime());
+    }
+    // Every step is timed from the deadline, so none drifts.
+    const msLeft = countdown.startedMs + countdown.seconds * 1000 - stopwatch();
+    const timers = range(countdown.seconds).map((left) =>
+      setTimeout(() => reach(left), msLeft - left * 1000),
+    );
+    return () => timers.forEach(clearTimeout);
+  }, [countdown, dispatch]);
 
+  useEffect(() => {
+    const timer = latest?.secondsLeft === 0 && setTimeout(() => setLatest(null), ZERO_SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [latest]);
+
+  const cancel = useCallback(() => void dispatch(cancelCountdown()), [dispatch]);
   useAppFocusLost(cancel);
   useFocusEffect(useCallback(() => cancel, [cancel]));
 
-  return { run, start, finish, cancel };
+  if (countdown) return latest?.countdown === countdown ? latest.secondsLeft : countdown.seconds;
+  return latest?.secondsLeft === 0 ? 0 : null;
 }

@@ -5,8 +5,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import { PROFILE_CHOICES } from '../../coach';
 import { Caption, Row, SwitchRow, Text, Tile } from '../../components';
 import { editProfile, selectProfile } from '../../redux';
-import { Screen } from '../parts';
-import { ChoiceDialog, NumberDialog, ResetDialog } from './dialogs';
+import { ResetDialog, Screen } from '../parts';
+import { ChoiceDialog, NumberDialog } from './fieldDialogs';
 
 const GROUPS = {
   profile: { foot: 'shoe-cleat', level: 'stairs-up', goal: 'bullseye-arrow' },

@@ -1,68 +1,65 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { Button, Caption, Heatmap, Row, Tile } from '../../components';
-import { selectInsights, selectMilestones, selectSessionSummary } from '../../redux';
+import { formatDay } from '../../clock';
+import { MILESTONES, between, listTrainingDays, splitByDay, summarise } from '../../coach';
+import { Button, Caption, Heatmap, Row, Text, Tile } from '../../components';
 import {
-  AllInsightsRow,
-  Screen,
-  StrengthBadge,
-  TotalsTile,
-  showDrillFor,
-  useGoBack,
-} from '../parts';
-import { titleOfInsight } from '../patterns';
-import { Purpose } from './Purpose';
+  selectHistory,
+  selectProfile,
+  selectSession,
+  selectToday,
+  selectUnlocks,
+} from '../../redux';
+import { SPACE } from '../../theme';
+import { Screen, TotalsTile, joinFacts, sessionTitle, useGoBack, useLastPresent } from '../parts';
+import { CoachNotes } from './CoachNotes';
+import { LastTime } from './LastTime';
 
-function InsightNews({ idsBefore, navigation }) {
+const MINUTE_MS = 60_000;
+// Any longer and the session was left open, so its length says nothing.
+const LONGEST_MINUTES = 240;
+
+const Facts = (props) => (
+  <Text variant="detail" color="quiet" center style={{ paddingHorizontal: SPACE.l }} {...props} />
+);
+
+function Totals({ session, days, summary }) {
   const { t } = useTranslation();
-  const insights = useSelector(selectInsights);
-  const appeared = insights.filter(({ id }) => !idsBefore.includes(id));
-  const gone = idsBefore.filter(
-    (id) => titleOfInsight(t, id) && !insights.some((one) => one.id === id),
-  );
+  const today = useSelector(selectToday);
+  const { day, shots } = days.at(-1);
+  const minutes = Math.round((shots.at(-1).takenAt - session.startedAt) / MINUTE_MS);
+  const about = [
+    sessionTitle(t, session),
+    t(session.keeper ? 'summary.keeper' : 'summary.emptyGoal'),
+    day !== today && formatDay(day, 'weekday'),
+    minutes > 0 && minutes <= LONGEST_MINUTES && t('summary.minutes', { minutes }),
+  ];
+  const { timedOut, unzonedShots } = summary;
+  const oddities = [
+    timedOut > 0 && t('summary.timedOut', { count: timedOut }),
+    unzonedShots > 0 && t('summary.unzoned', { count: unzonedShots }),
+  ].filter(Boolean);
+  const header = <Facts testID="summary-about">{joinFacts(t, about)}</Facts>;
   return (
-    <Tile flush>
-      {appeared.map((insight) => (
-        <Row
-          key={insight.id}
-          testID={`appeared-${insight.id}`}
-          icon="lightbulb-on-outline"
-          title={titleOfInsight(t, insight.id)}
-          description={t('summary.appeared')}
-          trailing={<StrengthBadge insight={insight} />}
-          onPress={() => showDrillFor(navigation, insight)}
-        />
-      ))}
-      {gone.map((id) => (
-        <Row
-          key={id}
-          testID={`gone-${id}`}
-          icon="lightbulb-off-outline"
-          iconColor="quiet"
-          title={titleOfInsight(t, id)}
-          description={t('summary.gone')}
-        />
-      ))}
-      <AllInsightsRow testID="summary-insights" icon="format-list-bulleted" insights={insights} />
-    </Tile>
+    <TotalsTile name="summary" summary={summary} header={header} style={{ gap: SPACE.s }}>
+      {oddities.length > 0 && <Facts testID="summary-oddities">{oddities.join(' ')}</Facts>}
+      <LastTime session={session} />
+    </TotalsTile>
   );
 }
 
-/** `route.params.session` is the session as it was while open, with what it knew at its start. */
-export function SummaryScreen({ navigation, route }) {
+function Achievements({ sessionId, day }) {
   const { t } = useTranslation();
-  const { id, insightIds, purpose } = route.params.session;
-  const summary = useSelector((state) => selectSessionSummary(state, id));
-  const earned = useSelector(selectMilestones).filter(({ unlock }) => unlock?.sessionId === id);
-  const done = <Button testID="done" label={t('summary.done')} onPress={useGoBack()} />;
+  const today = useSelector(selectToday);
+  const unlocks = useSelector(selectUnlocks).filter((unlock) => unlock.sessionId === sessionId);
+  const earned = MILESTONES.filter(({ key }) => unlocks.some((unlock) => unlock.key === key));
+  const [{ shots, isOnTarget }] = listTrainingDays(
+    between(useSelector(selectHistory), day, day),
+    useSelector(selectProfile),
+  );
   return (
-    <Screen noBack title={t('summary.title')} footer={done}>
-      <TotalsTile name="summary" summary={summary} />
-      <Tile>
-        <Heatmap mini name="summary-heat" zones={summary.zones} />
-      </Tile>
-      {purpose && titleOfInsight(t, purpose.id) && <Purpose insight={purpose} span={summary} />}
+    <>
       {earned.length > 0 && (
         <>
           <Caption>{t('summary.milestones', { count: earned.length })}</Caption>
@@ -79,8 +76,39 @@ export function SummaryScreen({ navigation, route }) {
           </Tile>
         </>
       )}
-      <Caption>{t('insights.title')}</Caption>
-      <InsightNews idsBefore={insightIds} navigation={navigation} />
+      {isOnTarget && (
+        <Tile flush>
+          <Row
+            testID="summary-goal-met"
+            icon="check-circle"
+            iconColor="good"
+            title={t('summary.goalMet')}
+            description={t(day === today ? 'summary.shotsToday' : 'summary.shotsThatDay', {
+              shots,
+            })}
+          />
+        </Tile>
+      )}
+    </>
+  );
+}
+
+/** `insightIdsBefore` are the insights that the player had been shown before the session ended. */
+export function SummaryScreen({ route }) {
+  const { t } = useTranslation();
+  const { sessionId, insightIdsBefore } = route.params;
+  const session = useLastPresent((state) => selectSession(state, sessionId));
+  const days = splitByDay(session);
+  const summary = summarise(days);
+  const done = <Button testID="done" label={t('summary.done')} onPress={useGoBack()} />;
+  return (
+    <Screen noBack title={t('summary.title')} footer={done}>
+      <Totals {...{ session, days, summary }} />
+      <Tile>
+        <Heatmap mini name="summary-heat" zones={summary.zones} />
+      </Tile>
+      <Achievements sessionId={sessionId} day={days.at(-1).day} />
+      <CoachNotes session={session} insightIdsBefore={insightIdsBefore} />
     </Screen>
   );
 }

@@ -2,25 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { Badge, Row, Tile, Totals } from '../../components';
+import { Badge, Row } from '../../components';
 import { readingMinutes } from '../../content';
 import { selectLessonIsRead } from '../../redux';
-import { SPACE } from '../../theme';
 
 export function StrengthBadge({ insight }) {
   const { t } = useTranslation();
   const { clear } = insight.detail;
   return <Badge on={clear} label={t(clear ? 'insights.clear' : 'insights.early')} />;
-}
-
-/** A session's totals. Its test ids are `${name}-count`, `-goals` and `-accuracy`. */
-export function TotalsTile({ summary: { shots, goals, accuracy }, name, compact, outOf, style }) {
-  const testIDs = { shots: `${name}-count`, goals: `${name}-goals`, accuracy: `${name}-accuracy` };
-  return (
-    <Tile flush style={[{ paddingVertical: compact ? SPACE.xs : SPACE.m }, style]}>
-      <Totals {...{ shots, goals, accuracy, outOf, compact, testIDs }} />
-    </Tile>
-  );
 }
 
 export function AllInsightsRow({ insights, ...props }) {

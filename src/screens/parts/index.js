@@ -1,9 +1,14 @@
-export { AllInsightsRow, DrillRow, LessonRow, StrengthBadge, TotalsTile } from './cards';
+export * from './cards';
 export { LongList } from './LongList';
 export { Notice } from './Notice';
 export { ProfileChoices, ProfileNumberField } from './profileFields';
+export { ResetDialog } from './ResetDialog';
 export { showDrillFor, showOverHome, useGoBack } from './routes';
 export { Screen } from './Screen';
+export { TotalsTile } from './TotalsTile';
+export { TrainingCalendar } from './TrainingCalendar';
 export { useFreshInsights } from './useFreshInsights';
+export { useLastPresent } from './useLastPresent';
+export { useSessionEnd, useUnsavedShotsGuard } from './useSessionEnding';
 export { useSessionStart } from './useSessionStart';
-export { measureRow, sessionStart, sessionTitle, zoneName } from './words';
+export { dayInWords, joinFacts, measureRow, sessionTitle, timeInWords } from './words';

@@ -7,7 +7,7 @@ export function showOverHome(navigation, name, params) {
 
 /** Opens the drill for an insight, which then knows what it is for. */
 export const showDrillFor = (navigation, { id, drillId }) =>
-  navigation.navigate('Drill', { drillId, insightId: id });
+  navigation.navigate('Drill', { drillId, subjectId: id });
 
 /** Leaves this screen if it is still showing: after a slow write the player may have left already. */
 export function useGoBack() {

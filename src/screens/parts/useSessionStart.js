@@ -1,47 +1,51 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useStore } from 'react-redux';
 
 import { Dialog, Text } from '../../components';
-import { selectOpenSession, selectSessionSummary, startSession } from '../../redux';
+import { selectPad, startSession } from '../../redux';
 import { showOverHome } from './routes';
+import { useUnsavedShotsGuard } from './useSessionEnding';
 import { sessionTitle } from './words';
 
 /**
- * Returns `start({ pressure, drillId, insightId })`, `resume`, the `open` session with its `shots`,
- * and a `dialog` to render: it asks first if starting would end a session that has shots.
+ * Returns `start(fields)`, for a session's own fields or a past `day`, `resume`, and a `dialog` to
+ * render: it asks first if starting would end a session that has shots.
  */
 export function useSessionStart() {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
+  const store = useStore();
   const navigation = useNavigation();
-  const open = useSelector(selectOpenSession);
-  const shots = useSelector((state) => (open ? selectSessionSummary(state, open.id).shots : 0));
-  const [asked, setAsked] = useState(null);
+  const guard = useUnsavedShotsGuard();
+  const [question, setQuestion] = useState(null);
 
   function resume() {
-    setAsked(null);
+    setQuestion(null);
     showOverHome(navigation, 'Session');
   }
 
-  async function begin(options) {
-    if (await dispatch(startSession(options))) resume();
+  function start(fields) {
+    const pad = selectPad(store.getState());
+    if (!(pad?.kickCount > 0)) return guard.run(startSession, fields, resume);
+    setQuestion({ fields, title: sessionTitle(t, pad.session), count: pad.kickCount });
   }
 
-  const dialog = asked && open && (
+  const dialog = question && (
     <Dialog
       title={t('openSession.title')}
-      onCancel={() => setAsked(null)}
+      onCancel={() => setQuestion(null)}
       actions={[
         { testID: 'dialog-resume', label: t('openSession.resume'), onPress: resume },
-        { testID: 'confirm', label: t('openSession.replace'), onPress: () => begin(asked) },
+        {
+          testID: 'confirm',
+          label: t('openSession.replace'),
+          onPress: () => guard.run(startSession, question.fields, resume),
+        },
       ]}
     >
-      <Text>{t('openSession.text', { title: sessionTitle(t, open), count: shots })}</Text>
+      <Text>{t('openSession.text', question)}</Text>
     </Dialog>
   );
-
-  const start = (options) => (shots > 0 ? setAsked(options) : begin(options));
-  return { start, resume, open, shots, dialog };
+  return { start, resume, dialog: guard.dialog ?? dialog };
 }

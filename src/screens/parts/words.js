@@ -1,21 +1,26 @@
-import { dayOf, formatDay, formatTime } from '../../clock';
+import { formatDay, formatTime, isoDate } from '../../clock';
 import { findDrill } from '../../content';
-
-export const zoneName = (t, zone) => (zone === null ? t('zone.none') : t('zone.short', { zone }));
 
 export function sessionTitle(t, { drillId, pressure }) {
   if (drillId !== null) return findDrill(drillId)?.title ?? t('session.unknownDrill');
   return t(pressure ? 'session.pressure' : 'session.free');
 }
 
+/** A day with its weekday, and with its year unless that is this one. */
+export function dayInWords(day, today) {
+  const isThisYear = isoDate(day).slice(0, 4) === isoDate(today).slice(0, 4);
+  return formatDay(day, isThisYear ? 'heading' : 'headingWithYear');
+}
+
+/** The time of day of a session's shot or start, or null if it was logged afterwards. */
+export const timeInWords = ({ loggedAfterwards }, at, utcOffset) =>
+  loggedAfterwards ? null : formatTime(at, utcOffset);
+
+/** Short facts on one line. Those that do not apply are falsy. */
+export const joinFacts = (t, facts) => facts.filter(Boolean).join(t('common.dot'));
+
 /** A row for Meters from { hits, shots, percent }. */
 export function measureRow(t, label, { hits, shots, percent }, color) {
   const text = shots === 0 ? t('common.noShots') : t('common.measure', { percent, hits, shots });
   return { label, percent, color, text };
 }
-
-export const sessionStart = (t, { startedAt, utcOffset }) =>
-  t('dates.dayAndTime', {
-    day: formatDay(dayOf(startedAt, utcOffset), 'headingWithYear'),
-    time: formatTime(startedAt, utcOffset),
-  });

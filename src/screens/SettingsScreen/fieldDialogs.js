@@ -1,13 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
 import { parseProfileNumber } from '../../coach';
-import { Dialog, Field, Text } from '../../components';
-import { resetEverything } from '../../redux';
+import { Dialog } from '../../components';
 import { ProfileChoices, ProfileNumberField } from '../parts';
-
-const RESET_WORD = 'RESET';
 
 /** `value` is what Save would store, or null while there is nothing valid. */
 function FieldDialog({ field, value, onSave, ...props }) {
@@ -36,30 +32,5 @@ export function NumberDialog({ initial, ...props }) {
     <FieldDialog typing value={parseProfileNumber(props.field, typed)} {...props}>
       <ProfileNumberField autoFocus field={props.field} value={typed} onChangeText={setTyped} />
     </FieldDialog>
-  );
-}
-
-export function ResetDialog({ onCancel }) {
-  const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const [typed, setTyped] = useState('');
-  const reset = {
-    testID: 'confirm',
-    color: 'error',
-    label: t('settings.resetConfirm'),
-    disabled: typed.trim().toUpperCase() !== RESET_WORD,
-    onPress: () => dispatch(resetEverything()),
-  };
-  return (
-    <Dialog typing title={t('settings.reset')} actions={[reset]} onCancel={onCancel}>
-      <Text>{t('settings.resetText')}</Text>
-      <Field
-        testID="reset-input"
-        label={t('settings.resetLabel', { word: RESET_WORD })}
-        autoCapitalize="characters"
-        value={typed}
-        onChangeText={setTyped}
-      />
-    </Dialog>
   );
 }

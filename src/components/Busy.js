@@ -1,0 +1,40 @@
+import { createContext, useContext, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { Portal, ProgressBar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BAR_HEIGHT, useRoles } from '../theme';
+
+const BusyContext = createContext(false);
+
+export const useIsBusy = () => useContext(BusyContext);
+
+function Shield() {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const { good } = useRoles();
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
+    return () => subscription.remove();
+  }, []);
+  return (
+    <Portal>
+      <View testID="busy" collapsable={false} style={StyleSheet.absoluteFill}>
+        {/* The bar fades in, so a quick change shows nothing. */}
+        <View style={{ marginTop: top + BAR_HEIGHT, height: 4 }}>
+          <ProgressBar indeterminate color={good} aria-label={t('common.saving')} />
+        </View>
+      </View>
+    </Portal>
+  );
+}
+
+/** While a change is being stored, shows that, and takes every touch and Android's Back. */
+export const BusyProvider = ({ isBusy, children }) => (
+  <BusyContext value={isBusy}>
+    {children}
+    {isBusy && <Shield />}
+  </BusyContext>
+);

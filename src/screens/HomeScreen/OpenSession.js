@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { dayOf, formatDay } from '../../clock';
+import { Button, Inline, Stack, Text, Tile } from '../../components';
+import { selectPad, selectToday } from '../../redux';
+import { joinFacts, sessionTitle, useSessionEnd } from '../parts';
+
+/** The card that resumes or ends the open session, if there is one. */
+export function OpenSession({ onResume }) {
+  const { t } = useTranslation();
+  const pad = useSelector(selectPad);
+  const today = useSelector(selectToday);
+  const { end, dialog } = useSessionEnd();
+  if (!pad) return null;
+
+  const { session, entry } = pad;
+  const { takenAt = session.startedAt, utcOffset } = session.shots[0] ?? session;
+  const day = dayOf(takenAt, utcOffset);
+  const facts = [
+    day === today ? t('home.stillOpen') : t('home.openSince', { date: formatDay(day, 'weekday') }),
+    t('common.shots', { count: session.shots.length }),
+  ];
+  return (
+    <Tile testID="open-session">
+      <Inline wrap>
+        <Stack style={{ flexGrow: 1, flexBasis: 140 }}>
+          <Text variant="heading">{sessionTitle(t, session)}</Text>
+          <Text variant="detail" color="quiet">
+            {joinFacts(t, facts)}
+          </Text>
+          {entry.hasFailed && (
+            <Text variant="label" color="error">
+              {t('unsaved.title', { count: entry.queue.length })}
+            </Text>
+          )}
+        </Stack>
+        <Button kind="plain" testID="home-end" label={t('session.end')} onPress={end} />
+        <Button testID="go-resume" icon="play" label={t('openSession.resume')} onPress={onResume} />
+      </Inline>
+      {dialog}
+    </Tile>
+  );
+}

@@ -1,0 +1,135 @@
+import { useTranslation } from 'react-i18next';
+
+import { hintedZone, phaseOf } from '../../coach';
+import { AnnouncedText, Stack, Text, kickInWords, useAnnouncement } from '../../components';
+import { cueOf } from '../../content';
+
+// The words above the crossbar, which tell the player what comes next.
+
+const CENTERED = { center: true, tight: true };
+const ONE_LINE = { ...CENTERED, numberOfLines: 1, adjustsFontSizeToFit: true };
+
+function Unsaved({ pad: { entry, failedStep, session }, isTiny }) {
+  const { t } = useTranslation();
+  const kick = kickInWords(t, failedStep, session.keeper);
+  const waiting = entry.queue.slice(1).filter(({ type }) => type === 'log').length;
+  return (
+    <AnnouncedText
+      testID="unsaved"
+      variant={isTiny ? 'label' : 'strong'}
+      color="error"
+      numberOfLines={2}
+      {...CENTERED}
+    >
+      {t('session.unsaved', { kick, count: waiting })}
+    </AnnouncedText>
+  );
+}
+
+export function TimedOut({ style }) {
+  const { t } = useTranslation();
+  return (
+    <Text testID="timed-out" variant="label" color="warning" numberOfLines={2} tight style={style}>
+      {t('session.timedOut')}
+    </Text>
+  );
+}
+
+function DrillTarget({ pad: { drill, hint, kickCount, session }, layout, isAskingAboutTimeout }) {
+  const { t } = useTranslation();
+  const phase = phaseOf(drill, kickCount);
+  const place = (zone) => t(`zone.place.${zone}`);
+  const target = t('session.target', { zone: hint, place: t(`zone.name.${hint}`) });
+  // No target is named beyond the drill's end, until the player has chosen to go on.
+  const next = [1, 2]
+    .filter((ahead) => session.keptGoing || kickCount + ahead < drill.shotCount)
+    .map((ahead) => place(hintedZone(drill, kickCount + ahead)));
+  useAnnouncement(t('session.nextTarget', { target }), kickCount);
+  return (
+    <Stack accessible role="status">
+      {phase && !layout.isTiny && (
+        <Text testID="drill-phase" variant="caption" color="quiet" {...ONE_LINE}>
+          {t('session.phase', { ...phase, count: phase.to - phase.from + 1 })}
+        </Text>
+      )}
+      <Text
+        testID="drill-hint"
+        variant={layout.isRoomy ? 'headline' : 'value'}
+        color="primary"
+        {...ONE_LINE}
+      >
+        {target}
+      </Text>
+      {!layout.isTiny && (
+        <>
+          <Text testID="drill-next" variant="small" color="quiet" {...ONE_LINE}>
+            {t(`session.then.${next.length}`, { first: next[0], second: next[1] })}
+          </Text>
+          {isAskingAboutTimeout ? (
+            <TimedOut style={{ textAlign: 'center' }} />
+          ) : (
+            <Text testID="drill-cue" variant="detail" {...ONE_LINE}>
+              {cueOf(drill)}
+            </Text>
+          )}
+        </>
+      )}
+    </Stack>
+  );
+}
+
+export function Guidance({ pad, layout }) {
+  const { t } = useTranslation();
+  const { entry, session, drill, zone } = pad;
+  // With room, the question has a line of its own beside Undo.
+  const isAskingAboutTimeout = pad.isCorrecting && pad.lastKick.timedOut && !layout.isRoomy;
+
+  if (pad.failedStep && !entry.isZoneMissing) return <Unsaved pad={pad} isTiny={layout.isTiny} />;
+  if (entry.isZoneMissing && !(layout.hasTallActions && session.pressure)) {
+    return (
+      <AnnouncedText testID="advice" variant="strong" color="error" {...CENTERED}>
+        {t('session.zoneFirst')}
+      </AnnouncedText>
+    );
+  }
+  if (pad.isDrillComplete) {
+    return (
+      <AnnouncedText testID="drill-complete" variant="value" color="good" {...CENTERED}>
+        {t('session.drillComplete')}
+      </AnnouncedText>
+    );
+  }
+  if (drill) return <DrillTarget {...{ pad, layout, isAskingAboutTimeout }} />;
+  if (isAskingAboutTimeout) return <TimedOut style={{ textAlign: 'center' }} />;
+  if (session.pressure && layout.hasTallActions) return null;
+
+  const question = zone === null ? 'pickZone' : session.keeper ? 'pickOutcome' : 'pickOutcomeEmpty';
+  const underPressure = entry.countdown ? 'breathe' : 'beforeReady';
+  return (
+    <Text testID="advice" variant={layout.isTiny ? 'detail' : 'body'} {...CENTERED}>
+      {t(`session.${session.pressure ? underPressure : question}`, {
+        place: zone && t(`zone.name.${zone}`),
+      })}
+    </Text>
+  );
+}
+
+/** The line beside Undo on a roomy screen. */
+export function StatusLine({ pad: { entry, session, isCorrecting, lastKick, failedStep }, style }) {
+  const { t } = useTranslation();
+  if (entry.isZoneMissing && session.pressure && !failedStep) {
+    return (
+      <AnnouncedText testID="advice" variant="strong" color="error" tight style={style}>
+        {t('session.zoneFirst')}
+      </AnnouncedText>
+    );
+  }
+  if (isCorrecting && lastKick.timedOut) return <TimedOut style={style} />;
+  const isFirstUnderPressure = session.pressure && !lastKick;
+  const tip = isFirstUnderPressure ? 'beforeReady' : lastKick ? 'tapToChange' : 'noShots';
+  return (
+    <Text variant="detail" color="quiet" numberOfLines={2} tight style={style}>
+      {t(`session.${entry.countdown ? 'breathe' : tip}`)}
+    </Text>
+  );
+}

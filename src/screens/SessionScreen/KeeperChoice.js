@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { dayOf } from '../../clock';
+import { Dialog, KeeperSwitch, Text } from '../../components';
+import { cancelCountdown, setKeeper, startSession } from '../../redux';
+import { useUnsavedShotsGuard } from '../parts';
+
+/** A session like this one, with or without a keeper. */
+function twinOf(session, keeper) {
+  const { pressure, drillId, subjectId, targetZones, loggedAfterwards } = session;
+  const day = loggedAfterwards ? dayOf(session.startedAt, session.utcOffset) : undefined;
+  return { pressure, drillId, subjectId, targetZones, day, keeper };
+}
+
+/** The switch. With shots logged, it asks whether they change too. */
+export function KeeperChoice({ session, kickCount, iconsOnly }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const guard = useUnsavedShotsGuard();
+  const [isAsking, setIsAsking] = useState(false);
+  const close = () => setIsAsking(false);
+  const keeper = !session.keeper;
+  const change = async () =>
+    (await dispatch(setKeeper({ sessionId: session.id, keeper }))) && close();
+
+  function ask() {
+    dispatch(cancelCountdown());
+    setIsAsking(true);
+  }
+
+  const words = keeper ? 'keeperSwitch.toKeeper' : 'keeperSwitch.toEmpty';
+  const dialog = isAsking && (
+    <Dialog
+      title={t(`${words}.title`)}
+      onCancel={close}
+      actions={[
+        {
+          testID: 'keeper-new-session',
+          label: t('keeperSwitch.startNew'),
+          onPress: () => guard.run(startSession, twinOf(session, keeper), close),
+        },
+        {
+          testID: 'confirm',
+          label: t('keeperSwitch.changeAll', { count: kickCount }),
+          onPress: change,
+        },
+      ]}
+    >
+      <Text>{t(`${words}.text`, { count: kickCount })}</Text>
+    </Dialog>
+  );
+  return (
+    <>
+      <KeeperSwitch
+        keeper={session.keeper}
+        iconsOnly={iconsOnly}
+        onChange={kickCount > 0 ? ask : change}
+      />
+      {guard.dialog ?? dialog}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { OutcomeButtons } from '../../components';
+import { OUTCOMES } from '../../records';
+import { tapOutcome } from '../../redux';
+import { SPACE } from '../../theme';
+
+const onEveryButton = (note) => Object.fromEntries(OUTCOMES.map((outcome) => [outcome, note]));
+
+function notesFor(t, { session, drill, zone, hint, isCorrecting, kickCount }) {
+  if (isCorrecting) return onEveryButton(t('session.fixKick', { number: kickCount }));
+  const target = zone ?? hint;
+  const place = target && t(`zone.place.${target}`);
+  if (session.keeper) return drill ? onEveryButton(place) : null;
+  return {
+    goal: place ? t('session.emptyGoal.goalIn', { place }) : t('session.emptyGoal.goal'),
+    saved: t('session.emptyGoal.saved'),
+    miss: t('session.emptyGoal.miss'),
+  };
+}
+
+export function Outcomes({ pad, layout }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { failedStep, isCorrecting, lastKick } = pad;
+  // Outlined buttons log no new kick. The solid one among them is the result as it stands.
+  const standing = failedStep ?? (isCorrecting ? lastKick : null);
+  return (
+    <OutcomeButtons
+      keeper={pad.session.keeper}
+      notes={notesFor(t, pad)}
+      solid={standing ? (standing.timedOut ? null : standing.outcome) : undefined}
+      disabled={!pad.takesOutcome}
+      compact={!layout.isRoomy}
+      onChoose={(outcome) => void dispatch(tapOutcome(outcome))}
+      style={{
+        height: layout.outcomeHeight,
+        marginHorizontal: SPACE.s,
+        marginBottom: layout.isTiny ? SPACE.xs : SPACE.s,
+      }}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { useCompact, useUsableHeight } from '../../theme';
+
+const SHORTEST_WITH_STRIP = 620;
+const SHORTEST_WITH_STAGE = 540;
+
+/**
+ * What Session has room for. It follows the window and the kind of session, never the shots, so no
+ * control moves between them. As the window shortens, the extras fold away before the pad shrinks.
+ */
+export function useSessionLayout({ pressure }, drill) {
+  const height = useUsableHeight();
+  const isRoomy = !useCompact();
+  const isTiny = height < SHORTEST_WITH_STAGE;
+  const stageHeight = pressure && drill ? (isRoomy ? 146 : 132) : isRoomy ? 116 : 96;
+  return {
+    isRoomy,
+    isTiny,
+    hasStrip: height >= SHORTEST_WITH_STRIP,
+    stageHeight,
+    outcomeHeight: isRoomy ? 96 : isTiny ? 48 : 60,
+    // A plain pressure session has room for its timer over Ready, and for a large countdown.
+    hasTallActions: isRoomy && !drill,
+  };
+}
