@@ -49,7 +49,7 @@ test('the screen lock is held again after the page was hidden', async ({ context
 test('visits to Stats leave no DOM nodes behind', async ({ context, launch }) => {
   const { page, tap, counts } = await launch(randomHistory({ shots: 200 }));
   const devTools = await context.newCDPSession(page);
-  async function nodesAfterVisits(visits) {
+  async function visitStats(visits) {
     for (let visit = 0; visit < visits; visit += 1) {
       await tap('go-stats');
       await expect(page.locator('canvas').first()).toBeAttached();
@@ -58,10 +58,14 @@ test('visits to Stats leave no DOM nodes behind', async ({ context, launch }) =>
       await counts('stats-accuracy', 0);
       await page.waitForTimeout(400);
     }
+  }
+  async function countNodes() {
     await devTools.send('HeapProfiler.collectGarbage');
     return (await devTools.send('Memory.getDOMCounters')).nodes;
   }
-  const settled = await nodesAfterVisits(2);
-  // Stats is about 430 nodes, and the latest visit's may not have been collected yet.
-  expect((await nodesAfterVisits(6)) - settled).toBeLessThan(800);
+  await visitStats(1);
+  const afterOneVisit = await countNodes();
+  await visitStats(8);
+  // Stats is about 430 nodes. Freeing the latest visits can take more than one collection.
+  await expect.poll(countNodes).toBeLessThan(afterOneVisit + 200);
 });
