@@ -1,6 +1,8 @@
 import { ACCEPTANCE_CHECKS } from '../test/acceptance';
+import { HISTORY_CHECKS } from '../test/historyChecks';
+import { PITCH_CHECKS } from '../test/pitchChecks';
 import { test } from './player';
 
-for (const [name, check] of Object.entries(ACCEPTANCE_CHECKS)) {
-  test(name, ({ launch }) => check(launch));
-}
+const CHECKS = { ...ACCEPTANCE_CHECKS, ...PITCH_CHECKS, ...HISTORY_CHECKS };
+
+for (const [name, check] of Object.entries(CHECKS)) test(name, ({ launch }) => check(launch));

@@ -53,8 +53,10 @@ const TOURS = {
     [
       ['go-resume'],
       ['ready'],
-      ['fix-result'],
-      ['back', 'back', 'go-drills'],
+      ['kick'],
+      ['zone-2', 'back'],
+      ['shot-discard', 'keeper-off'],
+      ['cancel', 'back', 'go-drills'],
       ['back', 'go-lessons'],
     ],
     [
@@ -63,7 +65,8 @@ const TOURS = {
       ['back', 'go-history'],
       ['session-row'],
     ],
-    [['session-delete'], ['cancel', 'back', 'back', 'go-settings'], ['setting-goal']],
+    [['session-move'], ['back', 'session-delete'], ['cancel', 'back', 'month-choose']],
+    [['cancel', 'back', 'go-settings'], ['setting-goal']],
     [
       ['cancel', 'setting-dailyTarget'],
       ['cancel', 'reset'],
@@ -85,7 +88,10 @@ async function seriousFindings(player) {
 
 const smallTargets = ({ page }) =>
   page
-    .locator('[role=button], [role=radio], [role=switch], [role=checkbox], [role=menuitem], input')
+    // A switch's target is its whole row.
+    .locator(
+      '[role=button], [role=radio], [role=checkbox], [role=menuitem], input:not([role=switch])',
+    )
     .filter({ visible: true })
     .evaluateAll((targets) =>
       targets
@@ -116,7 +122,7 @@ for (const colorScheme of ['light', 'dark']) {
     test('axe finds nothing serious when the log is damaged', async ({ launch }) => {
       const player = await launch(TRAINED);
       await player.find('today').waitFor();
-      await player.page.evaluate(() => localStorage.removeItem('penalties:shots:0:a'));
+      await player.page.evaluate(() => localStorage.removeItem('penalties:page:0:a'));
       await player.restart();
       await player.sees('load-error', /damaged/);
       expect(await seriousFindings(player)).toEqual([]);
@@ -132,7 +138,7 @@ test('a shot can be logged by role, name and keyboard alone', async ({ launch })
     'Zone 3, top right',
   );
   await page.getByRole('button', { name: 'Goal', exact: true }).press('Enter');
-  await expect(page.getByRole('alert')).toHaveText('Shot saved');
+  await expect(page.getByRole('alert')).toHaveText('Logged: Goal, top right');
   await expect(
     page.getByRole('radio', { name: 'Zone 3, top right, 1 of 1 scored' }),
   ).not.toBeChecked();

@@ -35,6 +35,18 @@ function createPlayer(page) {
     findsNothingStored: async () => expect(await page.evaluate(() => localStorage.length)).toBe(0),
     restart: () => page.reload(),
 
+    /** Makes every write fail, until the function that it returns is called. */
+    async fillStorage() {
+      await page.evaluate(() => {
+        const { setItem } = Storage.prototype;
+        window.makeRoom = () => (Storage.prototype.setItem = setItem);
+        Storage.prototype.setItem = () => {
+          throw new DOMException('No room', 'QuotaExceededError');
+        };
+      });
+      return () => page.evaluate(() => window.makeRoom());
+    },
+
     /** Cuts the network once the app has loaded. The function that it returns checks for requests. */
     async goOffline() {
       await chartsLoaded;
@@ -68,9 +80,9 @@ export const test = base.extend({
       (request) => request.url().startsWith(exportUrl) || problems.push(request.url()),
     );
     await context.clock.setSystemTime(new Date(NOW));
-    await provide(async (history) => {
+    await provide(async (history, { values } = {}) => {
       const page = await context.newPage();
-      if (history) await preload(page, await seed(history));
+      if (history || values) await preload(page, values ?? (await seed(history)));
       const player = createPlayer(page);
       await page.goto(exportUrl);
       return player;

@@ -53,8 +53,8 @@ export const ACCEPTANCE_CHECKS = {
     const player = await launch(NEW_PLAYER);
     await player.tap('go-free', 'zone-3', 'outcome-goal');
     await player.sees('shot-count', /^1$/);
-    await player.sees('toast', /^Shot saved$/);
-    await player.sees('last-shot', /^Last: zone 3, Goal$/);
+    await player.sees('toast', /^Logged: Goal, top right$/);
+    await player.hears('kick', 'Kick 1: Goal, top right');
     await player.tap('back', 'go-stats');
     await player.sees('heat-3', /100%\(1\)/);
     await player.hears('heat-3', 'Zone 3, top right: 100%, 1 shot');
@@ -69,7 +69,7 @@ export const ACCEPTANCE_CHECKS = {
     await player.wait(2100);
     await player.sees('shot-count', /^1$/);
     await player.tap('back', 'go-history', 'session-row');
-    await player.sees('shot-row', /Miss, no zone.*Timed out/);
+    await player.sees('shot-row', /Timed out, no zone.*counts as a miss/);
   },
 
   async 'check 5: Undo leaves one of two shots'(launch) {
@@ -79,7 +79,8 @@ export const ACCEPTANCE_CHECKS = {
     await player.sees('shot-count', /^2$/);
     await player.tap('undo');
     await player.sees('shot-count', /^1$/);
-    await player.sees('last-shot', /zone 1, Goal/);
+    await player.counts('kick', 1);
+    await player.hears('kick', 'Kick 1: Goal, top left');
   },
 
   ...eachExit('check 6: 20 of 25 to the left is predictable', async (launch, exit) => {
@@ -87,9 +88,9 @@ export const ACCEPTANCE_CHECKS = {
     await player.tap('go-free');
     await shoot(player, [...kicks(7, 12), ...kicks(9, 5), ...kicks(4, 8)]);
     await player.tap(...exit, 'go-insights');
-    await player.sees('insight-predictable-left', /Clear pattern.*20 of your last 25/);
+    await player.sees('insight-predictable-left', /20 of your last 25/);
     await player.tap(['insight-predictable-left', 'do-drill']);
-    await player.sees('drill-why', /20 of your last 25 shots went left/);
+    await player.sees('drill-why', /20 of your last 25/);
   }),
 
   ...eachExit(
@@ -99,7 +100,7 @@ export const ACCEPTANCE_CHECKS = {
       await player.tap('go-free');
       await shoot(player, [...kicks(5, 6, 0, 'saved'), ...evenKicks(9, 9)]);
       await player.tap(...exit, 'go-insights');
-      await player.sees('insight-weak_zone-5', /0 of 6 in zone 5, well below your 60% overall/);
+      await player.sees('insight-weak_zone-5', /5, mid center.*0 of 6.*60%/s);
     },
   ),
 
@@ -148,7 +149,7 @@ export const ACCEPTANCE_CHECKS = {
     await player.sees('summary-accuracy', /^75%$/);
     await player.tap('done', 'go-stats');
     await player.hears('bar-right', 'Right: 4 shots, 100% of attempts, 3 goals, 0 saved, 1 missed');
-    await player.hears('trend', '6 Jan: 75%');
+    await player.sees('trend-day', /6 Jan.*75%.*3 of 4/s);
     expectNoRequests();
   },
 

@@ -1,5 +1,8 @@
 // Stand-ins for the native side. Tests hand App its storage, so AsyncStorage itself goes unused.
 
+// The app gets somewhere to post to, so that a request it should not make would really be made.
+process.env.EXPO_PUBLIC_ANALYTICS_URL = 'http://127.0.0.1/events';
+
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
 jest.mock(
   'react-native-safe-area-context',

@@ -3,9 +3,10 @@ import { AppState, Dimensions } from 'react-native';
 
 import App from '../App';
 import { seed } from '../scripts/replay';
-import { failingStorage } from './adapters';
+import { contentOf, failingStorage, memoryStorage } from './adapters';
 import { NOW } from './histories';
 import { layOutNewViews } from './layout';
+import { openStore } from './openStore';
 
 // Drives the native components under fake timers. e2e/player.js does the same in Chromium.
 
@@ -32,8 +33,11 @@ function find(path, index = 0, options) {
 
 const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
 
-/** Starts the app on `history`, or on a `storage` of the test's own. */
-export async function launch(history, { storage, window = { width: 390, height: 844 } } = {}) {
+/** Starts the app on `history`, or on a `storage` of the test's own. With no `track`, it has its real one. */
+export async function launch(
+  history,
+  { storage, track, window = { width: 390, height: 844 } } = {},
+) {
   jest.useFakeTimers({ now: Date.parse(NOW) });
   Dimensions.set({ window: { ...window, scale: 3, fontScale: 1 } });
   const appStateListeners = { change: new Set(), blur: new Set() };
@@ -44,9 +48,8 @@ export async function launch(history, { storage, window = { width: 390, height: 
   const emitAppState = (event, state) =>
     act(async () => [...appStateListeners[event]].forEach((listener) => listener(state)));
   const device = storage ?? failingStorage(history && (await seed(history)));
-  const events = [];
   async function open() {
-    render(<App storage={device} track={(...event) => events.push(event)} />);
+    render(<App storage={device} track={track} />);
     await wait(0);
     await wait(100);
   }
@@ -54,7 +57,6 @@ export async function launch(history, { storage, window = { width: 390, height: 
 
   const player = {
     storage: device,
-    events,
     find,
     wait,
     /** Presses with no time between. */
@@ -81,6 +83,8 @@ export async function launch(history, { storage, window = { width: 390, height: 
     },
     setAppState: (state) => emitAppState('change', state),
     pullDownShade: () => emitAppState('blur'),
+    /** The app's data, as a restart would find it. */
+    reopenedStore: () => openStore(memoryStorage(contentOf(device))),
     /** Cuts the network. The function that it returns checks that nothing tried to use it. */
     async goOffline() {
       const request = jest.fn(() => Promise.reject(new TypeError('Network request failed')));

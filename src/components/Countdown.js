@@ -55,7 +55,7 @@ export function LastSeconds({ secondsLeft }) {
   const styles = useStyles();
   const isOver = secondsLeft === 0;
   return (
-    <View testID="last-seconds" aria-hidden style={[StyleSheet.absoluteFill, styles.signal]}>
+    <View testID="last-seconds" style={[StyleSheet.absoluteFill, styles.signal]}>
       <View style={[StyleSheet.absoluteFill, isOver ? styles.over : styles.closing]} />
       <Text variant="colossal" color={isOver ? 'onError' : 'onCaution'} allowFontScaling={false}>
         {secondsLeft}

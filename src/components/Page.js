@@ -22,6 +22,7 @@ function Header({ title, onBack, action, covered }) {
         />
       )}
       <Text
+        testID="page-title"
         variant="title"
         color="onBar"
         role="heading"

@@ -6,7 +6,7 @@ import { NEW_PLAYER } from '../../test/acceptance';
 import { intercepted, memoryStorage, slowStorage } from '../../test/adapters';
 import { NOW, evenKicks, historyWith, kicks, session } from '../../test/histories';
 import { launch } from '../../test/nativePlayer';
-import * as keeper from '../screens/StatsScreen/KeeperSection';
+import * as parts from '../screens/parts/TrainingCalendar';
 
 const TRAINED_TODAY = historyWith([session(evenKicks(300, 200))]);
 
@@ -20,14 +20,15 @@ describe('the day', () => {
     await player.sees('today', /Goal met/);
     await player.wait(2000);
     await player.sees('today', /^0of 20/);
-    await player.sees('streak', /0-week streak1 of 3 days this week/);
+    await player.sees('streak', /0-week streak.*2 more days this week start one/);
   });
 
   test('turns on returning to the foreground', async () => {
     const player = await launch(TRAINED_TODAY);
     jest.setSystemTime(Date.parse(NOW) + 7 * 86_400_000);
     await player.setAppState('active');
-    await player.sees('streak', /0 of 3 days/);
+    await player.counts('trained-day', 0);
+    await player.sees('streak', /3 more days/);
   });
 });
 
@@ -42,13 +43,30 @@ describe('opening', () => {
     await player.sees('today', /^300/);
   });
 
-  test('damaged data offers Retry, and carrying on with the rest', async () => {
-    const storage = memoryStorage({ ...(await seed(TRAINED_TODAY)), 'penalties:shots:0:a': '?' });
-    const player = await launch(null, { storage });
+  async function launchWithDamagedPage() {
+    const days = [9, 2].map((daysAgo) => session(evenKicks(20, 10), { daysAgo }));
+    const values = await seed(historyWith([...days, session(kicks(7, 3), { open: true })]));
+    return launch(null, { storage: memoryStorage({ ...values, 'penalties:page:0:a': '?' }) });
+  }
+
+  test('damaged data is named, with Retry and carrying on with the rest', async () => {
+    const player = await launchWithDamagedPage();
     await player.tap('retry');
-    await player.sees('load-error', /damaged/);
+    await player.sees(
+      'load-error',
+      /40 shots are missing\. The dates are 28 Dec 2026 to 4 Jan 2027/,
+    );
     await player.tap('carry-on', 'confirm');
-    await player.sees('today', /^50of/);
+    await player.sees('today', /^3of/);
+  });
+
+  test('Reset can be reached from damaged data', async () => {
+    const player = await launchWithDamagedPage();
+    await player.tap('reset');
+    await player.type('reset-input', 'reset');
+    await player.tap('confirm');
+    await player.counts('choice-left', 1);
+    await player.findsNothingStored();
   });
 
   test('a write that never returns is said to be unsaved, for as long as it lasts', async () => {
@@ -67,10 +85,10 @@ describe('opening', () => {
 test('a render error shows a recovery screen that leads back to Home', async () => {
   const player = await launch(TRAINED_TODAY);
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  jest.spyOn(keeper, 'KeeperSection').mockImplementation(() => {
+  jest.spyOn(parts, 'TrainingCalendar').mockImplementation(() => {
     throw new Error('A bug');
   });
-  await player.tap('go-stats');
+  await player.tap('go-history');
   await player.sees('crash', /Something went wrong/);
   await player.tap('retry');
   await player.sees('today', /^300/);
@@ -93,7 +111,10 @@ test('a screen reader hears each toast, and a timeout', async () => {
   const heard = AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(
     ([text]) => text,
   );
-  expect(heard).toEqual(['Shot saved', 'Shot saved', 'Time ran out: saved as a miss']);
+  expect(heard).toEqual([
+    ...Array(2).fill('Logged: Goal, top left'),
+    'Time ran out: logged as a miss',
+  ]);
 });
 
 test('iOS’s back swipe is off on Session, where it would start on the goal’s left column', async () => {

@@ -62,3 +62,13 @@ export function KeeperChoice({ session, kickCount, iconsOnly }) {
     </>
   );
 }
+
+/** Says in words what a switch with only icons is set to. */
+export function KeeperName({ keeper }) {
+  const { t } = useTranslation();
+  return (
+    <Text aria-hidden variant="detail" color="quiet" tight numberOfLines={1} style={{ flex: 1 }}>
+      {t(keeper ? 'keeperSwitch.on' : 'keeperSwitch.off')}
+    </Text>
+  );
+}

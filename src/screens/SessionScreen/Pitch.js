@@ -9,7 +9,7 @@ import { SPACE, TOUCH } from '../../theme';
 import { Notice, useLastPresent } from '../parts';
 import { Actions, needsDecision } from './Actions';
 import { Guidance, StatusLine } from './Guidance';
-import { KeeperChoice } from './KeeperChoice';
+import { KeeperChoice, KeeperName } from './KeeperChoice';
 import { useSessionLayout } from './layout';
 import { Outcomes } from './Outcomes';
 import { Scoreboard, ShotCount } from './Scoreboard';
@@ -78,7 +78,8 @@ export function Pitch({ focused, onEnd }) {
       <Inline gap="xs" style={styles.row}>
         {isRoomy && <StatusLine pad={pad} style={styles.status} />}
         {!isRoomy && !(isTiny && needsDecision(pad)) && keeperChoice}
-        {!isRoomy && <Stack fill>{isTiny && actions}</Stack>}
+        {isTiny && <Stack fill>{actions}</Stack>}
+        {!isRoomy && !isTiny && <KeeperName keeper={session.keeper} />}
         <Undo disabled={kickCount === 0} isTiny={isTiny} />
       </Inline>
       <Outcomes pad={pad} layout={layout} />
@@ -88,7 +89,7 @@ export function Pitch({ focused, onEnd }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  tinyTop: { height: 40, paddingHorizontal: SPACE.m },
+  tinyTop: { height: 38, paddingHorizontal: SPACE.m },
   keeper: { marginTop: SPACE.xs },
   stage: {
     flexGrow: 1,
@@ -109,6 +110,6 @@ const styles = StyleSheet.create({
   },
   goal: { flexGrow: 8, flexBasis: 170, maxHeight: 420 },
   tinyGoal: { flexBasis: 162 },
-  row: { height: TOUCH, paddingHorizontal: SPACE.s },
+  row: { height: TOUCH, marginVertical: 1, paddingHorizontal: SPACE.s },
   status: { flex: 1, paddingLeft: SPACE.s },
 });

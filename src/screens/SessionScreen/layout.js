@@ -1,7 +1,7 @@
 import { useCompact, useUsableHeight } from '../../theme';
 
 const SHORTEST_WITH_STRIP = 620;
-const SHORTEST_WITH_STAGE = 540;
+const SHORTEST_WITH_STAGE = 556;
 
 /**
  * What Session has room for. It follows the window and the kind of session, never the shots, so no
@@ -11,7 +11,7 @@ export function useSessionLayout({ pressure }, drill) {
   const height = useUsableHeight();
   const isRoomy = !useCompact();
   const isTiny = height < SHORTEST_WITH_STAGE;
-  const stageHeight = pressure && drill ? (isRoomy ? 146 : 132) : isRoomy ? 116 : 96;
+  const stageHeight = pressure && drill ? (isRoomy ? 150 : 140) : isRoomy ? 116 : 96;
   return {
     isRoomy,
     isTiny,

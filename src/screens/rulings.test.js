@@ -1,0 +1,7 @@
+import { HISTORY_CHECKS } from '../../test/historyChecks';
+import { launch } from '../../test/nativePlayer';
+import { PITCH_CHECKS } from '../../test/pitchChecks';
+
+test.each(Object.entries({ ...PITCH_CHECKS, ...HISTORY_CHECKS }))('%s', (_name, check) =>
+  check(launch),
+);
