@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { SPACE, TOUCH, themedStyles } from '../theme';
+import { SPACE, TOUCH } from '../theme';
 import { IconButton } from './Button';
 import { Dialog } from './Dialog';
 import { Inline } from './Stack';
 import { Heading, Text } from './Text';
+import { Tile } from './Tile';
 
 /** A "?" that opens an explanation. */
 export function HelpButton({ title, text, color }) {
@@ -31,28 +32,21 @@ export function HelpButton({ title, text, color }) {
   );
 }
 
-/** A titled part of a sheet, ruled off from the one above. */
+/** A tile with a title, and a "?" if it has `help`. */
 export function Section({ title, help, children }) {
-  const styles = useStyles();
   return (
-    <View style={styles.section}>
+    <Tile style={styles.section}>
       <Inline style={styles.heading}>
         <Heading style={styles.title}>{title}</Heading>
         {help && <HelpButton title={title} text={help} />}
       </Inline>
       {children}
-    </View>
+    </Tile>
   );
 }
 
-const useStyles = themedStyles((roles) => ({
-  section: {
-    borderTopWidth: 1,
-    borderColor: roles.line,
-    paddingHorizontal: SPACE.l,
-    paddingBottom: SPACE.l,
-    gap: SPACE.s,
-  },
-  heading: { minHeight: TOUCH, marginRight: -SPACE.m, marginBottom: -SPACE.s },
+const styles = StyleSheet.create({
+  section: { paddingTop: 0 },
+  heading: { minHeight: TOUCH, marginRight: -SPACE.m, marginBottom: -SPACE.m },
   title: { flex: 1 },
-}));
+});

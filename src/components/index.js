@@ -16,6 +16,7 @@ export { Ring } from './Ring';
 export { Row, SwitchRow } from './Row';
 export { HelpButton, Section } from './Section';
 export { Selector } from './Selector';
+export { Sheet } from './Sheet';
 export { Inline, Stack } from './Stack';
 export { Tappable } from './Tappable';
 export { Heading, Text } from './Text';

@@ -1,68 +1,68 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line } from 'react-native-svg';
+import { View } from 'react-native';
 
-import { useRoles } from '../../theme';
-import { Inline } from '../Stack';
+import { SPACE, themedStyles } from '../../theme';
 import { Text } from '../Text';
 
 const LANES = ['left', 'center', 'right'];
-const LANE_HEIGHT = 22;
-const middleOf = (lane) => (lane + 0.5) * LANE_HEIGHT;
+const LANE_HEIGHT = 20;
+const DOT_SIZE = 8;
 
-/** Shots in order, a lane for each direction. Those that `met` names are solid; null is a gap. */
-export function KeeperStrip({ directions, met, slots }) {
+/** Shots in order, a lane for each direction. Those that went `solidDirection` are solid. */
+export function KeeperStrip({ directions, solidDirection, slots }) {
   const { t } = useTranslation();
-  const roles = useRoles();
-  const order = directions.map((band) => t(band ? `band.${band}` : 'zone.none')).join(', ');
+  const styles = useStyles();
+  const names = LANES.map((band) => t(`band.${band}`));
+  const order = directions.map((band) => names[LANES.indexOf(band)] ?? t('zone.none')).join(', ');
   return (
-    <Inline testID="keeper-strip" accessible role="img" aria-label={t('keeper.order', { order })}>
-      <View>
-        {LANES.map((band) => (
-          <Text
-            key={band}
-            variant="small"
-            color="quiet"
-            allowFontScaling={false}
-            style={styles.lane}
-          >
-            {t(`band.${band}`)}
-          </Text>
-        ))}
-      </View>
+    <View
+      testID="keeper-strip"
+      accessible
+      role="img"
+      aria-label={t('keeper.order', { order })}
+      style={styles.strip}
+    >
+      <Text variant="small" color="quiet" allowFontScaling={false} style={styles.names}>
+        {names.join('\n')}
+      </Text>
       <View style={styles.plot}>
-        <Svg width="100%" height={LANES.length * LANE_HEIGHT}>
-          {LANES.map((band, lane) => (
-            <Line
-              key={band}
-              x1="0"
-              x2="100%"
-              y1={middleOf(lane)}
-              y2={middleOf(lane)}
-              stroke={roles.line}
-            />
-          ))}
-          {directions.map(
-            (band, index) =>
-              band && (
-                <Circle
-                  key={index}
-                  cx={`${2 + (96 * index) / (slots - 1)}%`}
-                  cy={middleOf(LANES.indexOf(band))}
-                  r={3.5}
-                  fill={band === met ? roles.primary : roles.surface}
-                  stroke={roles.primary}
-                  strokeWidth={1.5}
-                />
-              ),
-          )}
-        </Svg>
+        {LANES.map((band) => (
+          <View key={band} style={styles.lane} />
+        ))}
+        {directions.map(
+          (band, index) =>
+            band && (
+              <View
+                key={index}
+                style={[
+                  styles.dot,
+                  styles[band],
+                  band === solidDirection && styles.solid,
+                  { left: `${(100 * (index + 0.5)) / slots}%` },
+                ]}
+              />
+            ),
+        )}
       </View>
-    </Inline>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  lane: { lineHeight: LANE_HEIGHT },
-  plot: { flex: 1 },
-});
+const useStyles = themedStyles((roles) => ({
+  strip: { flexDirection: 'row', gap: SPACE.s },
+  names: { lineHeight: LANE_HEIGHT },
+  plot: { flex: 1, justifyContent: 'space-around' },
+  lane: { height: 1, backgroundColor: roles.line },
+  dot: {
+    position: 'absolute',
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    margin: -DOT_SIZE / 2,
+    borderRadius: DOT_SIZE / 2,
+    borderWidth: 1.5,
+    borderColor: roles.primary,
+    backgroundColor: roles.surface,
+  },
+  solid: { backgroundColor: roles.primary },
+  ...Object.fromEntries(LANES.map((band, lane) => [band, { top: (lane + 0.5) * LANE_HEIGHT }])),
+}));

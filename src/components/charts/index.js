@@ -1,7 +1,6 @@
 export { BarLegend } from './BarLegend';
-export { DirectionBars } from './DirectionBars';
 export { HeatLegend, Heatmap } from './Heatmap';
-export { HeightBars } from './HeightBars';
 export { KeeperStrip } from './KeeperStrip';
+export { SpreadChart } from './SpreadChart';
 export { TrendChart } from './TrendChart';
 export { usePlots } from './usePlots';

@@ -1,63 +1,117 @@
-import { useReducedMotion } from 'react-native-reanimated';
-import { CartesianChart, HorizontalStackedBar, Line, Scatter, StackedBar } from 'victory-native';
+import { Canvas, Path } from '@shopify/react-native-skia';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  CartesianChart,
+  Line,
+  Scatter,
+  StackedBar,
+  useHorizontalStackedBarPaths,
+} from 'victory-native';
 
 // The only file that touches victory-native, and so Skia. It draws marks and nothing else: labels
 // are real text laid around the canvas, where a screen reader can reach them.
 
 const NO_AXES = { xAxis: { lineWidth: 0, tickCount: 0 }, yAxis: [{ lineWidth: 0, tickCount: 0 }] };
-const PARTS = ['goal', 'saved', 'miss'];
-const PLACES = [-0.5, 2.5];
-const LENGTHS = [0, 100];
-const ANIMATION = { type: 'timing', duration: 250 };
+const PERCENTS = [0, 100];
+const SCALES_ONLY = {
+  data: [{ x: 0, y: 0 }],
+  xKey: 'x',
+  yKeys: ['y'],
+  domain: { x: PERCENTS, y: PERCENTS },
+};
+const CORNER = 4;
 
-/** Three bars, each { goal, saved, miss } as percents of the plot's length. */
-export function StackedBars({ lengths, colors, thickness, level, height }) {
-  const animate = useReducedMotion() ? undefined : ANIMATION;
-  const Bars = level ? HorizontalStackedBar : StackedBar;
-  const data = lengths.map((parts, place) => ({ place, ...parts }));
-  // A level chart ignores a domain for its categories. This padding gives each a third.
-  const domainPadding = { top: height / 4, bottom: height / 4 };
-  const layout = level
-    ? { orientation: 'horizontal', domain: { x: LENGTHS }, domainPadding }
-    : { domain: { x: PLACES, y: LENGTHS } };
+const nothing = () => null;
+const roundTop = ({ isEnd }) =>
+  isEnd ? { roundedCorners: { topLeft: CORNER, topRight: CORNER } } : {};
+const roundRight = ({ isEnd }) =>
+  isEnd ? { roundedCorners: { topRight: CORNER, bottomRight: CORNER } } : {};
+
+/**
+ * Victory's chart on a canvas of our own. Left to make its own, it also sets up gestures and copies
+ * every React context into the canvas on each render, and these marks need neither.
+ */
+function Chart(props) {
+  const [size, setSize] = useState(null);
+  const measure = ({ nativeEvent: { layout } }) =>
+    setSize({ width: layout.width, height: layout.height });
   return (
-    <CartesianChart data={data} xKey="place" yKeys={PARTS} {...layout} {...NO_AXES}>
-      {({ points, chartBounds }) => (
-        <Bars
-          points={PARTS.map((part) => points[part])}
-          chartBounds={chartBounds}
-          colors={colors}
-          barWidth={thickness}
-          animate={animate}
-        />
-      )}
-    </CartesianChart>
+    <View style={StyleSheet.absoluteFill} onLayout={measure}>
+      <Canvas style={StyleSheet.absoluteFill}>
+        {size?.width > 0 && (
+          <CartesianChart headless explicitSize={size} {...NO_AXES} {...props}>
+            {nothing}
+          </CartesianChart>
+        )}
+      </Canvas>
+    </View>
   );
 }
 
-/** Points { day, accuracy } over the `days` [first, last], kept `inset` from each edge. */
-export function TrendLine({ points: data, days, color, dotColor, inset }) {
+/** Victory's points for stacked bars: a list for each part, with every bar at `placeOf(index)`. */
+const stackOf = (bars, placeOf) =>
+  bars[0].parts.map((_, part) =>
+    bars.map(({ parts }, index) => ({ ...placeOf(index), xValue: index, yValue: parts[part] })),
+  );
+
+// Victory's own component refuses to share a chart with upright bars. Its hook does not.
+function RowBars(props) {
+  const paths = useHorizontalStackedBarPaths(props);
+  return paths.map(({ key, path, color }) => <Path key={key} path={path} color={color} />);
+}
+
+/**
+ * Upright `columns` above horizontal `rows`, each { parts } in percents of the full length. They
+ * share one chart, because a canvas costs far more to open than anything drawn on it: the columns
+ * use its y scale, and the rows its x scale.
+ */
+export function StackedBars({ columns, rows, colors, layout }) {
+  const { padding, columnThickness, rowThickness, rowMiddles } = layout;
   return (
-    <CartesianChart
-      data={data}
-      xKey="day"
-      yKeys={['accuracy']}
-      domain={{ x: days, y: LENGTHS }}
+    <Chart
+      {...SCALES_ONLY}
+      padding={padding}
+      renderOutside={({ chartBounds, canvasSize: { width } }) => (
+        <>
+          <StackedBar
+            points={stackOf(columns, (index) => ({ x: (width * (index + 0.5)) / 3, y: 0 }))}
+            barWidth={columnThickness}
+            barOptions={roundTop}
+            {...{ chartBounds, colors }}
+          />
+          <RowBars
+            points={stackOf(rows, (index) => ({ x: 0, y: rowMiddles[index] }))}
+            barWidth={rowThickness}
+            barOptions={roundRight}
+            {...{ chartBounds, colors }}
+          />
+        </>
+      )}
+    />
+  );
+}
+
+const TREND_KEYS = ['accuracy', 'average'];
+
+/** `dots` are { place, accuracy, average, radius }, all but the radius in percents of the plot. */
+export function TrendLines({ dots, color, averageColor, inset }) {
+  const radiusOf = ({ xValue }) => dots.find(({ place }) => place === xValue).radius;
+  return (
+    <Chart
+      data={dots}
+      xKey="place"
+      yKeys={TREND_KEYS}
+      domain={SCALES_ONLY.domain}
       padding={inset}
       // Drawn outside the plot's clip, so that a dot at 0% or 100% is whole.
       renderOutside={({ points }) => (
         <>
-          <Line points={points.accuracy} color={color} strokeWidth={3} strokeJoin="round" />
-          <Scatter
-            points={points.accuracy}
-            color={dotColor}
-            radius={data.length > 30 ? 2.5 : 4.5}
-          />
+          <Line points={points.accuracy} color={color} strokeWidth={1.5} strokeJoin="round" />
+          <Line points={points.average} color={averageColor} strokeWidth={3} strokeJoin="round" />
+          <Scatter points={points.accuracy} color={color} radius={radiusOf} />
         </>
       )}
-      {...NO_AXES}
-    >
-      {() => null}
-    </CartesianChart>
+    />
   );
 }

@@ -1,27 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { KEEPER_LIMIT, KEEPER_MEMORY, keeperView } from '../../coach';
-import { KeeperStrip, Section, Text } from '../../components';
+import { KEEPER_MEMORY, keeperVerdictOf } from '../../coach';
+import { Button, KeeperStrip, Section } from '../../components';
+import { findDrill } from '../../content';
+import { SPACE } from '../../theme';
+import { Sentences } from './Sentences';
 
-export function KeeperSection({ history }) {
+/** The last shots, whatever the filters. Only a player who has faced a keeper is told about one. */
+export function KeeperSection({ view, against, insights }) {
   const { t } = useTranslation();
-  const { directions, direction, met, shots, share, shotsNeeded, readable } = keeperView(history);
-  const limit = readable ? 'keeper.over' : 'keeper.within';
-  const verdict = t(shotsNeeded > 0 ? 'keeper.needs' : limit, {
+  const navigation = useNavigation();
+  const { directions, direction, hits, shots, shotsNeeded } = view;
+  const verdict = t(`keeper.${keeperVerdictOf(view)}`, {
+    hits,
+    shots,
     count: shotsNeeded,
-    limit: KEEPER_LIMIT,
+    unzoned: directions.filter((band) => !band).length,
+    way: direction && t(`stats.way.${direction}`),
   });
+  const insight = insights.find(({ type }) => type === 'predictable');
   return (
-    <Section title={t('keeper.title')} help={t('keeper.help')}>
-      <KeeperStrip directions={directions} met={direction} slots={KEEPER_MEMORY} />
-      <Text testID="keeper-verdict">
-        {direction
-          ? `${t('keeper.meets', { move: t(`keeper.move.${direction}`), met, shots, share })} ${verdict}`
-          : t('keeper.noZones')}
-      </Text>
-      <Text variant="small" color="quiet">
-        {t('keeper.unfiltered')}
-      </Text>
+    <Section
+      title={t('keeper.title', { context: against })}
+      help={t('keeper.help', { context: against, memory: KEEPER_MEMORY })}
+    >
+      <Sentences testID="keeper-verdict" sentences={[verdict]} />
+      {direction && (
+        <KeeperStrip directions={directions} solidDirection={direction} slots={KEEPER_MEMORY} />
+      )}
+      {insight && (
+        <Button
+          kind="plain"
+          testID="keeper-drill"
+          icon="play"
+          label={t('stats.drill', { title: findDrill(insight.drillId).title })}
+          style={{ alignSelf: 'flex-end', margin: -SPACE.s }}
+          onPress={() =>
+            navigation.navigate('Drill', { drillId: insight.drillId, subjectId: insight.id })
+          }
+        />
+      )}
     </Section>
   );
 }

@@ -1,27 +1,20 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { MODES, PERIODS, scoreOf, summarise, tallyOfPeriod } from '../../coach';
-import { HeatLegend, Heatmap, Note, Section, Selector } from '../../components';
+import { FILTERS, UNFILTERED, againstOf, countFiltered, keeperView } from '../../coach';
+import { Note, Tile, Totals } from '../../components';
 import { selectHistory, selectToday } from '../../redux';
-import { useCompact } from '../../theme';
-import { AllInsightsRow, Screen, TotalsTile, useFreshInsights } from '../parts';
+import { SPACE, useCompact } from '../../theme';
+import { AllInsightsRow, Screen, useFreshInsights } from '../parts';
+import { FilterChips, FilterSelector } from './Filters';
 import { KeeperSection } from './KeeperSection';
 import { SpreadSection } from './SpreadSection';
 import { TrendSection } from './TrendSection';
+import { ZonesSection } from './ZonesSection';
 
-const FILTERS = { period: PERIODS, mode: MODES };
-
-function Charts({ history, today, filter }) {
-  if (scoreOf(tallyOfPeriod(history, today, filter.period), filter.mode).shots === 0) return null;
-  return (
-    <>
-      <TrendSection {...{ history, today, filter }} />
-      <SpreadSection {...{ history, today, filter }} />
-    </>
-  );
-}
+const SELECTOR_FILTERS = Object.keys(FILTERS).filter((name) => name !== 'against');
+const TOTALS_IDS = { shots: 'stats-count', goals: 'stats-goals', accuracy: 'stats-accuracy' };
 
 export function StatsScreen() {
   const { t } = useTranslation();
@@ -29,44 +22,47 @@ export function StatsScreen() {
   const history = useSelector(selectHistory);
   const today = useSelector(selectToday);
   const insights = useFreshInsights();
-  const [filter, setFilter] = useState({ period: 'all', mode: 'all' });
-  // The totals and the heatmap are painted first, and the charts follow.
-  const chartFilter = useDeferredValue(filter);
-  const summary = summarise(tallyOfPeriod(history, today, filter.period), filter.mode);
-  const empty = history.count === 0 ? 'stats.noShots' : 'stats.noMatch';
+  const [chosen, setChosen] = useState(UNFILTERED);
+  const choose = (name, option) => setChosen((current) => ({ ...current, [name]: option }));
 
-  const filters = Object.entries(FILTERS).map(([name, values]) => (
-    <Selector
-      key={name}
-      name={name}
-      title={t(`stats.${name}.title`)}
-      options={values.map((value) => ({ value, label: t(`stats.${name}.${value}`) }))}
-      chosen={filter[name]}
-      onChoose={(value) => setFilter((current) => ({ ...current, [name]: value }))}
-    />
+  const against = againstOf(history);
+  // The chips go when the last session of one kind does, and their choice must go with them.
+  const filters = against === 'both' ? chosen : { ...chosen, against: 'all' };
+  const filtered = countFiltered(history, filters, today);
+  const view = keeperView(history, today);
+  const { shots, goals, accuracy } = filtered;
+  const empty = history.length === 0 ? 'stats.noShots' : 'stats.noMatch';
+
+  const selectors = SELECTOR_FILTERS.map((name) => (
+    <FilterSelector key={name} name={name} chosen={filters[name]} onChoose={choose} />
   ));
 
   return (
     // Where there is room the filters stay in view, so a chart can be watched as it changes.
-    <Screen sheet title={t('stats.title')} top={!compact && filters}>
-      {compact && filters}
-      {summary.shots === 0 ? (
-        <Note inset testID="stats-empty" title={t(`${empty}.title`)} text={t(`${empty}.text`)} />
-      ) : (
-        <>
-          <TotalsTile name="stats" summary={summary} />
-          <Section title={t('heatmap.title')} help={t('heatmap.help')}>
-            <Heatmap name="heat" zones={summary.zones} />
-            <HeatLegend />
-          </Section>
-          <Charts {...{ history, today }} filter={chartFilter} />
-        </>
+    <Screen title={t('stats.title')} top={!compact && selectors}>
+      {compact && selectors}
+      {(shots > 0 || against === 'both') && (
+        <Tile
+          flush
+          style={{ paddingTop: SPACE.m, paddingBottom: against === 'both' ? SPACE.xs : SPACE.m }}
+        >
+          <Totals {...{ shots, goals, accuracy }} testIDs={TOTALS_IDS} />
+          {against === 'both' && (
+            <FilterChips name="against" chosen={filters.against} onChoose={choose} />
+          )}
+        </Tile>
       )}
-      {history.count > 0 && (
-        <>
-          <KeeperSection history={history} />
+      {shots === 0 && (
+        <Note testID="stats-empty" title={t(`${empty}.title`)} text={t(`${empty}.text`)} />
+      )}
+      {shots > 0 && <ZonesSection zones={filtered.zones} />}
+      {shots > 0 && <SpreadSection {...{ history, today, filtered, view, insights }} />}
+      {history.length > 0 && <KeeperSection {...{ view, against, insights }} />}
+      {shots > 0 && <TrendSection {...{ filtered, today }} />}
+      {history.length > 0 && (
+        <Tile flush>
           <AllInsightsRow testID="stats-insights" icon="lightbulb-on-outline" insights={insights} />
-        </>
+        </Tile>
       )}
     </Screen>
   );

@@ -1,0 +1,215 @@
+import { useTranslation } from 'react-i18next';
+import { View, useWindowDimensions } from 'react-native';
+
+import { FONTS, RADIUS, SPACE, TYPE, themedStyles, useRoles } from '../../theme';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { Canvas } from './Canvas';
+import { BAR_PARTS, layOutBars, measureBars } from './barLayout';
+import { usePlots } from './usePlots';
+
+// A comparison puts a second line over each column, which the columns make room for.
+const COMPARED_COLUMN_PERCENT = 88;
+
+function wordsOf(t, bar, against) {
+  const { shots, goals, saved, missed, share, accuracy, side, other } = bar;
+  const band = t(`band.${bar.band}`);
+  const attempts = t('common.shots', { count: shots });
+  const goalsText = t('common.goals', { count: goals });
+  return {
+    band,
+    attempts,
+    share: t('common.percent', { value: share }),
+    ofShots: t('spread.ofShots'),
+    scored: shots > 0 ? t('spread.scored', { accuracy }) : t('common.none'),
+    side: side && t(`spread.side.${side}`),
+    otherShare: other && t('spread.otherShare', { share: other.share }),
+    label: t(`spread.barLabel.${against}`, {
+      band,
+      attempts,
+      share,
+      goals: goalsText,
+      saved,
+      missed,
+    }),
+  };
+}
+
+/** What the canvas would draw, where there is none. */
+function PlainBar({ size, colors, style }) {
+  return (
+    <View style={style}>
+      {size.parts.map((flex, part) => (
+        <View key={part} style={{ flex, backgroundColor: colors[part] }} />
+      ))}
+    </View>
+  );
+}
+
+function Column({ words, size, layout, plainColors, styles }) {
+  const { mostGrowth, baseline, columnLength, columnThickness: width } = layout;
+  const fit = { maxFontSizeMultiplier: mostGrowth };
+  const heightOf = (percent) => (percent * columnLength) / 100;
+  return (
+    <>
+      <View style={[styles.columnPlot, { height: baseline + 1 }]}>
+        <Text variant="small" color="quiet" style={styles.columnLabel} {...fit}>
+          <Text style={styles.share}>{words.share}</Text> {words.ofShots}
+        </Text>
+        {words.otherShare && (
+          <Text color="quiet" allowFontScaling={false} style={[styles.other, styles.columnLabel]}>
+            {words.otherShare}
+          </Text>
+        )}
+        <View
+          style={[styles.column, { width, height: heightOf(Math.max(size.whole, size.outline)) }]}
+        >
+          {plainColors && (
+            <PlainBar
+              size={size}
+              colors={plainColors}
+              style={{ height: heightOf(size.whole), flexDirection: 'column-reverse' }}
+            />
+          )}
+          {size.outline > 0 && (
+            <View style={[styles.outline, styles.beside, { height: heightOf(size.outline) }]} />
+          )}
+        </View>
+      </View>
+      <Text variant="heading" center {...fit}>
+        {words.band}
+      </Text>
+      <Text color="good" center style={styles.scored} {...fit}>
+        {words.scored}
+      </Text>
+      <Text variant="small" color="quiet" center {...fit}>
+        {words.side ? `${words.attempts}\n${words.side}` : words.attempts}
+      </Text>
+    </>
+  );
+}
+
+function Row({ words, size, layout, plainColors, styles }) {
+  const { mostGrowth, rowWordsHeight, rowThickness: height, rowLabelWidth } = layout;
+  const fit = { maxFontSizeMultiplier: mostGrowth };
+  const end = { left: `${Math.max(size.whole, size.outline)}%`, width: rowLabelWidth };
+  return (
+    <>
+      <View style={[styles.rowWords, { height: rowWordsHeight }]}>
+        <Text variant="heading" style={styles.rowName} {...fit}>
+          {words.band}
+        </Text>
+        <Text color="good" style={styles.scored} {...fit}>
+          {words.scored}
+        </Text>
+        <Text variant="small" color="quiet" {...fit}>
+          {words.attempts}
+        </Text>
+      </View>
+      <View style={[styles.rowPlot, { height, marginRight: rowLabelWidth }]}>
+        {plainColors && (
+          <PlainBar
+            size={size}
+            colors={plainColors}
+            style={{ height, width: `${size.whole}%`, flexDirection: 'row' }}
+          />
+        )}
+        {size.outline > 0 && (
+          <View style={[styles.outline, styles.beneath, { width: `${size.outline}%` }]} />
+        )}
+        <Text variant="small" color="quiet" style={[styles.rowLabel, end]} {...fit}>
+          <Text style={styles.share}>{words.share}</Text> {words.ofShots}
+        </Text>
+        {words.otherShare && (
+          <Text
+            color="quiet"
+            allowFontScaling={false}
+            style={[styles.other, styles.rowLabel, end, { top: height - 1 }]}
+          >
+            {words.otherShare}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+}
+
+/**
+ * A column for each direction above a row for each height, from the coach's spreadOf(). A bar's
+ * whole column or row is its button, so that even an empty bar is a large target.
+ */
+export function SpreadChart({ directions, heights, against, chosenBand, onChoose }) {
+  const { t } = useTranslation();
+  const roles = useRoles();
+  const styles = useStyles();
+  const { plots } = usePlots();
+  const layout = layOutBars(useWindowDimensions(), directions[0].side !== null);
+  const colors = Object.values(BAR_PARTS).map((role) => roles[role]);
+  const columns = measureBars(directions, directions[0].other ? COMPARED_COLUMN_PERCENT : 100);
+  const rows = measureBars(heights, 100);
+
+  const buttonsOf = (Shape, bars, sizes, style) =>
+    bars.map((bar, index) => {
+      const words = wordsOf(t, bar, against);
+      const chosen = bar.band === chosenBand;
+      return (
+        <Tappable
+          key={bar.band}
+          testID={`bar-${bar.band}`}
+          aria-label={words.label}
+          aria-expanded={chosen}
+          style={[style, chosen && styles.chosen]}
+          onPress={() => onChoose(bar.band)}
+        >
+          <Shape
+            size={sizes[index]}
+            plainColors={!plots && colors}
+            {...{ words, layout, styles }}
+          />
+        </Tappable>
+      );
+    });
+
+  return (
+    <View style={styles.chart}>
+      <View style={[styles.columns, { height: layout.columnHeight }]}>
+        {buttonsOf(Column, directions, columns, styles.columnButton)}
+      </View>
+      {buttonsOf(Row, heights, rows, [styles.rowButton, { height: layout.rowHeight }])}
+      {plots && (
+        <Canvas testID="spread-plot">
+          <plots.StackedBars {...{ columns, rows, colors, layout }} />
+        </Canvas>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((roles) => ({
+  chart: { marginHorizontal: -SPACE.s },
+  chosen: { backgroundColor: roles.chosenBar, borderRadius: RADIUS.control },
+  share: { ...TYPE.value, fontSize: 18 },
+  scored: { ...TYPE.detail, fontFamily: FONTS.bold },
+  other: { fontSize: 12, lineHeight: 15 },
+  outline: { position: 'absolute', borderWidth: 1.5, borderColor: roles.quiet },
+
+  columns: { flexDirection: 'row' },
+  columnButton: { flex: 1 },
+  columnPlot: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    marginBottom: 2,
+    borderBottomWidth: 1,
+    borderColor: roles.quiet,
+  },
+  columnLabel: { alignSelf: 'stretch', textAlign: 'center', marginHorizontal: -SPACE.s },
+  column: { justifyContent: 'flex-end', marginTop: 2 },
+  beside: { bottom: 0, right: -13, width: 10, borderBottomWidth: 0 },
+
+  rowButton: { paddingHorizontal: SPACE.s },
+  rowWords: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  rowName: { minWidth: 40 },
+  rowPlot: { justifyContent: 'center' },
+  rowLabel: { position: 'absolute', marginLeft: 6 },
+  beneath: { bottom: -10, height: 8 },
+}));
