@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SPACE, themedStyles } from '../../theme';
+import { LEFT_TO_RIGHT, SPACE, themedStyles } from '../../theme';
 import { Text } from '../Text';
 
 const LANES = ['left', 'center', 'right'];
@@ -49,7 +49,7 @@ export function KeeperStrip({ directions, solidDirection, slots }) {
 }
 
 const useStyles = themedStyles((roles) => ({
-  strip: { flexDirection: 'row', gap: SPACE.s },
+  strip: { ...LEFT_TO_RIGHT, flexDirection: 'row', gap: SPACE.s },
   names: { lineHeight: LANE_HEIGHT },
   plot: { flex: 1, justifyContent: 'space-around' },
   lane: { height: 1, backgroundColor: roles.line },

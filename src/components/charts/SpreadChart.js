@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
 
-import { FONTS, RADIUS, SPACE, TYPE, themedStyles, useRoles } from '../../theme';
+import { LEFT_TO_RIGHT, RADIUS, SPACE, TYPE, themedStyles, useRoles } from '../../theme';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { Canvas } from './Canvas';
@@ -186,10 +186,10 @@ export function SpreadChart({ directions, heights, against, chosenBand, onChoose
 }
 
 const useStyles = themedStyles((roles) => ({
-  chart: { marginHorizontal: -SPACE.s },
+  chart: { ...LEFT_TO_RIGHT, marginHorizontal: -SPACE.s },
   chosen: { backgroundColor: roles.chosenBar, borderRadius: RADIUS.control },
   share: { ...TYPE.value, fontSize: 18 },
-  scored: { ...TYPE.detail, fontFamily: FONTS.bold },
+  scored: { ...TYPE.strong, fontSize: 14, lineHeight: 19 },
   other: { fontSize: 12, lineHeight: 15 },
   outline: { position: 'absolute', borderWidth: 1.5, borderColor: roles.quiet },
 

@@ -1,6 +1,6 @@
-export { BarLegend } from './BarLegend';
 export { HeatLegend, Heatmap } from './Heatmap';
 export { KeeperStrip } from './KeeperStrip';
+export { BarLegend, TrendLegend } from './legends';
 export { SpreadChart } from './SpreadChart';
 export { TrendChart } from './TrendChart';
 export { usePlots } from './usePlots';

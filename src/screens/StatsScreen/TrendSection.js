@@ -1,20 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
 import { greatest, least } from 'd3-array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { formatDay } from '../../clock';
 import { trendOf } from '../../coach';
-import { IconButton, Section, Tappable, Text, TrendChart } from '../../components';
-import { RADIUS, themedStyles } from '../../theme';
+import { Section, TrendChart, TrendLegend } from '../../components';
 import { Footnote } from './Sentences';
+import { DAYS_WITHOUT_YEAR, TrendStepper } from './TrendStepper';
 
 // Up to a week is read out day by day. More than that is outlined.
 const SPOKEN_IN_FULL = 7;
 
-function describeTrend(t, points, dateOf) {
-  const say = ({ day, accuracy }) => t('trend.point', { date: dateOf(day), accuracy });
+function describeTrend(t, points, dateStyle) {
+  const say = ({ day, accuracy }) =>
+    t('trend.point', { date: formatDay(day, dateStyle), accuracy });
   if (points.length <= SPOKEN_IN_FULL) return points.map(say).join(t('common.dot'));
   return t('trend.outline', {
     first: say(points[0]),
@@ -24,87 +23,60 @@ function describeTrend(t, points, dateOf) {
   });
 }
 
-function ChosenPoint({ point, earlier, later, onChoose }) {
+function notesOf(t, { points, before, after, weeksPerPoint }) {
+  const strayDays = before.length + after.length;
+  return [
+    weeksPerPoint && t('trend.grouped', { count: weeksPerPoint }),
+    strayDays > 0 && t('trend.strays', { count: strayDays }),
+    strayDays === 0 && points.length === 1 && t('trend.oneDay'),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** The chart and its stepper. It opens on the latest point, and returns there with a new `trend`. */
+function ChoosableTrend({ trend, today }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const styles = useStyles();
-  const { firstDay, day, accuracy, goals, shots } = point;
-  const date = formatDay(day, 'ccc d LLL');
-  const arrow = (name, icon, target) => (
-    <IconButton
-      rapid
-      testID={`trend-${name}`}
-      icon={icon}
-      label={t(`trend.${name}`)}
-      disabled={!target}
-      onPress={() => onChoose(target.day)}
-    />
-  );
+  const [choice, setChoice] = useState(null);
+  const { points, before, after, ticks } = trend;
+  const steps = [...before, ...points, ...after];
+  const hasChosen = choice?.trend === trend;
+  const chosenDay = hasChosen ? choice.day : points[points.length - 1].day;
+  const index = steps.findIndex(({ day }) => day === chosenDay);
+  const choose = (day) => setChoice({ trend, day });
+  const isLong = ticks[ticks.length - 1] - ticks[0] > DAYS_WITHOUT_YEAR;
   return (
-    <View style={styles.stepper}>
-      {arrow('previous', 'chevron-left', earlier)}
-      <Tappable
-        testID="trend-day"
-        style={styles.point}
-        onPress={() => navigation.navigate('History', { day })}
-      >
-        <Text variant="strong" center>
-          {t('trend.point', { date, accuracy })}
-        </Text>
-        <Footnote center>
-          {t('trend.score', { goals, shots })}
-          {t('common.dot')}
-          {t('trend.open')}
-        </Footnote>
-      </Tappable>
-      {arrow('next', 'chevron-right', later)}
-    </View>
+    <>
+      <TrendStepper
+        point={steps[index]}
+        previousDay={steps[index - 1]?.day}
+        nextDay={steps[index + 1]?.day}
+        today={today}
+        announces={hasChosen}
+        onChoose={choose}
+      />
+      <TrendChart
+        {...{ points, ticks, chosenDay }}
+        dates={ticks.map((day) => formatDay(day, isLong ? 'monthShort' : 'short'))}
+        label={describeTrend(t, points, isLong ? 'full' : 'short')}
+        onChoose={choose}
+      />
+    </>
   );
 }
 
 export function TrendSection({ filtered, today }) {
   const { t } = useTranslation();
-  const [choice, setChoice] = useState(null);
-  const { points, before, after, ticks, weeksPerPoint } = trendOf(filtered, today);
-  const steps = [...before, ...points, ...after];
-  const chosenIndex =
-    choice?.filtered === filtered ? steps.findIndex(({ day }) => day === choice.day) : -1;
-  const index = chosenIndex >= 0 ? chosenIndex : before.length + points.length - 1;
-  const choose = (day) => setChoice({ filtered, day });
-  const context = weeksPerPoint ? 'grouped' : undefined;
-  const dateOf = (day) => formatDay(day, 'd LLL');
-  const strays = before.length + after.length;
-  const notes = [
-    weeksPerPoint && t('trend.grouped', { count: weeksPerPoint }),
-    steps.length === 1 && t('trend.oneDay'),
-    strays > 0 && t('trend.strays', { count: strays }),
-  ].filter(Boolean);
-
+  const trend = trendOf(filtered, today);
+  const notes = notesOf(t, trend);
   return (
-    <Section title={t('trend.title', { context })} help={t('trend.help')}>
-      <ChosenPoint
-        point={steps[index]}
-        earlier={steps[index - 1]}
-        later={steps[index + 1]}
-        onChoose={choose}
-      />
-      <TrendChart
-        {...{ points, ticks }}
-        dates={ticks.map(dateOf)}
-        label={describeTrend(t, points, dateOf)}
-        legend={{
-          dot: weeksPerPoint ? t('trend.dotOfWeeks', { count: weeksPerPoint }) : t('trend.dot'),
-          average: t('trend.average', { context }),
-        }}
-        chosenDay={steps[index].day}
-        onChoose={choose}
-      />
-      {notes.length > 0 && <Footnote testID="trend-note">{notes.join(' ')}</Footnote>}
+    <Section
+      title={t(trend.weeksPerPoint ? 'trend.groupedTitle' : 'trend.title')}
+      help={t('trend.help')}
+    >
+      <ChoosableTrend trend={trend} today={today} />
+      <TrendLegend weeksPerPoint={trend.weeksPerPoint} />
+      {notes !== '' && <Footnote testID="trend-note">{notes}</Footnote>}
     </Section>
   );
 }
-
-const useStyles = themedStyles((roles) => ({
-  stepper: { flexDirection: 'row', borderRadius: RADIUS.control, backgroundColor: roles.tint },
-  point: { flex: 1, justifyContent: 'center' },
-}));

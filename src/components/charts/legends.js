@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SPACE, themedStyles } from '../../theme';
+import { Text } from '../Text';
+import { BAR_PARTS } from './barLayout';
+
+/** What a chart's marks mean. `names` has the words for each mark, by the name of its style. */
+function Legend({ names }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.legend}>
+      {Object.entries(names).map(([mark, name]) => (
+        <View key={mark} style={styles.entry}>
+          <View style={[styles.mark, styles[mark]]} />
+          <Text variant="small" color="quiet" style={styles.name}>
+            {name}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** A bar's parts, for shots `against` a keeper or an empty goal, and its outline if it has one. */
+export function BarLegend({ against, outlineName }) {
+  const { t } = useTranslation();
+  const parts = {
+    goals: t('spread.part.goals'),
+    saved: t(`spread.part.saved.${against}`),
+    missed: t('spread.part.missed'),
+  };
+  return <Legend names={outlineName ? { ...parts, outline: outlineName } : parts} />;
+}
+
+export function TrendLegend({ weeksPerPoint }) {
+  const { t } = useTranslation();
+  const names = weeksPerPoint
+    ? { dot: t('trend.groupedDot', { count: weeksPerPoint }), average: t('trend.groupedAverage') }
+    : { dot: t('trend.dot'), average: t('trend.average') };
+  return <Legend names={names} />;
+}
+
+const useStyles = themedStyles((roles) => ({
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.m, rowGap: SPACE.xs },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, maxWidth: '100%' },
+  name: { flexShrink: 1 },
+  mark: { width: SPACE.m, height: SPACE.m, borderRadius: 2 },
+  ...Object.fromEntries(
+    Object.entries(BAR_PARTS).map(([part, role]) => [part, { backgroundColor: roles[role] }]),
+  ),
+  outline: { borderWidth: 1.5, borderColor: roles.quiet },
+  dot: { width: SPACE.s, height: SPACE.s, borderRadius: SPACE.xs, backgroundColor: roles.trend },
+  average: { height: 3, backgroundColor: roles.primary },
+}));
