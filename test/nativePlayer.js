@@ -5,23 +5,27 @@ import App from '../App';
 import { seed } from '../scripts/replay';
 import { failingStorage } from './adapters';
 import { NOW } from './histories';
+import { layOutNewViews } from './layout';
 
 // Drives the native components under fake timers. e2e/player.js does the same in Chromium.
 
 // Long enough for the double-tap guard, and for a screen to slide in.
 const BETWEEN_TAPS_MS = 700;
 
-const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
-
-/** `path` is a test id, or several from the outside in. */
-function findAll(path) {
-  const ids = [path].flat();
-  const scope = ids.slice(0, -1).reduce((outer, id) => within(outer.getByTestId(id)), screen);
-  return scope.queryAllByTestId(ids.at(-1));
+async function wait(ms) {
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+  await layOutNewViews();
 }
 
-function find(path, index = 0) {
-  const element = findAll(path)[index];
+/** `path` is a test id, or several from the outside in. */
+function findAll(path, options) {
+  const ids = [path].flat();
+  const scope = ids.slice(0, -1).reduce((outer, id) => within(outer.getByTestId(id)), screen);
+  return scope.queryAllByTestId(ids.at(-1), options);
+}
+
+function find(path, index = 0, options) {
+  const element = findAll(path, options)[index];
   if (!element) throw new Error(`Nothing on screen has the test id ${path}`);
   return element;
 }
@@ -32,11 +36,13 @@ const textOf = (node) => (typeof node === 'string' ? node : node.children.map(te
 export async function launch(history, { storage, window = { width: 390, height: 844 } } = {}) {
   jest.useFakeTimers({ now: Date.parse(NOW) });
   Dimensions.set({ window: { ...window, scale: 3, fontScale: 1 } });
-  const appStateListeners = new Set();
-  AppState.addEventListener.mockImplementation((_event, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
+  const appStateListeners = { change: new Set(), blur: new Set() };
+  AppState.addEventListener.mockImplementation((event, listener) => {
+    appStateListeners[event].add(listener);
+    return { remove: () => appStateListeners[event].delete(listener) };
   });
+  const emitAppState = (event, state) =>
+    act(async () => [...appStateListeners[event]].forEach((listener) => listener(state)));
   const device = storage ?? failingStorage(history && (await seed(history)));
   const events = [];
   async function open() {
@@ -73,8 +79,8 @@ export async function launch(history, { storage, window = { width: 390, height: 
       screen.unmount();
       await open();
     },
-    setAppState: (state) =>
-      act(async () => [...appStateListeners].forEach((listener) => listener(state))),
+    setAppState: (state) => emitAppState('change', state),
+    pullDownShade: () => emitAppState('blur'),
     /** Cuts the network. The function that it returns checks that nothing tried to use it. */
     async goOffline() {
       const request = jest.fn(() => Promise.reject(new TypeError('Network request failed')));
