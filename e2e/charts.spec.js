@@ -8,103 +8,174 @@ const HISTORY = historyWith([
 ]);
 const PARTS = [light.goalBar, light.savedBar, light.missBar];
 
-/** For each third of an element, across or down, how many pixels it has of each colour. */
-async function pixelsIn(player, id, colors, axis) {
-  const picture = (await player.find(id).screenshot()).toString('base64');
-  return player.page.evaluate(
-    async ([base64, hexes, across]) => {
+/** How many pixels of each colour are in a box of the page. */
+async function countPixels({ page }, clip, colors) {
+  const picture = (await page.screenshot({ clip })).toString('base64');
+  return page.evaluate(
+    async ([base64, hexes]) => {
       const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
       const image = await createImageBitmap(new Blob([bytes]));
       const context = new OffscreenCanvas(image.width, image.height).getContext('2d');
       context.drawImage(image, 0, 0);
       const { data } = context.getImageData(0, 0, image.width, image.height);
       const wanted = hexes.map((hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16)));
-      const counts = [0, 1, 2].map(() => hexes.map(() => 0));
-      for (let pixel = 0; pixel < data.length / 4; pixel += 1) {
-        const along = across
-          ? (pixel % image.width) / image.width
-          : pixel / image.width / image.height;
-        // Skia's canvas is in the P3 colour space, which shifts each channel a little.
+      const counts = hexes.map(() => 0);
+      for (let at = 0; at < data.length; at += 4) {
         const color = wanted.findIndex((rgb) =>
-          rgb.every((value, i) => Math.abs(value - data[pixel * 4 + i]) < 34),
+          rgb.every((value, channel) => Math.abs(value - data[at + channel]) < 12),
         );
-        if (color >= 0) counts[Math.floor(along * 3)][color] += 1;
+        if (color >= 0) counts[color] += 1;
       }
       return counts;
     },
-    [picture, colors, axis === 'across'],
+    [picture, colors],
   );
 }
 
-/** Checks that the drawn areas are in the proportions of `shots`: goal, saved, miss for each bar. */
-async function expectBars(player, id, axis, shots) {
-  const total = (rows) => rows.flat().reduce((sum, value) => sum + value);
+async function boxOf(player, id) {
+  await player.find(id).scrollIntoViewIfNeeded();
+  return player.find(id).boundingBox();
+}
+
+/** Checks that the areas drawn in each bar's button follow its shots: goals, saves and misses. */
+async function expectBars(player, shotsByBand) {
+  // Some words are in the colour of goals.
+  await player.page.addStyleTag({
+    content: '[data-testid^="bar-"] * { color: transparent !important }',
+  });
+  const total = (values) => values.reduce((sum, value) => sum + value);
+  const shots = Object.values(shotsByBand).flat();
   await expect(async () => {
-    const pixels = await pixelsIn(player, id, PARTS, axis);
+    const pixels = [];
+    for (const band of Object.keys(shotsByBand)) {
+      pixels.push(...(await countPixels(player, await boxOf(player, `bar-${band}`), PARTS)));
+    }
     expect(total(pixels)).toBeGreaterThan(5000);
-    const drawn = pixels.flat().map((area) => (area / total(pixels)) * total(shots));
     // Within one shot, since the row of pixels where two colours meet is neither.
-    shots.flat().forEach((count, part) => expect(Math.abs(drawn[part] - count)).toBeLessThan(1));
+    const errors = pixels.map((area, part) => (area / total(pixels)) * total(shots) - shots[part]);
+    expect(Math.max(...errors.map(Math.abs))).toBeLessThan(1);
+  }).toPass({ timeout: 20_000 });
+}
+
+const DIRECTIONS = { left: [30, 5, 5], center: [5, 5, 0], right: [10, 0, 10] };
+const HEIGHTS = { high: [15, 0, 5], mid: [5, 5, 0], low: [25, 5, 10] };
+
+async function expectTrendFromEndToEnd(player) {
+  await expect(async () => {
+    const box = await boxOf(player, 'trend-plot');
+    for (const third of [0, 1, 2]) {
+      const clip = { ...box, x: box.x + (third * box.width) / 3, width: box.width / 3 };
+      const [average] = await countPixels(player, clip, [light.primary]);
+      expect(average).toBeGreaterThan(100);
+    }
   }).toPass({ timeout: 20_000 });
 }
 
 test('the bars are drawn in proportion, and follow the filter', async ({ launch }) => {
   const player = await launch(HISTORY);
   await player.tap('go-stats');
-  await expect(player.find('direction-plot').locator('canvas')).toHaveCount(1);
-  // Labels lie under the canvas, and their edges pass for bar colours.
-  await player.page.addStyleTag({
-    content: ':has(> [data-testid^="bar-"]) { opacity: 0 !important }',
-  });
-  await expectBars(player, 'direction-plot', 'across', [
-    [30, 5, 5],
-    [5, 5, 0],
-    [10, 0, 10],
-  ]);
-  await expectBars(player, 'height-plot', 'down', [
-    [15, 0, 5],
-    [5, 5, 0],
-    [25, 5, 10],
-  ]);
+  await expect(player.find('spread-plot').locator('canvas')).toHaveCount(1);
+  await expectBars(player, DIRECTIONS);
+  await expectBars(player, HEIGHTS);
   await player.tap('period-7');
-  await expectBars(player, 'direction-plot', 'across', [
-    [0, 0, 0],
-    [5, 5, 0],
-    [10, 0, 10],
-  ]);
+  await expectBars(player, { ...DIRECTIONS, left: [0, 0, 0] });
 });
 
-test('the trend line is drawn from end to end, offline too', async ({ launch }) => {
+test('the charts are drawn offline, and again after another screen covered them', async ({
+  launch,
+}) => {
   const player = await launch(HISTORY);
   await player.goOffline();
   await player.tap('go-stats');
-  await expect(async () => {
-    const thirds = await pixelsIn(player, 'trend-plot', [light.trend], 'across');
-    expect(Math.min(...thirds.flat())).toBeGreaterThan(100);
-  }).toPass({ timeout: 20_000 });
+  await expect(player.page.locator('canvas')).toHaveCount(2);
+  await expectTrendFromEndToEnd(player);
+  await player.tap('stats-insights');
+  await player.wait(500);
+  await player.tap('back');
+  await expectTrendFromEndToEnd(player);
+  await expectBars(player, DIRECTIONS);
 });
 
-test('with no WebGL every number still shows', async ({ context, launch }) => {
+test('with no WebGL the charts are drawn all the same', async ({ context, launch }) => {
   await context.addInitScript(() => {
-    for (const { prototype } of [HTMLCanvasElement, OffscreenCanvas])
-      prototype.getContext = () => null;
+    for (const { prototype } of [HTMLCanvasElement, OffscreenCanvas]) {
+      const { getContext } = prototype;
+      prototype.getContext = function withoutWebGL(kind, options) {
+        return kind.startsWith('webgl') ? null : getContext.call(this, kind, options);
+      };
+    }
   });
   const player = await launch(HISTORY);
   await player.tap('go-stats');
-  await expect(player.find('page-body')).toContainText('17 Dec75%6 Jan50%');
-  await expect(player.find('bar-left').locator('..')).toHaveText(
-    '57%Leftnatural side 40 shots 75% scored',
-  );
+  await expect(player.page.locator('canvas')).toHaveCount(2);
+  await expectBars(player, DIRECTIONS);
+  await expectTrendFromEndToEnd(player);
+});
+
+test('until the chart engine arrives, plain marks stand in for it', async ({ context, launch }) => {
+  await context.route(/\.wasm$/, () => {});
+  const player = await launch(HISTORY);
+  await player.tap('go-stats');
+  await expectBars(player, DIRECTIONS);
+  await expectBars(player, HEIGHTS);
+  await expectTrendFromEndToEnd(player);
   await expect(player.page.locator('canvas')).toHaveCount(0);
 });
 
-test('100,000 shots open, with the trend grouped and History virtualised', async ({ launch }) => {
+test('a bar’s detail is in view on the smallest screen, and moves no bar', async ({ launch }) => {
+  const player = await launch(HISTORY);
+  await player.page.setViewportSize({ width: 320, height: 568 });
+  await player.tap('go-stats', 'compare-worldCup');
+  const before = await boxOf(player, 'bar-low');
+  await player.tap('bar-low');
+  for (const id of ['bar-detail', 'bar-close', 'bar-drill']) {
+    await expect(player.find(id)).toBeInViewport({ ratio: 1 });
+  }
+  expect(await player.find('bar-low').boundingBox()).toEqual(before);
+  await player.tap('bar-close');
+  await player.counts('bar-detail', 0);
+});
+
+test('a tap or a sideways drag chooses a day, and a drag down scrolls', async ({
+  context,
+  launch,
+}) => {
+  const player = await launch(HISTORY);
+  await player.tap('go-stats');
+  await player.sees('trend-day', /6.*: 50%15 of 30 scored/);
+  const { x, y, width } = await boxOf(player, 'trend-plot');
+  const devTools = await context.newCDPSession(player.page);
+  async function drag(from, [right, down]) {
+    const touch = (type, touchPoints) =>
+      devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await touch('touchStart', [from]);
+    for (let step = 1; step <= 10; step += 1) {
+      await touch('touchMove', [
+        { x: from.x + (right * step) / 10, y: from.y + (down * step) / 10 },
+      ]);
+    }
+    await touch('touchEnd', []);
+  }
+  const start = { x: x + 30, y: y + 60 };
+
+  await player.page.touchscreen.tap(start.x, start.y);
+  await player.sees('trend-day', /17.*: 75%30 of 40 scored/);
+  await drag(start, [width - 60, 0]);
+  await player.sees('trend-day', /15 of 30 scored/);
+  await drag(start, [0, 100]);
+  await expect
+    .poll(async () => (await player.find('trend-plot').boundingBox()).y)
+    .toBeGreaterThan(y + 50);
+  await player.sees('trend-day', /15 of 30 scored/);
+});
+
+test('100,000 shots open, with the trend grouped', async ({ launch }) => {
   const player = await launch(randomHistory({ shots: 100_000 }));
   await player.tap('go-stats');
   await player.sees('stats-count', /^100000$/);
-  await player.hears('trend', /^First, .*Latest, 6 Jan 2027: \d+%\. Highest, .*Lowest, /);
-  await player.sees('trend-note', /each point covers the 12 weeks/);
-  await player.tap('back', 'go-history');
-  await player.sees('session-row', /Wed 6 January 2027/);
+  await player.hears('trend', /^First, .*Latest, .*2027: \d+%\. Highest, .*Lowest, /);
+  await player.sees('trend-note', /each dot covers 9 weeks/);
+  await player.tap('trend-day');
+  await player.find('session-row').waitFor();
   expect(await player.page.getByTestId('session-row').count()).toBeLessThan(100);
 });
