@@ -13,7 +13,6 @@ export default {
       title: 'No shots match these filters',
       text: 'Try a longer period, or another kind of shot.',
     },
-    way: { left: 'left', center: 'to the center', right: 'right' },
     drill: 'Drill: {{title}}',
     cause: {
       saves: 'Most of the ones you lose there are saved.',
@@ -23,8 +22,13 @@ export default {
     },
   },
 
-  zoneRanking: {
+  heatmap: {
     title: 'Accuracy by zone',
+    cell_one: '{{title}}: {{accuracy}}%, {{count}} shot',
+    cell_other: '{{title}}: {{accuracy}}%, {{count}} shots',
+    empty: '{{title}}: no shots',
+    attempts: '({{shots}})',
+    legend: 'Shots in brackets · pale: under {{shots}}',
     help: 'Each box shows how many of your shots at that zone were goals, out of every 100. The number in brackets is how many you took.\n\nGreen is good and orange needs work. A pale box has fewer than {{needed}} shots, which is too few to judge. A grey box has none.\n\nA zone is where you aimed, as you face the goal. So a shot that goes wide counts against the zone that you aimed at.',
     ranked:
       '**Best: {{best}}.** Weakest: {{weakest}}. Only zones with {{needed}} shots or more count.',
@@ -36,6 +40,7 @@ export default {
   spread: {
     title: 'Direction and height',
     help: 'A longer bar means that more of your shots went that way. Its colours show how they ended. Tap a bar to see its three zones.\n\nLeft and right are as you face the goal. Your natural side is across your body, so it is the left for a right foot. The other one is your open side.\n\nYou do not need three equal bars: good takers use the center least. A few shots can look like a habit just by luck, so we only say that you lean one way, or that something costs you, when luck is very unlikely.\n\nThe shares are rounded so that three of them add up to 100%.',
+    leanWay: { left: 'left', center: 'to the center', right: 'right' },
     habit: {
       tooFew: '**It is too soon to see a habit.** Take some more shots.',
       noLean: '**No clear lean** in these {{shots}} shots.',
@@ -66,11 +71,7 @@ export default {
     otherShare: 'vs {{share}}% of shots',
     scored: '{{accuracy}}% scored',
     side: { natural: 'natural side', open: 'open side' },
-    part: {
-      goals: 'Goal',
-      saved: { keeper: 'Saved', empty: 'Wrong zone', both: 'Saved or wrong zone' },
-      missed: 'Miss',
-    },
+    savedPart: { keeper: 'Saved', empty: 'Wrong zone', both: 'Saved or wrong zone' },
     barLabel: {
       keeper:
         '{{band}}: {{attempts}}, {{share}}% of attempts, {{goals}}, {{saved}} saved, {{missed}} missed',

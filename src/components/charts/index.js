@@ -1,4 +1,4 @@
-export { HeatLegend, Heatmap } from './Heatmap';
+export { HeatLegend, HeatThumb, Heatmap } from './Heatmap';
 export { KeeperStrip } from './KeeperStrip';
 export { BarLegend, TrendLegend } from './legends';
 export { SpreadChart } from './SpreadChart';

@@ -26,9 +26,9 @@ function Legend({ names }) {
 export function BarLegend({ against, outlineName }) {
   const { t } = useTranslation();
   const parts = {
-    goals: t('spread.part.goals'),
-    saved: t(`spread.part.saved.${against}`),
-    missed: t('spread.part.missed'),
+    goals: t('outcome.goal'),
+    saved: t(`spread.savedPart.${against}`),
+    missed: t('outcome.miss'),
   };
   return <Legend names={outlineName ? { ...parts, outline: outlineName } : parts} />;
 }

@@ -23,7 +23,7 @@ function explain(t, { kind, insight, zone, cause, skipsZones }, view) {
       context: skipsZones ? 'skipsZones' : undefined,
       needed: SHOTS_TO_JUDGE,
       place: zone && t(`zone.place.${zone.zone}`),
-      way: view.direction && t(`stats.way.${view.direction}`),
+      way: view.direction && t(`way.${view.direction}`),
       hits: view.hits,
       shots: view.shots,
     }),
@@ -32,9 +32,8 @@ function explain(t, { kind, insight, zone, cause, skipsZones }, view) {
 }
 
 function zoneRow(t, { zone, goals, shots, accuracy }, reason) {
-  const place = t(`zone.place.${zone}`);
   return {
-    label: place[0].toUpperCase() + place.slice(1),
+    label: t(`zone.name.${zone}`),
     percent: accuracy,
     color: zone === reason.zone?.zone ? 'weak' : 'goalBar',
     text: shots > 0 ? t('barDetail.zoneScore', { goals, shots }) : t('common.noShots'),

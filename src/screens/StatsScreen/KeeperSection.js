@@ -17,7 +17,7 @@ export function KeeperSection({ view, against, insights }) {
     shots,
     count: shotsNeeded,
     unzoned: directions.filter((band) => !band).length,
-    way: direction && t(`stats.way.${direction}`),
+    way: direction && t(`way.${direction}`),
   });
   const insight = insights.find(({ type }) => type === 'predictable');
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { COMPARISONS, SHOTS_TO_COMPARE, spreadOf } from '../../coach';
-import { BarLegend, Chip, Inline, Note, Section, SpreadChart, SwitchRow } from '../../components';
+import { AnnouncedText, BarLegend, Chip, Inline, Note, Section, SpreadChart, SwitchRow } from '../../components';
 import { selectProfile } from '../../redux';
 import { SPACE } from '../../theme';
 import { BarDetail } from './BarDetail';
@@ -72,14 +72,9 @@ export function SpreadSection({ history, today, filtered, view, insights }) {
       )}
       <ComparisonChips chosen={comparison} onChoose={setComparison} />
       {obstacle && (
-        <Note
-          testID="obstacle"
-          text={t(`spread.obstacle.${obstacle.kind}`, {
-            shots: obstacle.shots,
-            needed: SHOTS_TO_COMPARE,
-            days,
-          })}
-        />
+        <Note testID="obstacle"><AnnouncedText role="status">
+          {t(`spread.obstacle.${obstacle.kind}`, { shots: obstacle.shots, needed: SHOTS_TO_COMPARE, days })}
+        </AnnouncedText></Note>
       )}
       {spread.mode !== mode && <Footnote>{t('spread.normalOnly')}</Footnote>}
       {otherName === 'worldCup' && <Footnote>{t('spread.credit', { context: foot })}</Footnote>}

@@ -6,14 +6,13 @@ import { Sentences } from './Sentences';
 export function Takeaway({ spread, view }) {
   const { t } = useTranslation();
   const { habit, costs } = takeawayOf(spread, view);
-  const wayOf = (direction) => direction && t(`stats.way.${direction}`);
   const sentences = [
     habit &&
       t(`spread.habit.${habit.kind}`, {
-        way: wayOf(habit.band),
+        way: habit.band && t(`spread.leanWay.${habit.band}`),
         hits: habit.hits,
         shots: habit.shots,
-        lastWay: wayOf(view.direction),
+        lastWay: view.direction && t(`way.${view.direction}`),
         lastHits: view.hits,
         lastShots: view.shots,
       }),

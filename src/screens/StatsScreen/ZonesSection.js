@@ -9,9 +9,9 @@ export function ZonesSection({ zones }) {
   const needed = SHOTS_TO_JUDGE;
   const { kind, ...named } = rankZones(zones);
   const places = Object.entries(named).map(([name, zone]) => [name, t(`zone.place.${zone}`)]);
-  const ranking = t(`zoneRanking.${kind}`, { ...Object.fromEntries(places), needed });
+  const ranking = t(`heatmap.${kind}`, { ...Object.fromEntries(places), needed });
   return (
-    <Section title={t('zoneRanking.title')} help={t('zoneRanking.help', { needed })}>
+    <Section title={t('heatmap.title')} help={t('heatmap.help', { needed })}>
       <Sentences testID="zone-ranking" sentences={[ranking]} />
       <Heatmap name="heat" zones={zones} />
       <HeatLegend />
