@@ -139,6 +139,8 @@ export default {
     losingZone_skipsZones:
       'Of the zones here with {{needed}} shots or more, you lose the most goals at {{place}}.',
     weak_zone: 'Your insights show that {{place}} is a weak zone.',
+    weak_zone_filtered:
+      'Your insights, which ignore the filters, show that {{place}} is a weak zone.',
     predictable:
       'You keep going {{way}}: {{hits}} of your last {{shots}}. This drill uses the rest of the goal.',
   },

@@ -142,7 +142,7 @@ export function SpreadChart({ directions, heights, against, chosenBand, onChoose
   const { t } = useTranslation();
   const roles = useRoles();
   const styles = useStyles();
-  const { plots } = usePlots();
+  const plots = usePlots();
   const layout = layOutBars(useWindowDimensions(), directions[0].side !== null);
   const colors = Object.values(BAR_PARTS).map((role) => roles[role]);
   const columns = measureBars(directions, directions[0].other ? COMPARED_COLUMN_PERCENT : 100);

@@ -40,7 +40,7 @@ function PlainLines({ dots, color, averageColor }) {
 /** The trend's two lines and its dots, each { day, place, accuracy, average, radius }. */
 export function TrendMarks({ dots }) {
   const roles = useRoles();
-  const { plots } = usePlots();
+  const plots = usePlots();
   const colors = { color: roles.trend, averageColor: roles.primary };
   return (
     <Canvas testID="trend-plot" style={!plots && styles.inset}>

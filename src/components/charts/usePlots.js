@@ -1,4 +1,4 @@
 import * as plots from './plots';
 
-/** { plots, unavailable }. A phone always has them; see the web twin. */
-export const usePlots = () => ({ plots, unavailable: false });
+/** A phone always has the plots. A browser may not: see the web twin. */
+export const usePlots = () => plots;

@@ -17,17 +17,17 @@ function drillRouteOf({ insight, zone }, profile) {
   return { drillId, subjectId: `weak_zone-${zone.zone}`, barCount };
 }
 
-function explain(t, { kind, insight, zone, cause, skipsZones }, view) {
+function explain(t, { kind, insight, zone, cause, skipsZones }, view, isFiltered) {
   return [
     t(`barDetail.${insight?.type ?? kind}`, {
-      context: skipsZones ? 'skipsZones' : undefined,
+      context: (skipsZones && 'skipsZones') || (isFiltered && 'filtered') || undefined,
       needed: SHOTS_TO_JUDGE,
       place: zone && t(`zone.place.${zone.zone}`),
       way: view.direction && t(`way.${view.direction}`),
       hits: view.hits,
       shots: view.shots,
     }),
-    cause && cause !== 'mixed' && t(`stats.cause.${cause}`),
+    cause && t(`stats.cause.${cause}`),
   ];
 }
 
@@ -41,7 +41,7 @@ function zoneRow(t, { zone, goals, shots, accuracy }, reason) {
 }
 
 /** `otherName` says what the bar is being compared with, if anything. */
-export function BarDetail({ bar, otherName, days, view, insights, onClose }) {
+export function BarDetail({ bar, otherName, days, isFiltered, view, insights, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const profile = useSelector(selectProfile);
@@ -82,7 +82,7 @@ export function BarDetail({ bar, otherName, days, view, insights, onClose }) {
           })}
         </Text>
       )}
-      <Sentences sentences={explain(t, reason, view)} />
+      <Sentences sentences={explain(t, reason, view, isFiltered)} />
     </Sheet>
   );
 }

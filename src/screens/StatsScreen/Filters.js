@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { FILTERS } from '../../coach';
 import { Chip, Inline, Selector } from '../../components';
+import { SPACE, themedStyles } from '../../theme';
 
 const optionsOf = (t, name) =>
   FILTERS[name].options.map((value) => ({ value, label: t(`stats.${name}.${value}`) }));
 
-export function FilterSelector({ name, chosen, onChoose }) {
+function FilterSelector({ name, chosen, onChoose }) {
   const { t } = useTranslation();
   return (
     <Selector
@@ -16,6 +18,19 @@ export function FilterSelector({ name, chosen, onChoose }) {
       chosen={chosen}
       onChoose={(option) => onChoose(name, option)}
     />
+  );
+}
+
+/** Every filter but `against`, which matters only to a player who has both kinds of session. */
+export function FilterSelectors({ filters, inBody, onChoose }) {
+  const styles = useStyles();
+  const names = Object.keys(FILTERS).filter((name) => name !== 'against');
+  return (
+    <View style={[styles.selectors, inBody && styles.inBody]}>
+      {names.map((name) => (
+        <FilterSelector key={name} name={name} chosen={filters[name]} onChoose={onChoose} />
+      ))}
+    </View>
   );
 }
 
@@ -41,3 +56,13 @@ export function FilterChips({ name, chosen, onChoose }) {
     </Inline>
   );
 }
+
+const useStyles = themedStyles((roles) => ({
+  selectors: {
+    paddingVertical: 2,
+    borderBottomWidth: 1,
+    borderColor: roles.line,
+    backgroundColor: roles.surface,
+  },
+  inBody: { marginHorizontal: -SPACE.s, marginTop: -SPACE.s },
+}));

@@ -5,6 +5,7 @@ import { KEEPER_MEMORY, keeperVerdictOf } from '../../coach';
 import { Button, KeeperStrip, Section } from '../../components';
 import { findDrill } from '../../content';
 import { SPACE } from '../../theme';
+import { showDrillFor } from '../parts';
 import { Sentences } from './Sentences';
 
 /** The last shots, whatever the filters. Only a player who has faced a keeper is told about one. */
@@ -36,9 +37,7 @@ export function KeeperSection({ view, against, insights }) {
           icon="play"
           label={t('stats.drill', { title: findDrill(insight.drillId).title })}
           style={{ alignSelf: 'flex-end', margin: -SPACE.s }}
-          onPress={() =>
-            navigation.navigate('Drill', { drillId: insight.drillId, subjectId: insight.id })
-          }
+          onPress={() => showDrillFor(navigation, insight)}
         />
       )}
     </Section>

@@ -2,8 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { COMPARISONS, SHOTS_TO_COMPARE, spreadOf } from '../../coach';
-import { AnnouncedText, BarLegend, Chip, Inline, Note, Section, SpreadChart, SwitchRow } from '../../components';
+import { COMPARISONS, SHOTS_TO_COMPARE, countAttempts, spreadOf } from '../../coach';
+import {
+  AnnouncedText,
+  BarLegend,
+  Chip,
+  Inline,
+  Note,
+  Section,
+  SpreadChart,
+  SwitchRow,
+} from '../../components';
 import { selectProfile } from '../../redux';
 import { SPACE } from '../../theme';
 import { BarDetail } from './BarDetail';
@@ -72,9 +81,15 @@ export function SpreadSection({ history, today, filtered, view, insights }) {
       )}
       <ComparisonChips chosen={comparison} onChoose={setComparison} />
       {obstacle && (
-        <Note testID="obstacle"><AnnouncedText role="status">
-          {t(`spread.obstacle.${obstacle.kind}`, { shots: obstacle.shots, needed: SHOTS_TO_COMPARE, days })}
-        </AnnouncedText></Note>
+        <Note testID="obstacle">
+          <AnnouncedText role="status">
+            {t(`spread.obstacle.${obstacle.kind}`, {
+              shots: obstacle.shots,
+              needed: SHOTS_TO_COMPARE,
+              days,
+            })}
+          </AnnouncedText>
+        </Note>
       )}
       {spread.mode !== mode && <Footnote>{t('spread.normalOnly')}</Footnote>}
       {otherName === 'worldCup' && <Footnote>{t('spread.credit', { context: foot })}</Footnote>}
@@ -82,6 +97,7 @@ export function SpreadSection({ history, today, filtered, view, insights }) {
       {chosenBar && (
         <BarDetail
           bar={chosenBar}
+          isFiltered={zonedShots + unzonedShots < countAttempts(history)}
           {...{ otherName, days, view, insights }}
           onClose={() => setChosenBand(null)}
         />

@@ -2,19 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { FILTERS, UNFILTERED, againstOf, countFiltered, keeperView } from '../../coach';
-import { Note, Tile, Totals } from '../../components';
+import { UNFILTERED, againstOf, countFiltered, keeperView } from '../../coach';
+import { Note, Tile } from '../../components';
 import { selectHistory, selectToday } from '../../redux';
 import { SPACE, useCompact } from '../../theme';
-import { AllInsightsRow, Screen, useFreshInsights } from '../parts';
-import { FilterChips, FilterSelector } from './Filters';
+import { AllInsightsRow, Screen, TotalsTile, useFreshInsights } from '../parts';
+import { FilterChips, FilterSelectors } from './Filters';
 import { KeeperSection } from './KeeperSection';
 import { SpreadSection } from './SpreadSection';
 import { TrendSection } from './TrendSection';
 import { ZonesSection } from './ZonesSection';
-
-const SELECTOR_FILTERS = Object.keys(FILTERS).filter((name) => name !== 'against');
-const TOTALS_IDS = { shots: 'stats-count', goals: 'stats-goals', accuracy: 'stats-accuracy' };
 
 export function StatsScreen() {
   const { t } = useTranslation();
@@ -26,31 +23,30 @@ export function StatsScreen() {
   const choose = (name, option) => setChosen((current) => ({ ...current, [name]: option }));
 
   const against = againstOf(history);
+  const hasBothKinds = against === 'both';
   // The chips go when the last session of one kind does, and their choice must go with them.
-  const filters = against === 'both' ? chosen : { ...chosen, against: 'all' };
+  const filters = hasBothKinds ? chosen : { ...chosen, against: 'all' };
   const filtered = countFiltered(history, filters, today);
   const view = keeperView(history, today);
-  const { shots, goals, accuracy } = filtered;
+  const { shots } = filtered;
   const empty = history.length === 0 ? 'stats.noShots' : 'stats.noMatch';
 
-  const selectors = SELECTOR_FILTERS.map((name) => (
-    <FilterSelector key={name} name={name} chosen={filters[name]} onChoose={choose} />
-  ));
+  const selectors = <FilterSelectors filters={filters} inBody={compact} onChoose={choose} />;
 
   return (
     // Where there is room the filters stay in view, so a chart can be watched as it changes.
     <Screen title={t('stats.title')} top={!compact && selectors}>
       {compact && selectors}
-      {(shots > 0 || against === 'both') && (
-        <Tile
-          flush
-          style={{ paddingTop: SPACE.m, paddingBottom: against === 'both' ? SPACE.xs : SPACE.m }}
+      {(shots > 0 || hasBothKinds) && (
+        <TotalsTile
+          name="stats"
+          summary={filtered}
+          style={hasBothKinds && { paddingBottom: SPACE.xs }}
         >
-          <Totals {...{ shots, goals, accuracy }} testIDs={TOTALS_IDS} />
-          {against === 'both' && (
+          {hasBothKinds && (
             <FilterChips name="against" chosen={filters.against} onChoose={choose} />
           )}
-        </Tile>
+        </TotalsTile>
       )}
       {shots === 0 && (
         <Note testID="stats-empty" title={t(`${empty}.title`)} text={t(`${empty}.text`)} />

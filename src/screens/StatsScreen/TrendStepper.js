@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { formatDay } from '../../clock';
 import { IconButton, Tappable, Text, useAnnouncement } from '../../components';
 import { LEFT_TO_RIGHT, RADIUS, SPACE, themedStyles } from '../../theme';
+import { joinFacts } from '../parts';
 import { Footnote } from './Sentences';
 
 export const DAYS_WITHOUT_YEAR = 300;
@@ -52,7 +53,7 @@ export function TrendStepper({ point, previousDay, nextDay, today, announces, on
           <Text variant="strong" center>
             {headline}
           </Text>
-          <Footnote center>{[score, link].join(t('common.dot'))}</Footnote>
+          <Footnote center>{joinFacts(t, [score, link])}</Footnote>
         </Tappable>
       </View>
       <Arrow direction="next" icon="chevron-right" target={nextDay} onChoose={onChoose} />
