@@ -1,84 +1,137 @@
+import { least } from 'd3-array';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { LEFT_TO_RIGHT, SPACE, themedStyles, useRoles } from '../../theme';
-import { Meters } from '../Meter';
-import { Inline } from '../Stack';
+import { LEFT_TO_RIGHT, SPACE, themedStyles } from '../../theme';
 import { Text } from '../Text';
-import { Canvas } from './Canvas';
-import { usePlots } from './usePlots';
+import { INSET, PLOT_HEIGHT, TrendMarks, heightOfPercent } from './TrendMarks';
 
-const AXIS_WIDTH = 40;
-const LINE_HEIGHT = 18;
-// Up to a week is read out day by day. More than that is outlined.
-const SPOKEN_IN_FULL = 7;
+const AXIS_WIDTH = 32;
+const RULED_PERCENTS = [100, 75, 50, 25, 0];
+const RING_SIZE = 16;
+const DOTS_THAT_CROWD = 30;
+const DRAG_START = [-8, 8];
+const AXIS_TEXT = { variant: 'small', color: 'quiet', allowFontScaling: false };
 
-function spokenTrend(t, points, dateOf) {
-  const say = ({ day, accuracy }) => t('trend.point', { date: dateOf(day), accuracy });
-  if (points.length <= SPOKEN_IN_FULL) return points.map(say).join(t('common.dot'));
-  const ranked = [...points].sort((a, b) => a.accuracy - b.accuracy);
-  const [first, last] = [say(points[0]), say(points[points.length - 1])];
-  return t('trend.outline', { first, last, lowest: say(ranked[0]), highest: say(ranked.pop()) });
+/** Where each point goes, in percents of the plot. A dot's area follows its shots. */
+function dotsOf(points, ticks) {
+  const span = ticks[ticks.length - 1] - ticks[0];
+  const mostShots = Math.max(...points.map(({ shots }) => shots));
+  const largest = points.length > DOTS_THAT_CROWD ? 3.5 : 5.5;
+  return points.map(({ day, accuracy, average, shots }) => ({
+    day,
+    accuracy,
+    average,
+    place: (100 * (day - ticks[0])) / span,
+    radius: Math.max(largest / 2.5, largest * Math.sqrt(shots / mostShots)),
+  }));
 }
 
-/** Points { day, accuracy } over the `days` [first, last], on a true time axis. */
-export function TrendChart({ points, days, dateOf }) {
+function PercentAxis() {
   const { t } = useTranslation();
-  const roles = useRoles();
   const styles = useStyles();
-  const { plots, unavailable } = usePlots();
-  if (unavailable) {
-    const rows = points.map(({ day, accuracy }) => ({
-      label: dateOf(day),
-      percent: accuracy,
-      color: 'trend',
-      text: t('common.percent', { value: accuracy }),
-    }));
-    return <Meters rows={rows} />;
-  }
+  return RULED_PERCENTS.map((value) => (
+    <View key={value} style={[styles.rule, { top: heightOfPercent(value) }]}>
+      <Text {...AXIS_TEXT} style={styles.percent}>
+        {t('common.percent', { value })}
+      </Text>
+    </View>
+  ));
+}
 
-  const label = spokenTrend(t, points, dateOf);
-  const dates = [days[0], (days[0] + days[1]) / 2, days[1]].map(dateOf);
-  const small = { variant: 'small', color: 'quiet', allowFontScaling: false };
+/** Tells `onTouch` how far along the plot a tap or a sideways drag is, as a percent. */
+function TouchArea({ onTouch, children }) {
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  const report = ({ x }) => onTouch((100 * (x - INSET)) / (width - 2 * INSET));
+  // A drag that starts upward or downward is left to the page, which scrolls.
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX(DRAG_START)
+    .failOffsetY(DRAG_START)
+    .onUpdate(report);
+  const tap = Gesture.Tap().runOnJS(true).maxDistance(DRAG_START[1]).onStart(report);
   return (
-    <View testID="trend" accessible role="img" aria-label={label} style={LEFT_TO_RIGHT}>
-      <View style={styles.plot}>
-        {[100, 50, 0].map((value) => (
-          <View key={value} style={styles.level}>
-            <Text {...small} style={styles.percent}>
-              {t('common.percent', { value })}
-            </Text>
-            <View style={styles.rule} />
-          </View>
-        ))}
-        {plots && (
-          <Canvas testID="trend-plot" style={styles.canvas}>
-            <plots.TrendLine
-              points={points}
-              days={days}
-              color={roles.trend}
-              dotColor={roles.good}
-              inset={LINE_HEIGHT / 2}
-            />
-          </Canvas>
-        )}
+    <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+      <View
+        collapsable={false}
+        style={styles.plot}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
+        {children}
       </View>
-      <Inline spread style={styles.dates}>
+    </GestureDetector>
+  );
+}
+
+/** Views rather than marks, so that a drag redraws no canvas. */
+function Cursor({ dots, day }) {
+  const styles = useStyles();
+  const dot = dots.find((candidate) => candidate.day === day);
+  return (
+    dot && (
+      <View style={styles.inside}>
+        <View style={[styles.cursor, { left: `${dot.place}%` }]}>
+          <View style={[styles.ring, { top: heightOfPercent(dot.accuracy) - INSET }]} />
+        </View>
+      </View>
+    )
+  );
+}
+
+/** The `points` and `ticks` of the coach's trendOf(), with the ticks' `dates` in words. */
+export function TrendChart({ points, ticks, dates, label, chosenDay, onChoose }) {
+  const styles = useStyles();
+  const dots = dotsOf(points, ticks);
+  const chooseNearest = (touched) =>
+    onChoose(least(dots, ({ place }) => Math.abs(place - touched)).day);
+  return (
+    <View testID="trend" accessible role="img" aria-label={label} style={styles.chart}>
+      <PercentAxis />
+      <TouchArea onTouch={chooseNearest}>
+        <TrendMarks dots={dots} />
+        <Cursor dots={dots} day={chosenDay} />
+      </TouchArea>
+      <View style={styles.dates}>
         {dates.map((date, index) => (
-          <Text key={index} {...small}>
+          <Text key={index} {...AXIS_TEXT}>
             {date}
           </Text>
         ))}
-      </Inline>
+      </View>
     </View>
   );
 }
 
 const useStyles = themedStyles((roles) => ({
-  plot: { height: 160, justifyContent: 'space-between' },
-  level: { height: LINE_HEIGHT, flexDirection: 'row', alignItems: 'center' },
-  percent: { width: AXIS_WIDTH, paddingRight: SPACE.xs, textAlign: 'right' },
-  rule: { flex: 1, height: 1, backgroundColor: roles.line },
-  canvas: { left: AXIS_WIDTH },
-  dates: { marginLeft: AXIS_WIDTH },
+  chart: { ...LEFT_TO_RIGHT, paddingLeft: AXIS_WIDTH, marginRight: -SPACE.xs },
+  rule: {
+    position: 'absolute',
+    left: AXIS_WIDTH + INSET,
+    right: INSET,
+    height: 1,
+    backgroundColor: roles.line,
+  },
+  percent: {
+    position: 'absolute',
+    top: -9,
+    left: -AXIS_WIDTH - INSET - SPACE.xs,
+    width: AXIS_WIDTH + SPACE.xs,
+    textAlign: 'right',
+  },
+  plot: { height: PLOT_HEIGHT + 2 * INSET },
+  inside: { flex: 1, margin: INSET, pointerEvents: 'none' },
+  cursor: { position: 'absolute', height: PLOT_HEIGHT, width: 1, backgroundColor: roles.quiet },
+  ring: {
+    width: RING_SIZE,
+    height: RING_SIZE,
+    marginTop: -RING_SIZE / 2,
+    marginLeft: 0.5 - RING_SIZE / 2,
+    borderRadius: RING_SIZE / 2,
+    borderWidth: 2,
+    borderColor: roles.text,
+  },
+  dates: { flexDirection: 'row', justifyContent: 'space-between', marginLeft: -SPACE.s },
 }));

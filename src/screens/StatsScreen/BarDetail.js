@@ -2,65 +2,87 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { DIRECTIONS, directionOf, drillsFor, heightOf, insightId } from '../../coach';
-import { Button, Note, Text, useAnnouncement } from '../../components';
+import { SHOTS_TO_JUDGE, drillForZone, findBarDrillReason } from '../../coach';
+import { Button, Meters, Sheet, Text, useAnnouncement } from '../../components';
+import { findDrill } from '../../content';
 import { selectProfile } from '../../redux';
-import { SPACE } from '../../theme';
+import { Sentences } from './Sentences';
 
-function gapText(t, gap) {
-  if (gap === 0) return t('barDetail.level');
-  return t(gap > 0 ? 'barDetail.higher' : 'barDetail.lower', { count: Math.abs(gap) });
+/** What the drill's page needs for a findBarDrillReason(), or null if there is no drill. */
+function drillRouteOf({ insight, zone }, profile) {
+  const barCount = zone?.shots > 0 ? zone : undefined;
+  if (insight) return { drillId: insight.drillId, subjectId: insight.id, barCount };
+  if (!zone) return null;
+  const drillId = drillForZone(zone.zone, zone, profile).id;
+  return { drillId, subjectId: `weak_zone-${zone.zone}`, barCount };
 }
 
-function Comparison({ bar: { other }, outline }) {
-  const { t } = useTranslation();
-  const sentences = [
-    t('barDetail.share', { outline, gap: gapText(t, other.shareGap), theirs: other.share }),
-    other.accuracyGap === null
-      ? t('barDetail.noAccuracy')
-      : t('barDetail.accuracy', { gap: gapText(t, other.accuracyGap), theirs: other.accuracy }),
+function explain(t, { kind, insight, zone, cause, skipsZones }, view, isFiltered) {
+  return [
+    t(`barDetail.${insight?.type ?? kind}`, {
+      context: (skipsZones && 'skipsZones') || (isFiltered && 'filtered') || undefined,
+      needed: SHOTS_TO_JUDGE,
+      place: zone && t(`zone.place.${zone.zone}`),
+      way: view.direction && t(`way.${view.direction}`),
+      hits: view.hits,
+      shots: view.shots,
+    }),
+    cause && t(`stats.cause.${cause}`),
   ];
-  return <Text>{sentences.join(' ')}</Text>;
 }
 
-export function BarDetail({ bar, outline, takeaway }) {
+function zoneRow(t, { zone, goals, shots, accuracy }, reason) {
+  return {
+    label: t(`zone.name.${zone}`),
+    percent: accuracy,
+    color: zone === reason.zone?.zone ? 'weak' : 'goalBar',
+    text: shots > 0 ? t('barDetail.zoneScore', { goals, shots }) : t('common.noShots'),
+  };
+}
+
+/** `otherName` says what the bar is being compared with, if anything. */
+export function BarDetail({ bar, otherName, days, isFiltered, view, insights, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isLean = takeaway.kind === 'lean' && takeaway.band === bar.band;
-  const [type, subject] = isLean ? ['predictable', bar.band] : ['weak_zone', bar.weakestZone];
-  const [drill] = drillsFor(type, subject, useSelector(selectProfile));
-  const { goals, shots, saved, missed, range } = bar;
-  const crossBand = DIRECTIONS.includes(bar.band) ? heightOf : directionOf;
-  const zones = bar.zones.map((zone) =>
-    t(zone.shots === 0 ? 'barDetail.emptyZone' : 'barDetail.zone', {
-      ...zone,
-      band: t(`band.${crossBand(zone.zone)}`),
-    }),
+  const profile = useSelector(selectProfile);
+  const { goals, shots, range, other } = bar;
+  const band = t(`band.${bar.band}`);
+  const title = t(shots > 0 ? 'barDetail.title' : 'barDetail.emptyTitle', { band, goals, shots });
+  useAnnouncement(title);
+
+  const reason = findBarDrillReason(bar, insights);
+  const route = drillRouteOf(reason, profile);
+  function openDrill() {
+    onClose();
+    navigation.navigate('Drill', route);
+  }
+  const drillButton = route && (
+    <Button
+      testID="bar-drill"
+      icon="play"
+      label={t('stats.drill', { title: findDrill(route.drillId).title })}
+      onPress={openDrill}
+    />
   );
-  const score = t('barDetail.score', { band: t(`band.${bar.band}`), goals, shots });
-  useAnnouncement(score);
 
   return (
-    <Note testID="bar-detail" role="status">
-      <Text>
-        <Text variant="strong">{score}</Text>
-        {range && ` ${t('barDetail.range', { low: range[0], high: range[1] })}`}
-      </Text>
-      <Text>
-        {range ? t(`barDetail.lostTo.${bar.lostTo}`, { saved, missed }) : t('barDetail.tooFew')}
-      </Text>
-      <Text color="quiet">{zones.join(t('common.dot'))}</Text>
-      {bar.other && <Comparison bar={bar} outline={outline} />}
-      <Button
-        kind="plain"
-        testID="bar-drill"
-        icon="play"
-        label={t('barDetail.drill', { title: drill.title })}
-        style={{ alignSelf: 'flex-end', margin: -SPACE.s }}
-        onPress={() =>
-          navigation.navigate('Drill', { drillId: drill.id, insightId: insightId(type, subject) })
-        }
-      />
-    </Note>
+    <Sheet testID="bar-detail" closeTestID="bar-close" footer={drillButton} {...{ title, onClose }}>
+      {range && (
+        <Text variant="detail" color="quiet">
+          {t('barDetail.range', { low: range[0], high: range[1] })}
+        </Text>
+      )}
+      {shots > 0 && <Meters rows={bar.zones.map((zone) => zoneRow(t, zone, reason))} />}
+      {other && (
+        <Text>
+          {t(`barDetail.${other.shots > 0 ? 'other' : 'otherEmpty'}.${otherName}`, {
+            days,
+            share: other.share,
+            accuracy: other.accuracy,
+          })}
+        </Text>
+      )}
+      <Sentences sentences={explain(t, reason, view, isFiltered)} />
+    </Sheet>
   );
 }

@@ -1,32 +1,82 @@
+import { greatest, least } from 'd3-array';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDay } from '../../clock';
 import { trendOf } from '../../coach';
-import { Section, Text, TrendChart } from '../../components';
+import { Section, TrendChart, TrendLegend } from '../../components';
+import { Footnote } from './Sentences';
+import { DAYS_WITHOUT_YEAR, TrendStepper } from './TrendStepper';
 
-/** The axis's first and last day: an even span, so that its middle label falls on a day too. */
-function axisOf(points, today, period) {
-  const [first, last] =
-    period === 'all' ? [points[0].day, points[points.length - 1].day] : [today - period + 1, today];
-  return first === last ? [first - 1, last + 1] : [first - ((last - first) % 2), last];
+// Up to a week is read out day by day. More than that is outlined.
+const SPOKEN_IN_FULL = 7;
+
+function describeTrend(t, points, dateStyle) {
+  const say = ({ day, accuracy }) =>
+    t('trend.point', { date: formatDay(day, dateStyle), accuracy });
+  if (points.length <= SPOKEN_IN_FULL) return points.map(say).join(t('common.dot'));
+  return t('trend.outline', {
+    first: say(points[0]),
+    last: say(points[points.length - 1]),
+    highest: say(greatest(points, ({ accuracy }) => accuracy)),
+    lowest: say(least(points, ({ accuracy }) => accuracy)),
+  });
 }
 
-export function TrendSection({ history, today, filter }) {
+function notesOf(t, { points, before, after, weeksPerPoint }) {
+  const strayDays = before.length + after.length;
+  return [
+    weeksPerPoint && t('trend.grouped', { count: weeksPerPoint }),
+    strayDays > 0 && t('trend.strays', { count: strayDays }),
+    strayDays === 0 && points.length === 1 && t('trend.oneDay'),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** The chart and its stepper. It opens on the latest point, and returns there with a new `trend`. */
+function ChoosableTrend({ trend, today }) {
   const { t } = useTranslation();
-  const { points, weeksPerPoint } = trendOf(history, today, filter);
-  const [first, last] = axisOf(points, today, filter.period);
-  const style = last - first > 300 ? 'full' : 'short';
-  const note = weeksPerPoint
-    ? t('trend.grouped', { count: weeksPerPoint })
-    : points.length === 1 && t('trend.oneDay');
+  const [choice, setChoice] = useState(null);
+  const { points, before, after, ticks } = trend;
+  const steps = [...before, ...points, ...after];
+  const hasChosen = choice?.trend === trend;
+  const chosenDay = hasChosen ? choice.day : points[points.length - 1].day;
+  const index = steps.findIndex(({ day }) => day === chosenDay);
+  const choose = (day) => setChoice({ trend, day });
+  const isLong = ticks[ticks.length - 1] - ticks[0] > DAYS_WITHOUT_YEAR;
   return (
-    <Section title={t(weeksPerPoint ? 'trend.groupedTitle' : 'trend.title')} help={t('trend.help')}>
-      <TrendChart points={points} days={[first, last]} dateOf={(day) => formatDay(day, style)} />
-      {note && (
-        <Text testID="trend-note" variant="small" color="quiet">
-          {note}
-        </Text>
-      )}
+    <>
+      <TrendStepper
+        point={steps[index]}
+        previousDay={steps[index - 1]?.day}
+        nextDay={steps[index + 1]?.day}
+        today={today}
+        announces={hasChosen}
+        onChoose={choose}
+      />
+      <TrendChart
+        {...{ points, ticks, chosenDay }}
+        dates={ticks.map((day) => formatDay(day, isLong ? 'monthShort' : 'short'))}
+        label={describeTrend(t, points, isLong ? 'full' : 'short')}
+        onChoose={choose}
+      />
+    </>
+  );
+}
+
+export function TrendSection({ filtered, today }) {
+  const { t } = useTranslation();
+  const trend = trendOf(filtered, today);
+  const notes = notesOf(t, trend);
+  return (
+    <Section
+      title={t(trend.weeksPerPoint ? 'trend.groupedTitle' : 'trend.title')}
+      help={t('trend.help')}
+    >
+      <ChoosableTrend trend={trend} today={today} />
+      <TrendLegend weeksPerPoint={trend.weeksPerPoint} />
+      {notes !== '' && <Footnote testID="trend-note">{notes}</Footnote>}
     </Section>
   );
 }
