@@ -2,13 +2,18 @@ import { addCounts, countByZone } from '../counts';
 import { drillForZone } from '../drills';
 import { scoreWithoutTimeouts, shortfallOf, splitByKeeper } from '../likeWithLike';
 import { withoutScore } from '../numbers';
-import { recentPartOf } from '../recent';
+import { RECENT_DAYS, recentPartOf } from '../recent';
 import { ZONES } from '../zones';
 import { compareCounts, gradeGap } from './gap';
 
 const ATTEMPTS_NEEDED = 5;
 const GAP = 20;
-const CLEAR_SHORTFALL = 3.8;
+
+// A zone that went wrong a month ago shows sooner in five weeks than in eight.
+const CLEAR_SPELLS = [
+  { days: RECENT_DAYS, shortfall: 3.85 },
+  { days: 35, shortfall: 4 },
+];
 
 /** Each zone against all shots, its own included, in the order of ZONES. */
 function compareZones(history) {
@@ -26,13 +31,14 @@ function compareZones(history) {
 const isWeak = ({ count, margin }) => count.shots >= ATTEMPTS_NEEDED && margin >= 0;
 
 // A zone is set against the other shots of the same session, so a bad day cannot count against it.
-function isBeyondLuck(recent, zone) {
-  const pairs = recent.map((sessionDay) => {
-    const atZone = scoreWithoutTimeouts([sessionDay], zone);
-    return [atZone, withoutScore(scoreWithoutTimeouts([sessionDay]), atZone)];
+const isBeyondLuck = (history, today, zone) =>
+  CLEAR_SPELLS.some(({ days, shortfall }) => {
+    const pairs = recentPartOf(history, today, days).map((sessionDay) => {
+      const atZone = scoreWithoutTimeouts([sessionDay], zone);
+      return [atZone, withoutScore(scoreWithoutTimeouts([sessionDay]), atZone)];
+    });
+    return shortfallOf(pairs) >= shortfall;
   });
-  return shortfallOf(pairs) >= CLEAR_SHORTFALL;
-}
 
 export default {
   type: 'weak_zone',
@@ -43,7 +49,7 @@ export default {
     const recent = recentPartOf(history, today);
     const [allTime, lately] = [history, recent].map(compareZones);
     return ZONES.flatMap((zone, index) => {
-      const isClear = isWeak(lately[index]) && isBeyondLuck(recent, zone);
+      const isClear = isWeak(lately[index]) && isBeyondLuck(recent, today, zone);
       if (!isClear && !isWeak(allTime[index])) return [];
       return { subject: zone, ...gradeGap(allTime[index], lately[index], isClear) };
     });
@@ -53,7 +59,8 @@ export default {
 
   evidenceIn(history, today, zone) {
     const recent = recentPartOf(history, today);
-    const isClear = isWeak(compareZones(recent)[ZONES.indexOf(zone)]) && isBeyondLuck(recent, zone);
+    const isClear =
+      isWeak(compareZones(recent)[ZONES.indexOf(zone)]) && isBeyondLuck(recent, today, zone);
     return isClear ? recent : history;
   },
 
