@@ -8,42 +8,54 @@ const LOOPS = {
   'predictable-left': {
     sessions: [session(kicks(7, 30))],
     shots: 12,
-    summary:
-      /Left today: 0 of 12.*100% \(30\/30\).*No longer flagged, but 12 of those 30 were drill shots\. Check it in free play\./,
+    card: /Before30 of 30 leftSince0 of 0 left.*18 more free shots will tell/,
   },
   'weak_zone-3': {
     sessions: [session([...kicks(3, 6, 1), ...evenKicks(30, 30)])],
     shots: 18,
-    summary:
-      /Zone 3 today: 6 of 6.*17% \(1\/6\).*58% \(7\/12\).*Still flagged\. 12 more shots there/,
+    card: /Before1 of 6Since6 of 6Higher so far\. 12 more shots there will tell/,
   },
   pressure_drop: {
     sessions: [session(evenKicks(30, 30)), session(evenKicks(12, 3), { pressure: true })],
     shots: 10,
     pressure: true,
-    summary: /Under pressure today: 10 of 10.*25% \(3\/12\).*Still flagged\. 8 more pressure shots/,
+    card: /Before3 of 12Since10 of 10Higher so far\. 8 more pressure shots will tell/,
   },
   declining_form: {
     sessions: [session(evenKicks(30, 24), { daysAgo: 8 }), session(evenKicks(10, 4))],
     shots: 12,
-    summary:
-      /Scored today: 12 of 12.*40% \(4\/10\).*No longer flagged\. One session can move the numbers by luck/,
+    card: /Before4 of 10Since12 of 12Higher so far\. 6 more shots will tell/,
   },
 };
 
-for (const [id, { sessions, shots, pressure, summary }] of Object.entries(LOOPS)) {
-  test(`${id}: insight, drill, summary`, async ({ launch }) => {
-    const player = await launch(historyWith(sessions));
+async function scoreEveryShot(player, { shots, pressure }) {
+  for (let shot = 1; shot <= shots; shot += 1) {
+    await player.wait(BETWEEN_SHOTS_MS);
+    if (pressure) await player.tap('ready');
+    await player.tap('outcome-goal');
+    await player.sees('shot-count', new RegExp(`^${shot}\\b`));
+  }
+  await player.wait(BETWEEN_SHOTS_MS);
+  await player.tap('drill-finish');
+}
+
+for (const [id, loop] of Object.entries(LOOPS)) {
+  test(`${id}: insight, drill, and the same card on Summary and Insights`, async ({ launch }) => {
+    const player = await launch(historyWith(loop.sessions));
     await player.tap('go-insights', [`insight-${id}`, 'do-drill']);
-    await player.sees('drill-why', /Why this drill/);
+    await player.sees('drill-why', /Why this drill.*\d+ of .*This drill/);
     await player.tap('drill-start');
-    for (let shot = 1; shot <= shots; shot += 1) {
-      await (pressure ? player.tap('ready') : player.wait(BETWEEN_SHOTS_MS));
-      await player.tap('outcome-goal');
-      await player.sees('shot-count', `${shot} / ${shots}`);
-    }
-    await player.tap('drill-finish');
-    await player.sees('purpose', summary);
-    await player.counts(`gone-${id}`, summary.source.includes('No longer') ? 1 : 0);
+    await scoreEveryShot(player, loop);
+    await player.sees(`working-${id}`, loop.card);
+    await player.tap('done', 'go-insights');
+    await player.sees(`working-${id}`, loop.card);
   });
 }
+
+test('a rehearsal adds five kicks to each choice', async ({ launch }) => {
+  const player = await launch(historyWith([session([...kicks(7, 22, 20), ...kicks(9, 20, 14)])]));
+  await player.tap('home-penalty', 'rehearse');
+  await scoreEveryShot(player, { shots: 10, pressure: true });
+  await player.tap('done', 'go-insights');
+  await player.sees('your-penalty', /Low left25 of 27 scoredThen low right19 of 25 scored/);
+});

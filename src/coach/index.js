@@ -1,9 +1,10 @@
 export { againstOf, lostTo, scoreOf, summarise } from './counts';
+export { findSubject } from './detectors';
 export { drillOf, hintedZone, phaseOf, shotsPerZone } from './drillPlan';
-export { drillForZone } from './drills';
+export { drillForZone, lastScoresByDrill } from './drills';
 export { compareWithEarlierDrills } from './earlierDrills';
 export { FILTERS, UNFILTERED, applyFilters } from './filters';
-export { listFollowUps } from './followUps';
+export { listFollowUps, measureInSession } from './followUps';
 export {
   between,
   countAttempts,
@@ -24,6 +25,7 @@ export { accuracyOf } from './numbers';
 export { choosePenalty } from './penalty';
 export { PROFILE_CHOICES, PROFILE_NUMBERS, parseProfileNumber } from './profile';
 export { recommendDrill } from './recommendation';
+export { rehearsalZones } from './rehearsal';
 export { EMPTY_ENTRY, describePad, nextEntry, nextStepOf } from './shotEntry';
 export * from './stats';
 export { TRAINING_DAYS_NEEDED_A_WEEK, streakOf } from './streak';

@@ -14,7 +14,7 @@ const ORDERS = [
 const STEPS_TO_OTHER_SIDE = { left: 2, center: -1, right: -2 };
 
 /** The second choice's zone, or until there is one, a side zone at the first choice's height. */
-export const secondZoneOf = ({ first, second }) =>
+const secondZoneOf = ({ first, second }) =>
   second?.zone ?? first.zone + STEPS_TO_OTHER_SIDE[directionOf(first.zone)];
 
 /** The ten zones that a rehearsal calls. The order changes with every session in the history. */

@@ -1,162 +1,297 @@
 export default {
-  progress: {
-    before: 'Before',
-    today: 'Today',
-    since: 'Since',
-    allTime: 'All time',
-    improving: 'Improving: the change is more than luck is likely to give.',
-    unproven: 'No gain so far that luck could not explain.',
-  },
-
   insights: {
     title: 'Insights',
-    help: 'The coach watches for four patterns: a predictable direction, a weak zone, a drop under pressure and declining form.\n\nAn early sign has crossed its threshold but could well be luck: most players with no weakness get one within a month. A clear pattern has also passed a strict statistical test.\n\nAn insight goes by itself once it no longer holds.',
-    clear: 'Clear pattern',
-    early: 'Early sign',
-    emptyTitle: 'No patterns found',
-    empty: 'Keep logging. The list below shows what the coach has seen so far.',
-    watching: 'Still watching',
+    help: 'The coach watches for four things: going the same way too often, a weak zone, scoring less under pressure and a dip in form.\n\nAn early sign could be luck. Nearly every player gets one now and then. A clear pattern shows so strongly in your recent shots that luck is very unlikely. Better lately means that an old problem no longer shows in your last 8 weeks.\n\nYour penalty is not always the zone with the highest score. A few lucky kicks prove little, so the coach also looks at how you do in the same row and column.\n\nAfter a drill, Working on compares your shots before it with your shots since. It takes 18 shots to tell.',
+    strength: { clear: 'Clear pattern', early: 'Early sign', better: 'Better lately' },
+    patterns: 'Patterns',
+    emptyTitle: 'No patterns right now',
+    empty:
+      'Keep logging your shots. The coach will tell you if you go one way too often, have a weak zone, score less under pressure or lose form.',
+    couldBeLuck: 'This could still be luck.',
     doDrill: 'Do drill',
+    doDrillLabel: 'Do drill: {{title}}',
     more: 'More for {{title}}',
     hide: 'Hide from Home',
     show: 'Show on Home',
     hidden: 'Hidden from Home',
+    appeared_one: 'New insight',
+    appeared_other: 'New insights',
+    goneHeading: 'No longer showing',
     all: 'See insights',
-    count_zero: 'No patterns found',
+    count_zero: 'Your penalty, and what you are working on',
     count_one: '{{count}} pattern found',
     count_other: '{{count}} patterns found',
+    gone: 'This no longer stands out in your numbers.',
   },
 
+  // A key that ends in _recent is used when the numbers are from the last eight weeks alone.
   patterns: {
+    lately: 'Lately',
+    allTime: 'All time',
+
     predictable: {
       title: 'Predictable direction',
       headline: 'You keep going {{way}}',
-      evidence: '{{met}} of your last {{shots}} shots',
-      because: 'because {{met}} of your last {{shots}} went {{way}}',
+      evidence: '{{hits}} of your last {{shots}}',
+      because: '{{hits}} of your last {{shots}} went {{way}}',
       explanation:
-        '{{met}} of your last {{shots}} shots went {{way}}. A keeper who has watched you will expect it.',
-      why: '{{met}} of your last {{shots}} shots went {{way}}. This drill works the other columns, so that you have a second choice you trust.',
+        '{{hits}} of your last {{shots}} shots went {{way}}. That makes your next one easy to guess.',
       meter: '{{band}}',
-      limit: 'Limit',
-      luck: 'A run like this can be chance.',
-      drillShots_one:
-        '{{count}} of those {{shots}} was a drill shot, where the aim was set for you.',
+      usualMeter: 'Other shots',
+      side: { left: 'left', center: 'center', right: 'right' },
+      drillShots_one: 'One of those {{shots}} shots was in a drill, which picks your aim for you.',
       drillShots_other:
-        '{{count}} of those {{shots}} were drill shots, where the aim was set for you.',
-      since: 'Free shots that went {{way}} since this appeared',
-      progressNeeds_one: '{{count}} more free shot will show whether the habit is changing.',
-      progressNeeds_other: '{{count}} more free shots will show whether the habit is changing.',
-      today: '{{band}} today: {{hits}} of {{shots}} shots',
-      cleared_one:
-        'No longer flagged, but {{count}} of those {{shots}} was a drill shot. Check it in free play.',
-      cleared_other:
-        'No longer flagged, but {{count}} of those {{shots}} were drill shots. Check it in free play.',
-      watching: 'Direction',
-      needs_one: '{{count}} more shot needed',
-      needs_other: '{{count}} more shots needed',
-      noZones: 'None of your last shots has a zone',
-      quiet: 'Within the limit: {{met}} of your last {{shots}} went {{way}}',
+        '{{count}} of those {{shots}} shots were in drills, which pick your aim for you.',
+      followUp: {
+        title: 'Going {{way}} less',
+        inSession: 'Going {{way}}: {{hits}} of {{shots}} this session',
+        why: 'You are working on going {{way}} less often.',
+        measure: '{{hits}} of {{shots}} {{side}}',
+        counted: 'After the drill only free shots count, because a drill picks your aim for you.',
+        needs_one: '{{count}} more free shot will tell.',
+        needs_other: '{{count}} more free shots will tell.',
+        soFar: {
+          better: 'You are going {{way}} less so far.',
+          same: 'You are going {{way}} just as often so far.',
+          worse: 'You are going {{way}} more so far.',
+        },
+        better: 'Better. You go {{way}} less often than before.',
+        worse: 'This is worse. You go {{way}} more often than before.',
+        unchanged: {
+          better: 'No clear change yet. You have gone {{way}} less, but that could be chance.',
+          same: 'This has not changed. You go {{way}} as often as before.',
+          worse: 'This has not changed. You go {{way}} at least as often as before.',
+        },
+      },
     },
+
     weak_zone: {
       title: 'Weak zone: {{zone}}, {{place}}',
-      headline: 'Your {{place}} is weak',
-      evidence: '{{goals}} of {{shots}} scored, {{overall}}% overall',
-      because: 'because you scored {{goals}} of {{shots}} in zone {{zone}}',
-      explanation:
-        'You have scored {{goals}} of {{shots}} in zone {{zone}}, well below your {{overall}}% overall.',
-      why: 'You have scored {{goals}} of {{shots}} in zone {{zone}}, against {{overall}}% overall. This drill keeps coming back to it; the other zones keep you hard to read.',
-      meter: 'Zone {{zone}}',
-      overall: 'Overall',
-      luck: 'On {{shots}} shots this could still be luck.',
+      headline: '{{placeTitle}} is weak',
+      evidence: '{{accuracy}}%, against {{usual}}% overall',
+      evidence_recent: '{{accuracy}}% lately, against {{usual}}% overall',
+      because: 'you score {{goals}} of {{shots}} at {{place}}',
+      because_recent: 'lately you score {{goals}} of {{shots}} at {{place}}',
+      explanation: 'You have scored {{goals}} of {{shots}} at {{place}}.',
+      explanation_recent:
+        'In the last 8 weeks you have scored {{goals}} of {{shots}} at {{place}}.',
+      meter: '{{placeTitle}}',
+      usualMeter: 'Overall',
+      allTime: 'Over all your shots, you have scored {{goals}} of {{shots}} there.',
+      better:
+        'In the last 8 weeks you have scored {{latelyGoals}} of {{latelyShots}} at {{place}}. Over all your shots it is still low, at {{goals}} of {{shots}}.',
       lostTo: {
-        saves: 'You lose these mostly to saves.',
-        misses: 'You lose these mostly to misses.',
-        both: 'You lose these to saves and misses alike.',
+        saves: "The main problem is the keeper's saves.",
+        wrongZone: 'The main problem is hitting the wrong zone.',
+        misses: 'The main problem is missing the goal.',
+        timeouts: 'The main problem is running out of time.',
       },
-      since: 'Zone {{zone}} since this appeared',
-      progressNeeds_one: '{{count}} more shot there will show whether it is getting better.',
-      progressNeeds_other: '{{count}} more shots there will show whether it is getting better.',
-      today: 'Zone {{zone}} today: {{hits}} of {{shots}}',
-      cleared:
-        'No longer flagged. A zone flagged by bad luck recovers by itself, so keep an eye on it.',
-      watching: 'Zones',
-      needs_one: '{{count}} more shot at one zone needed',
-      needs_other: '{{count}} more shots at one zone needed',
-      quiet: 'No weak zone: the lowest is {{place}}, {{accuracy}}% against {{overall}}% overall',
+      timeouts: {
+        headline: 'Timeouts pull down zone {{zone}}, {{place}}',
+        explanation:
+          'You have scored {{goals}} of {{shots}} at {{place}}, but time ran out on {{timedOut}} of the {{shots}}. Without timeouts, it would not count as a weak zone.',
+      },
+      keeper: {
+        headline: 'Keeper days pull down zone {{zone}}, {{place}}',
+        explanation:
+          'You have scored {{goals}} of {{shots}} at {{place}}, but you aim there more on days with a keeper. Allowing for that, it would not count as a weak zone.',
+      },
+      emptyGoal: {
+        headline: 'Empty-goal days pull down zone {{zone}}, {{place}}',
+        explanation:
+          'You have scored {{goals}} of {{shots}} at {{place}}, but you aim there more at an empty goal, where only the right zone counts. Allowing for that, it would not count as a weak zone.',
+      },
+      fromStats:
+        'In the shots you picked in Stats, you scored {{goals}} of {{shots}} at {{place}}.',
+      noneFromStats: 'None of the shots you picked in Stats was aimed at {{place}}.',
+      followUp: {
+        title: '{{placeTitle}}',
+        inSession: '{{placeTitle}}: {{hits}} of {{shots}} this session',
+        why: 'You are working on {{place}}.',
+        needs_one: '{{count}} more shot there will tell.',
+        needs_other: '{{count}} more shots there will tell.',
+      },
     },
+
     pressure_drop: {
       title: 'Pressure drop',
       headline: 'You score less under pressure',
-      evidence: '{{pressure}}% against {{normal}}% normally',
-      because: 'because you score {{pressure}}% under pressure and {{normal}}% without',
-      explanation: 'You score {{pressure}}% with the countdown running and {{normal}}% without it.',
-      why: 'You score {{pressure}}% under pressure, against {{normal}}% without. This drill rehearses an unhurried routine while the countdown runs.',
+      evidence: '{{accuracy}}%, against {{usual}}% without it',
+      evidence_recent: '{{accuracy}}% lately, against {{usual}}% without it',
+      because: 'you score {{goals}} of {{shots}} under pressure',
+      because_recent: 'lately you score {{goals}} of {{shots}} under pressure',
+      explanation:
+        'You have scored {{goals}} of {{shots}} with the countdown running, and {{usualGoals}} of {{usualShots}} without it.',
+      explanation_recent:
+        'In the last 8 weeks you have scored {{goals}} of {{shots}} with the countdown running, and {{usualGoals}} of {{usualShots}} without it.',
       meter: 'Pressure',
-      normal: 'Normal',
-      luck: 'This could still be luck, or one bad day.',
-      timeouts_one:
-        '{{count}} of the pressure misses was a timeout. If you were walking back to the phone, a longer timer suits better.',
-      timeouts_other:
-        '{{count}} of the pressure misses were timeouts. If you were walking back to the phone, a longer timer suits better.',
-      since: 'Under pressure since this appeared',
-      progressNeeds_one: '{{count}} more pressure shot will show whether it is getting better.',
-      progressNeeds_other: '{{count}} more pressure shots will show whether it is getting better.',
-      today: 'Under pressure today: {{hits}} of {{shots}}',
-      cleared: 'No longer flagged. One session can move the numbers by luck, so keep an eye on it.',
-      watching: 'Pressure',
-      needs_one: '{{count}} more pressure shot needed',
-      needs_other: '{{count}} more pressure shots needed',
-      needsNormal_one: '{{count}} more normal shot needed',
-      needsNormal_other: '{{count}} more normal shots needed',
-      quiet: 'No big drop: {{pressure}}% under pressure, {{normal}}% without',
+      usualMeter: 'Normal',
+      allTime: 'Over all your shots, you have scored {{goals}} of {{shots}} under pressure.',
+      better:
+        'In the last 8 weeks you have scored {{latelyGoals}} of {{latelyShots}} under pressure. Over all your shots it is still low, at {{goals}} of {{shots}}.',
+      timeouts: {
+        headline: 'Timeouts pull down your pressure score',
+        explanation:
+          'Time ran out on {{timedOut}} of your {{shots}} pressure shots. Without timeouts, this would not count as a drop. If you train alone, try a longer timer.',
+      },
+      keeper: {
+        headline: 'Keeper days pull down your pressure score',
+        explanation:
+          'You score {{accuracy}}% under pressure and {{usual}}% without it, but you face a keeper more often under pressure. That could explain the gap.',
+      },
+      emptyGoal: {
+        headline: 'Empty-goal days pull down your pressure score',
+        explanation:
+          'You score {{accuracy}}% under pressure and {{usual}}% without it, but your pressure shots are more often at an empty goal, where only the right zone counts. That could explain the gap.',
+      },
+      followUp: {
+        title: 'Scoring under pressure',
+        inSession: 'Under pressure: {{hits}} of {{shots}} this session',
+        why: 'You are working on scoring under pressure.',
+        needs_one: '{{count}} more pressure shot will tell.',
+        needs_other: '{{count}} more pressure shots will tell.',
+      },
     },
+
     declining_form: {
       title: 'Declining form',
       headline: 'Your form has dipped',
-      evidence: '{{recent}}% in the last 7 days, {{earlier}}% before',
-      because: 'because you fell from {{earlier}}% to {{recent}}% in a week',
+      evidence: '{{accuracy}}% in the last 7 days, down from {{usual}}%',
+      because: 'you scored {{goals}} of {{shots}} in the last 7 days',
       explanation:
-        'You scored {{recent}}% in the last 7 days, down from {{earlier}}% in the 7 days before.',
-      why: 'You scored {{recent}}% in the last 7 days, down from {{earlier}}%. This drill goes back to a kick that you can repeat.',
+        'You scored {{goals}} of {{shots}} in the last 7 days, and {{usualGoals}} of {{usualShots}} in the 7 days before.',
       meter: 'Last 7 days',
-      earlier: '7 before',
-      luck: 'This could still be luck, or one bad day.',
-      practice_one:
-        '{{count}} recent shot was drill practice at a weak zone, which pulls accuracy down.',
-      practice_other:
-        '{{count}} recent shots were drill practice at a weak zone, which pulls accuracy down.',
-      since: 'Accuracy since this appeared',
-      progressNeeds_one: '{{count}} more shot will show whether it is getting better.',
-      progressNeeds_other: '{{count}} more shots will show whether it is getting better.',
-      today: 'Scored today: {{hits}} of {{shots}}',
-      cleared: 'No longer flagged. One session can move the numbers by luck, so keep an eye on it.',
-      watching: 'Form',
-      needs_one: '{{count}} more shot needed in the last 7 days',
-      needs_other: '{{count}} more shots needed in the last 7 days',
-      needsEarlier_one:
-        'Needs a week to compare with: the 7 days before these are {{count}} shot short',
-      needsEarlier_other:
-        'Needs a week to compare with: the 7 days before these are {{count}} shots short',
-      quiet: 'No insight: {{recent}}% in the last 7 days, {{earlier}}% in the 7 before',
+      usualMeter: 'Week before',
+      drillShots_one: 'One of the recent shots was in a drill, which can be harder than free play.',
+      drillShots_other:
+        '{{count}} of the recent shots were in drills, which can be harder than free play.',
+      timeouts: {
+        headline: 'Timeouts pulled down your last 7 days',
+        explanation:
+          'Time ran out on {{timedOut}} of your {{shots}} shots in the last 7 days. Without timeouts, this would not count as a dip. If you train alone, try a longer timer.',
+      },
+      keeper: {
+        headline: 'Keeper days pulled down your last 7 days',
+        explanation:
+          'You scored {{accuracy}}% in the last 7 days, down from {{usual}}%, but you faced a keeper more often. That could explain the dip.',
+      },
+      emptyGoal: {
+        headline: 'Empty-goal days pulled down your last 7 days',
+        explanation:
+          'You scored {{accuracy}}% in the last 7 days, down from {{usual}}%, but you shot more often at an empty goal, where only the right zone counts. That could explain the dip.',
+      },
+      followUp: {
+        title: 'Getting your form back',
+        inSession: 'Your form: {{hits}} of {{shots}} this session',
+        why: 'You are working on getting your form back.',
+        needs_one: '{{count}} more shot will tell.',
+        needs_other: '{{count}} more shots will tell.',
+      },
     },
+  },
+
+  // A pattern's own `followUp` strings come before these.
+  followUp: {
+    heading: 'Working on',
+    started: 'Started {{date}}',
+    steps: { spotted: 'Spotted', drilled: 'Drilled', check: 'Check', checked: 'Checked' },
+    stepsLabel: {
+      check: 'Spotted and drilled. The check is still to do.',
+      checked: 'Spotted, drilled and checked.',
+    },
+    before: 'Before',
+    since: 'Since',
+    measure: '{{hits}} of {{shots}}',
+    onlyAgainst: {
+      keeper: 'To keep it fair, only shots against a keeper count here.',
+      empty: 'To keep it fair, only shots at an empty goal count here.',
+    },
+    soFar: { better: 'Higher so far.', same: 'The same so far.', worse: 'Lower so far.' },
+    better: 'Better. You are scoring more often than before.',
+    worse: 'This is worse. You are scoring less often than before.',
+    unchanged: {
+      better: 'No clear change yet. Your score is higher, but that could be luck.',
+      same: 'This has not changed. You are scoring as often as before.',
+      worse: 'This looks worse so far, though that could be bad luck.',
+    },
+    check: 'Check it',
+    drillAgain: 'Drill again',
+    close: 'Close this card',
+  },
+
+  penalty: {
+    title: 'Your penalty',
+    basis: {
+      keeper: 'Against a keeper, all time',
+      keeper_recent: 'Against a keeper, last 8 weeks',
+      empty: 'At an empty goal, all time',
+      empty_recent: 'At an empty goal, last 8 weeks',
+    },
+    second: 'Then {{place}}',
+    expect: 'Expect about {{tenths}} in 10 from your first choice.',
+    expectFew: 'Expect 1 in 10 at most from your first choice.',
+    mixItUp: 'Go {{way}} often enough that a keeper has to guess.',
+    noRate:
+      'This is where your aim to the sides is most reliable. An empty goal cannot show how often you would score in a match.',
+    needsSecond: {
+      keeper:
+        'For a second choice, take at least five shots at a zone in another column, and score there.',
+      empty:
+        'For a second choice, take at least five shots at a zone on the other side, and score there.',
+    },
+    weakChoice: '{{placeTitle}} is also one of your weak zones, so it needs practice.',
+    restsOn: 'This comes from {{shots}} shots, and allows for lucky and unlucky runs.',
+    noShots: 'Take {{count}} shots, and the coach will look for your best place to aim.',
+    needsShots: {
+      keeper_one:
+        'Take {{count}} more shot against a keeper, and the coach will look for your best place to aim.',
+      keeper_other:
+        'Take {{count}} more shots against a keeper, and the coach will look for your best place to aim.',
+      empty_one:
+        'Take {{count}} more shot at an empty goal, and the coach will look for your best place to aim.',
+      empty_other:
+        'Take {{count}} more shots at an empty goal, and the coach will look for your best place to aim.',
+    },
+    needsZone: {
+      keeper:
+        'No zone is ready yet. Take at least five shots at one zone against a keeper, and score there.',
+      empty:
+        'No zone is ready yet. Take at least five shots at one zone on the left or right, and score there.',
+    },
+    rehearse: 'Rehearse it',
+    rehearsal: '{{count}} kicks under the countdown. Warm up first.',
+    row: 'Your penalty: {{place}}',
+    rowSecond: 'then {{place}}',
+  },
+
+  advice: {
+    recommended: 'Recommended drill',
+    forGoal: 'for your goal: {{goal}}',
+    startDrill: 'Start drill',
   },
 
   drills: {
     title: 'All drills',
-    groups: { predictable: 'Predictable direction', weak_zone: 'One zone' },
+    groups: {
+      predictable: 'Being harder to guess',
+      misses: 'One zone: aim',
+      saves: 'One zone: pace',
+      withFriend: 'With a friend in goal',
+    },
+    countdown: 'Countdown',
+    lastScore: 'Last time {{goals}} of {{shots}}',
   },
 
   drill: {
     start: 'Start',
     targets: 'Target zones: {{zones}}',
-    pressureOn: 'Pressure on',
-    pressureFor: 'Pressure on, {{seconds}} s a shot',
-    pressureOff: 'Pressure off',
+    target: '{{zone}}, {{shots}}',
+    timer: 'Pressure on, {{seconds}} s a shot',
+    noTimer: 'No timer',
     why: 'Why this drill',
-    how: 'How to do it',
-    parts: { setUp: 'Set-up.', cue: 'One cue.', good: 'What good looks like.' },
-    more: 'Also for this',
-    another: 'Another drill for this',
+    suitsGoal: 'It fits your training goal: {{goal}}.',
+    parts: { kit: 'Kit', setUp: 'Set-up', cue: 'One cue', good: 'What good looks like' },
+    safety: 'Warm up first. Never climb or hang on a goal. Stop if anything hurts.',
   },
 
   lessons: {
@@ -166,5 +301,6 @@ export default {
     rowRead: 'Read · {{minutes}} min',
     markRead: 'Mark as read',
     read: 'Read',
+    openDrill: 'Open the drill',
   },
 };

@@ -7,10 +7,10 @@ import { markLessonRead, selectLessonIsRead } from '../redux';
 import { SPACE } from '../theme';
 import { Screen } from './parts';
 
-export function LessonScreen({ route }) {
+export function LessonScreen({ navigation, route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { id, title, category, body } = findLesson(route.params.lessonId);
+  const { id, title, category, body, drillId } = findLesson(route.params.lessonId);
   const read = useSelector((state) => selectLessonIsRead(state, id));
   const paragraphs = paragraphsOf(body);
   const toTry = paragraphs.pop();
@@ -30,7 +30,16 @@ export function LessonScreen({ route }) {
         {paragraphs.map((paragraph, index) => (
           <Text key={index}>{paragraph}</Text>
         ))}
-        <Note text={toTry} />
+        <Note testID="try-this" text={toTry}>
+          {drillId && (
+            <Button
+              testID="lesson-drill"
+              kind="outlined"
+              label={t('lessons.openDrill')}
+              onPress={() => navigation.navigate('Drill', { drillId })}
+            />
+          )}
+        </Note>
       </Stack>
     </Screen>
   );

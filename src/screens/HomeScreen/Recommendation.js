@@ -1,28 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Button, GoalThumb, Inline, Stack, Text, Tile } from '../../components';
 import { selectProfile, selectRecommendation } from '../../redux';
+import { joinFacts } from '../parts';
 import { describeInsight } from '../patterns';
 
-export function Recommendation({ onStart, onBrowse }) {
+export function Recommendation() {
   const { t } = useTranslation();
-  const { level, goal } = useSelector(selectProfile);
+  const navigation = useNavigation();
+  const { goal } = useSelector(selectProfile);
   const { drill, insight } = useSelector(selectRecommendation);
   const reason = insight
-    ? describeInsight(t, insight).say('because')
-    : t('home.forProfile', {
-        level: t(`profile.level.${level}.title`),
-        goal: t(`profile.goal.${goal}.title`),
-      });
+    ? describeInsight(t, insight).because
+    : t('advice.forGoal', { goal: t(`profile.goal.${goal}.title`) });
   return (
     <Tile>
-      <Inline testID="recommended" accessible gap="m">
+      <Inline testID="recommended" accessible>
         <GoalThumb zones={drill.targetZones} />
         <Stack fill>
           <Text variant="heading">{drill.title}</Text>
           <Text variant="detail" color="quiet">
-            {[t('common.shots', { count: drill.shotCount }), reason].join(t('common.dot'))}
+            {joinFacts(t, [t('common.shots', { count: drill.shotCount }), reason])}
           </Text>
         </Stack>
       </Inline>
@@ -30,12 +31,21 @@ export function Recommendation({ onStart, onBrowse }) {
         <Button
           testID="go-drill"
           icon="play"
-          label={t('home.startDrill')}
-          style={{ flexGrow: 1 }}
-          onPress={() => onStart(insight ?? { drillId: drill.id })}
+          label={t('advice.startDrill')}
+          style={styles.start}
+          onPress={() =>
+            navigation.navigate('Drill', { drillId: drill.id, subjectId: insight?.id })
+          }
         />
-        <Button kind="plain" testID="go-drills" label={t('drills.title')} onPress={onBrowse} />
+        <Button
+          kind="plain"
+          testID="go-drills"
+          label={t('drills.title')}
+          onPress={() => navigation.navigate('Drills')}
+        />
       </Inline>
     </Tile>
   );
 }
+
+const styles = StyleSheet.create({ start: { flexGrow: 1 } });

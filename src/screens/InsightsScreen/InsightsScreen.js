@@ -1,47 +1,44 @@
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { HelpButton, Note, Row, Tile } from '../../components';
-import { selectHistory } from '../../redux';
-import { Screen, showDrillFor, useFreshInsights } from '../parts';
+import { Caption, HelpButton, Note, Row, Tile } from '../../components';
+import { selectFollowUps } from '../../redux';
+import { Screen, useFreshInsights, useSessionStart } from '../parts';
+import { FollowUpCard } from './FollowUpCard';
 import { InsightCard } from './InsightCard';
-import { StillWatching } from './StillWatching';
-
-const CARDS_A_SCREEN = 2;
+import { PenaltyCard } from './PenaltyCard';
 
 export function InsightsScreen({ navigation }) {
   const { t } = useTranslation();
   const insights = useFreshInsights();
-  const history = useSelector(selectHistory);
-  // A screenful of cards is painted first, and what lies below them follows.
-  const whole = useDeferredValue(true, insights.length < CARDS_A_SCREEN);
+  const followUps = useSelector(selectFollowUps);
+  const { start, dialog } = useSessionStart();
   const help = <HelpButton color="onBar" title={t('insights.title')} text={t('insights.help')} />;
   return (
     <Screen title={t('insights.title')} action={help}>
-      {insights.length === 0 && (
+      <PenaltyCard insights={insights} onStart={start} />
+      {(insights.length > 0 || followUps.length === 0) && (
+        <Caption>{t('insights.patterns')}</Caption>
+      )}
+      {insights.length === 0 && followUps.length === 0 && (
         <Note testID="insights-empty" title={t('insights.emptyTitle')} text={t('insights.empty')} />
       )}
-      {(whole ? insights : insights.slice(0, CARDS_A_SCREEN)).map((insight) => (
-        <InsightCard
-          key={insight.id}
-          insight={insight}
-          history={history}
-          onDrill={() => showDrillFor(navigation, insight)}
-        />
+      {insights.map((insight) => (
+        <InsightCard key={insight.id} insight={insight} />
       ))}
-      {whole && (
-        <>
-          <StillWatching history={history} insights={insights} />
-          <Tile flush>
-            <Row
-              icon="bullseye-arrow"
-              title={t('drills.title')}
-              onPress={() => navigation.navigate('Drills')}
-            />
-          </Tile>
-        </>
-      )}
+      {followUps.length > 0 && <Caption>{t('followUp.heading')}</Caption>}
+      {followUps.map((followUp) => (
+        <FollowUpCard key={followUp.id} followUp={followUp} onStart={start} />
+      ))}
+      <Tile flush>
+        <Row
+          testID="insights-drills"
+          icon="bullseye-arrow"
+          title={t('drills.title')}
+          onPress={() => navigation.navigate('Drills')}
+        />
+      </Tile>
+      {dialog}
     </Screen>
   );
 }

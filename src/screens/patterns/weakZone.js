@@ -1,31 +1,24 @@
-import { accuracyOf, lostTo } from '../../coach';
+import { lostTo } from '../../coach';
+import { allTimeNote, gapMeters, gapNumbers } from './gap';
 
-const icon = 'crosshairs';
-
-const naming = (t, zone) => ({ zone, place: t(`zone.place.${zone}`) });
-
-const numbers = ({ score, overall }) => ({
-  goals: score.goals,
-  shots: score.shots,
-  accuracy: accuracyOf(score),
-  overall: accuracyOf(overall),
+export const namesOfZone = (t, zone) => ({
+  zone,
+  place: t(`zone.place.${zone}`),
+  placeTitle: t(`zone.name.${zone}`),
 });
 
+/** What most of a count's lost goals went to, if any one thing did. */
+export function describeLosses(t, count) {
+  const loss = lostTo(count);
+  return loss !== 'mixed' && loss !== 'nothing' && t(`patterns.weak_zone.lostTo.${loss}`);
+}
+
 export default {
-  icon,
-  naming,
-  numbers,
-  picture: ({ subject }) => ({ icon, zones: [subject] }),
-
-  meters: ({ score, overall }, { scoreRow }) => [
-    scoreRow('meter', score, 'error'),
-    scoreRow('overall', overall, 'good'),
-  ],
-
-  notes: ({ score }, say) => [say(`lostTo.${lostTo(score)}`)],
-
-  watch: (seen, say, t) =>
-    seen.shotsNeeded > 0
-      ? say('needs', { count: seen.shotsNeeded })
-      : say('quiet', { ...numbers(seen), ...naming(t, seen.subject) }),
+  names: namesOfZone,
+  picture: (zone) => ({ zones: [zone] }),
+  numbers: gapNumbers,
+  meters: gapMeters,
+  diagnosis: ({ count }, t) => describeLosses(t, count),
+  note: allTimeNote,
+  checkingSession: null,
 };
