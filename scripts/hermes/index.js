@@ -1,5 +1,6 @@
 import { deepStrictEqual } from 'node:assert';
 
+import firstRelease from '../../src/storage/samples/version-1.stored.json';
 import { historyWith, kicks, randomHistory, session } from '../../test/histories';
 import { hasHermes, runOnHermes, runOnNode } from './engines';
 
@@ -10,8 +11,9 @@ const HISTORIES = {
   'one shot': historyWith([session(kicks(7, 1))]),
   'a month': randomHistory({ shots: 600, seed: 1 }),
   'a year': randomHistory({ shots: 7000, seed: 2 }),
-  'one open session': randomHistory({ shots: 1200, seed: 3, shape: 'endless' }),
-  'a session for each shot': randomHistory({ shots: 400, seed: 4, shape: 'singles' }),
+  'one long session': randomHistory({ shots: 1200, seed: 3, sessionLength: 1200 }),
+  'a session for each shot': randomHistory({ shots: 400, seed: 4, sessionLength: 1 }),
+  'what the first release stored': { values: firstRelease },
 };
 
 if (hasHermes) {

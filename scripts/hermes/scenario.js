@@ -6,24 +6,12 @@ import '../../src/i18n';
 import english from '../../src/i18n/english';
 import * as redux from '../../src/redux';
 import { contentOf, memoryStorage } from '../../test/adapters';
-import { openStore, recordsShown, testClock } from '../../test/openStore';
+import { PROFILE } from '../../test/histories';
+import { dataIn, openStore, sessionsIn, testClock } from '../../test/openStore';
+import { EVERY_FILTER, statsShown } from '../../test/statsShown';
 import { seed } from '../replay';
 
 // What a player does with each history, and everything that the screens would then read.
-
-function statsOf(history, today, profile) {
-  return coach.PERIODS.flatMap((period) =>
-    coach.MODES.map((mode) => {
-      const filter = { period, mode };
-      const summary = coach.summarise(coach.tallyOfPeriod(history, today, period), mode);
-      if (summary.shots === 0) return { filter, summary };
-      const spreads = coach.COMPARISONS.map((compare) =>
-        coach.spreadOf(history, today, { ...filter, compare, foot: profile.foot }),
-      );
-      return { filter, summary, spreads, trend: coach.trendOf(history, today, filter) };
-    }),
-  );
-}
 
 function datesOf(at, utcOffset) {
   const day = clock.dayOf(at, utcOffset);
@@ -40,17 +28,21 @@ function datesOf(at, utcOffset) {
 function everythingShown(store) {
   const state = store.getState();
   const [history, today] = [redux.selectHistory(state), redux.selectToday(state)];
-  const records = recordsShown(store);
+  const sessions = sessionsIn(dataIn(store));
   return {
-    records,
-    stats: statsOf(history, today, redux.selectProfile(state)),
-    keeper: coach.keeperView(history),
+    data: dataIn(store),
+    stats: EVERY_FILTER.map((filters, index) =>
+      statsShown(history, today, filters, coach.COMPARISONS[index % coach.COMPARISONS.length]),
+    ),
     streak: redux.selectStreak(state),
     insights: redux.selectInsights(state),
+    followUps: redux.selectFollowUps(state),
+    penalty: redux.selectPenalty(state),
     recommendation: redux.selectRecommendation(state),
     milestones: redux.selectMilestones(state),
-    summaries: records.sessions.map(({ id }) => redux.selectSessionSummary(state, id)),
-    dates: records.sessions.map(({ startedAt, utcOffset }) => datesOf(startedAt, utcOffset)),
+    days: coach.listTrainingDays(history, redux.selectProfile(state)),
+    drills: sessions.slice(-9).map((session) => coach.compareWithEarlierDrills(history, session)),
+    dates: sessions.map(({ startedAt, utcOffset }) => datesOf(startedAt, utcOffset)),
   };
 }
 
@@ -61,42 +53,58 @@ const keysOf = (strings, prefix = '') =>
       : keysOf(value, `${prefix}${key}.`),
   );
 
-async function play(history) {
-  const storage = memoryStorage(await seed(history));
+/** `start` is a history, or the `values` that a release stored. */
+async function play(start) {
+  const storage = memoryStorage(start.values ?? (await seed(start)));
   const steps = {
     strings: keysOf(english).map((key) => [0, 1, 2].map((count) => t(key, { count }))),
+    typed: [' 020 ', '၂၅', '𝟛𝟘', '2.5'].map((text) =>
+      coach.parseProfileNumber('dailyTarget', text),
+    ),
   };
   const record = (name, store) =>
     (steps[name] = { shown: everythingShown(store), stored: contentOf(storage) });
   const reopen = () => openStore(storage, { clock: testClock('2027-01-07T00:30:00+05:30') });
 
-  const store = await reopen();
-  async function change(thunk) {
-    if (!(await store.dispatch(thunk))) throw new Error('A change was not stored');
+  let store = await reopen();
+  async function change(...thunks) {
+    for (const thunk of thunks) await store.dispatch(thunk);
+    const notice = redux.selectNotice(store.getState());
+    if (notice?.tone === 'failure') throw new Error('A change was not stored');
   }
   record('opened', store);
 
-  await change(redux.endSession());
-  await change(redux.startSession({ drillId: null, pressure: false }));
+  const today = redux.selectToday(store.getState());
+  await change(redux.startSession({ drillId: 'weak-top-right', subjectId: 'weak_zone-3' }));
   for (const [index, outcome] of ['goal', 'saved', 'miss', 'goal'].entries()) {
-    await change(redux.logShot({ zone: 1 + 2 * index, outcome }));
+    await change(redux.pickZone(1 + 2 * index), redux.tapOutcome(outcome));
   }
-  await change(redux.undoShot());
-  await change(redux.endSession());
+  await change(redux.undoLast(), redux.startSession({ day: today - 3, keeper: false }));
+  await change(redux.pickZone(9), redux.tapOutcome('saved'), redux.endSession());
   await change(redux.editProfile({ dailyTarget: 35 }));
   record('trained', store);
 
-  const { shots, sessions } = recordsShown(store);
-  await change(redux.deleteShot(shots.at(-1).id));
-  if (sessions.length > 1) await change(redux.deleteSession(sessions[0].id));
+  const { finishedSessions } = dataIn(store);
+  const { id: sessionId, shots } = finishedSessions.at(-2);
+  await change(
+    redux.deleteShot({ sessionId, shotId: shots[0].id }),
+    redux.addForgottenShot({ sessionId, zone: 3, outcome: 'goal' }),
+    redux.moveSession({ sessionId, day: today - 1 }),
+    redux.deleteSession(finishedSessions.at(-1).id),
+  );
   record('restarted', await reopen());
+
+  storage.values.set('penalties:root', 'damaged');
+  store = await reopen();
+  await change(redux.reopenStorage({ carryOn: true }), redux.createProfile(PROFILE));
+  record('rebuilt', store);
 
   await change(redux.resetEverything());
   return { ...steps, storedAfterReset: contentOf(storage) };
 }
 
-export default async function playEach(histories) {
+export default async function playEach(starts) {
   const results = {};
-  for (const [name, history] of Object.entries(histories)) results[name] = await play(history);
+  for (const [name, start] of Object.entries(starts)) results[name] = await play(start);
   return results;
 }
