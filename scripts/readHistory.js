@@ -57,7 +57,7 @@ export function readHistory({ profile, sessions = [] }) {
       drillId: fields.drillId ?? null,
       subjectId: fields.subjectId ?? null,
       shots: shots.map((shot, number) =>
-        readShot(shot, String((shotsRead += 1)), `${where}.shots[${number}]`),
+        readShot(shot, (shotsRead += 1), `${where}.shots[${number}]`),
       ),
     };
   }

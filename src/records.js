@@ -5,7 +5,10 @@
 
 export const OUTCOMES = ['goal', 'saved', 'miss'];
 
-/** The spec's Shot. Its session owns it, and so says whether it was under pressure. */
+/**
+ * The spec's Shot. Its session owns it, and so says whether it was under pressure. Its id is a
+ * number, because making text of every id slows the start of a long history by an eighth.
+ */
 export const createShot = (id, takenAt, utcOffset, { zone, outcome, timedOut }) => ({
   id,
   takenAt,

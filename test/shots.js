@@ -14,7 +14,7 @@ const USUAL = { utcOffset: 0, timedOut: false, pressure: false, keeper: true };
  */
 export const recordsFrom = (shots) =>
   shots.map(({ daysAgo = 0, ...shot }, index) => ({
-    id: String(index + 1),
+    id: index + 1,
     takenAt: Date.parse(NOW) - daysAgo * DAY_MS,
     drillId: null,
     subjectId: null,

@@ -1,4 +1,4 @@
-import { bisector } from 'd3-array';
+import { bisector, groups } from 'd3-array';
 
 import { dayOf } from '../clock';
 import { byId } from '../records';
@@ -6,16 +6,24 @@ import { byId } from '../records';
 // A session day is { day, session, shots }: the shots that one session had on one day. Nearly every
 // session has just one. A history is a list of them, by day and then by session.
 
+const dayOfShot = ({ takenAt, utcOffset }) => dayOf(takenAt, utcOffset);
+
+function areAllOn(day, shots) {
+  for (let index = 0; index < shots.length; index += 1) {
+    if (dayOf(shots[index].takenAt, shots[index].utcOffset) !== day) return false;
+  }
+  return true;
+}
+
 /** A session's days, earliest first. A session with no shots has none. */
 export function splitByDay(session) {
   const { shots } = session;
-  const days = shots.map(({ takenAt, utcOffset }) => dayOf(takenAt, utcOffset));
-  if (days.length > 0 && days.every((day) => day === days[0])) {
-    return [{ day: days[0], session, shots }];
-  }
-  return [...new Set(days)]
-    .sort((a, b) => a - b)
-    .map((day) => ({ day, session, shots: shots.filter((_, index) => days[index] === day) }));
+  if (shots.length === 0) return [];
+  const firstDay = dayOfShot(shots[0]);
+  if (areAllOn(firstDay, shots)) return [{ day: firstDay, session, shots }];
+  return groups(shots, dayOfShot)
+    .map(([day, shotsThatDay]) => ({ day, session, shots: shotsThatDay }))
+    .sort(inHistoryOrder);
 }
 
 export const inHistoryOrder = (a, b) => a.day - b.day || byId(a.session, b.session);

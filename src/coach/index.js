@@ -9,6 +9,7 @@ export {
   between,
   countAttempts,
   groupByDay,
+  historyOf,
   inHistoryOrder,
   lastBelievableDay,
   splitByDay,

@@ -1,10 +1,11 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 
-import { inHistoryOrder, splitByDay } from '../coach';
+import { historyOf, inHistoryOrder, reviewInsights, splitByDay } from '../coach';
 
-// The only cache between the stored sessions and the rules: a shot does not sort the past again.
+// The caches between the stored data and the rules, each of its last answer alone. So a shot does
+// not sort the past again, and showing the insights and recording them works them out once.
 
-const finishedHistory = lruMemoize((sessions) => sessions.flatMap(splitByDay).sort(inHistoryOrder));
+const finishedHistory = lruMemoize(historyOf);
 
 const withOpenSession = lruMemoize((finished, openSession) => {
   const history = finished.slice();
@@ -18,6 +19,11 @@ const withOpenSession = lruMemoize((finished, openSession) => {
 /** The history that the coach reads. */
 export const historyIn = ({ finishedSessions, openSession }) =>
   withOpenSession(finishedHistory(finishedSessions), openSession);
+
+const lastInsights = lruMemoize(reviewInsights);
+
+export const insightsIn = (data, today) =>
+  lastInsights(data.insights, historyIn(data), data.profile, today);
 
 export const findSession = ({ finishedSessions, openSession }, id) =>
   (openSession?.id === id ? openSession : finishedSessions.findLast((one) => one.id === id)) ??

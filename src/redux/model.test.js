@@ -58,8 +58,8 @@ async function createPlayer(seed) {
   const finishedShot = () =>
     any(model.shots.filter(({ sessionId }) => sessionId !== model.open?.sessionId));
   function add(shot) {
-    model.shots.push({ ...shot, id: String((model.logged += 1)) });
-    return String(model.logged);
+    model.shots.push({ ...shot, id: (model.logged += 1) });
+    return model.logged;
   }
   function move(next) {
     clock.set((time = next).toISO());

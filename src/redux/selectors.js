@@ -6,11 +6,10 @@ import {
   describePad,
   listFollowUps,
   recommendDrill,
-  reviewInsights,
   streakOf,
 } from '../coach';
 import { selectEntry } from './entrySlice';
-import { findSession, historyIn } from './history';
+import { findSession, historyIn, insightsIn } from './history';
 import { selectToday } from './runtimeSlice';
 import { selectOpenSession, selectProfile } from './storedSlice';
 
@@ -24,10 +23,7 @@ export const selectSession = (state, id) => findSession(state.stored, id);
 
 export const selectStreak = createSelector([selectHistory, selectToday], streakOf);
 
-export const selectInsights = createSelector(
-  [selectStored('insights'), selectHistory, selectProfile, selectToday],
-  reviewInsights,
-);
+export const selectInsights = (state) => insightsIn(state.stored, selectToday(state));
 
 export const selectRecommendation = createSelector(
   [selectProfile, selectInsights, selectHistory],

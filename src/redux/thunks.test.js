@@ -97,7 +97,7 @@ describe('milestones', () => {
       session(kicks(9, 1, 0), { open: true }),
     ]);
     expect(milestone('goal_run_10')).toMatchObject({ unlock: null, reached: 5 });
-    await send(redux.editShot({ sessionId: '1', shotId: '250', outcome: 'goal' }));
+    await send(redux.editShot({ sessionId: '1', shotId: 250, outcome: 'goal' }));
     expect(milestone('goal_run_10').unlock).toMatchObject({ sessionId: null });
     expect(notice()).toMatchObject({ message: 'shotEdited', unlocked: ['goal_run_10'] });
   });
@@ -206,8 +206,8 @@ describe('logging afterwards', () => {
     const { store, send, notice } = await open([session(kicks(1, 1)), session(evenKicks(3, 2))]);
     const before = dataIn(store).finishedSessions;
     for (const shot of [
-      { sessionId: '1', shotId: '1' },
-      { sessionId: '2', shotId: '3' },
+      { sessionId: '1', shotId: 1 },
+      { sessionId: '2', shotId: 3 },
     ]) {
       await send(redux.deleteShot(shot));
       expect(shotsIn(store)).toHaveLength(3);

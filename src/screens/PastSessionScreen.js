@@ -133,6 +133,7 @@ export function PastSessionScreen({ navigation, route }) {
     <Screen fixed title={sessionTitle(t, session)} action={action}>
       <LongList
         data={session.shots}
+        keyExtractor={({ id }) => String(id)}
         initialNumToRender={FIRST_ROWS}
         ListHeaderComponent={<Overview {...{ session, days, navigation }} />}
         renderItem={({ item: shot, index }) => (

@@ -1,3 +1,5 @@
+import { sort } from 'd3-array';
+
 import { EMPTY_DATA, UNKNOWN_DRILL_ID, byId } from '../records';
 
 // A fragment is what one stored value held: { sessions, records, openSession }, each optional.
@@ -64,9 +66,9 @@ export function assemble(root, others) {
     ...records,
     lastIds: root?.records?.lastIds ?? lastIdsPast(all),
     openSession,
-    finishedSessions: all
-      .filter((session) => session !== openSession)
-      .map(finished)
-      .sort(byId),
+    finishedSessions: sort(
+      all.filter((session) => session !== openSession).map(finished),
+      ({ id }) => Number(id),
+    ),
   };
 }

@@ -59,7 +59,7 @@ describe('a restart', () => {
     const sessionWith = (id, endedAt) => ({
       ...withOtherValues(createSession(id, 5000, 60)),
       endedAt,
-      shots: ['7', '9'].map((shotId) => withOtherValues(createShot(id + shotId, 6500, 0, kick))),
+      shots: [7, 9].map((shotId) => withOtherValues(createShot(10 * id + shotId, 6500, 0, kick))),
     });
     const data = {
       ...withOtherValues(EMPTY_DATA),
@@ -77,7 +77,7 @@ describe('a restart', () => {
     const storage = memoryStorage(await valuesFor(data));
     const store = await openStore(storage);
     expect(dataIn(store)).toEqual(data);
-    const middle = { sessionId: '2', shotId: '4000' };
+    const middle = { sessionId: '2', shotId: 4000 };
     for (const step of [storeShot(SHOT), storeUndo(), redux.deleteShot(middle), storeEnd()]) {
       await store.dispatch(step);
       expect(dataIn(await openStore(storage))).toEqual(dataIn(store));
@@ -175,7 +175,7 @@ test('100,000 shots fit in 1.5 MB, no value passes 32 KB, and a shot writes one 
   }
   await store.dispatch(storeStart({}));
   expect(await callsOf(storeShot(SHOT))).toEqual(['getItem root', 'setItem root']);
-  expect(await callsOf(redux.editShot({ sessionId: '9', shotId: '170', zone: 1 }))).toEqual([
+  expect(await callsOf(redux.editShot({ sessionId: '9', shotId: 170, zone: 1 }))).toEqual([
     'getItem root',
     'setItem page',
     'setItem root',
@@ -187,7 +187,7 @@ test('100,000 shots fit in 1.5 MB, no value passes 32 KB, and a shot writes one 
 describe('when storage is full', () => {
   test.each([
     ['undo', storeUndo(), 909],
-    ['delete an old shot', redux.deleteShot({ sessionId: '2', shotId: '5' }), 909],
+    ['delete an old shot', redux.deleteShot({ sessionId: '2', shotId: 5 }), 909],
     ['delete a session', redux.deleteSession('84'), 907],
     ['end the session', storeEnd(), 910],
     ['reset', redux.resetEverything(), 0],

@@ -166,7 +166,7 @@ describe.each([
 ])('on %s', (_name, caching) => {
   test('the root lands but reports failure, its repair fails, then a different edit crashes', async () => {
     const [first, second] = [1, 2].map((zone) =>
-      redux.editShot({ sessionId: '1', shotId: String(zone), zone }),
+      redux.editShot({ sessionId: '1', shotId: zone, zone }),
     );
     const [[tried], [next]] = [await rehearse([() => first]), await rehearse([() => second])];
 

@@ -21,7 +21,7 @@ const pack = ({ id, startedAt, utcOffset, endedAt }, shots) => [
   startedAt / 1000,
   utcOffset,
   endedAt === null ? null : (endedAt - startedAt) / 1000,
-  Number(shots[0]?.id ?? 0),
+  shots[0]?.id ?? 0,
   shots.map(packKick).join(''),
   shots.map(({ takenAt }, index) => (takenAt - (shots[index - 1]?.takenAt ?? startedAt)) / 1000),
 ];
@@ -29,11 +29,12 @@ const pack = ({ id, startedAt, utcOffset, endedAt }, shots) => [
 function unpack([id, startSecond, utcOffset, secondsLong, firstShotId, kicks, secondsApart]) {
   const session = createSession(String(id), startSecond * 1000, utcOffset);
   if (secondsLong !== null) session.endedAt = (startSecond + secondsLong) * 1000;
-  let second = startSecond;
-  session.shots = secondsApart.map((gap, index) => {
+  const { shots } = session;
+  for (let index = 0, second = startSecond; index < kicks.length; index += 1) {
     const kick = KICKS[kicks.charCodeAt(index) - FIRST_KICK_CODE];
-    return createShot(`${firstShotId + index}`, (second += gap) * 1000, utcOffset, kick);
-  });
+    second += secondsApart[index];
+    shots.push(createShot(firstShotId + index, second * 1000, utcOffset, kick));
+  }
   return session;
 }
 

@@ -1,6 +1,6 @@
 import { dayOfMoment } from '../../clock';
-import { findNewMilestones, findPastMilestones, reviewInsights } from '../../coach';
-import { historyIn } from '../history';
+import { findNewMilestones, findPastMilestones } from '../../coach';
+import { historyIn, insightsIn } from '../history';
 
 const playerIn = (data, now) => ({
   history: historyIn(data),
@@ -44,10 +44,11 @@ export function noteShotsChanged(data, now) {
 /** Records which insights hold, so that each keeps its date and its place on or off Home. */
 export function review(data, now) {
   if (!data.profile) return data;
-  const { history, profile, today } = playerIn(data, now);
-  const known = reviewInsights(data.insights, history, profile, today).map(
-    ({ id, createdAt, dismissed }) => ({ id, createdAt: createdAt ?? now.at, dismissed }),
-  );
+  const known = insightsIn(data, dayOfMoment(now)).map(({ id, createdAt, dismissed }) => ({
+    id,
+    createdAt: createdAt ?? now.at,
+    dismissed,
+  }));
   // Showing a screen writes nothing unless there is news.
   const isSame =
     data.insights.shotsChangedOn === null && known.length === data.insights.known.length;

@@ -23,7 +23,7 @@ function putShot(data, now, before, shot) {
 function addShot(data, now, session, { at, utcOffset }, { responseMs = null, ...kick }) {
   const id = data.lastIds.shot + 1;
   const shot = {
-    ...createShot(String(id), at, utcOffset, { timedOut: false, ...kick }),
+    ...createShot(id, at, utcOffset, { timedOut: false, ...kick }),
     responseMs,
   };
   return putShot({ ...data, lastIds: { ...data.lastIds, shot: id } }, now, session, shot);

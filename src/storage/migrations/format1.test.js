@@ -47,8 +47,14 @@ function withRootLine(line, change) {
 
 function expectEveryShot(store) {
   const drillIds = new Map(sessionsIn(dataIn(store)).map(({ id, drillId }) => [id, drillId]));
-  const shots = shotsIn(store).map((shot) => ({ ...shot, drill: !!drillIds.get(shot.sessionId) }));
-  expect(rowsOf(shots, records.shots).slice(0, 257)).toEqual(records.shots.rows);
+  const shots = shotsIn(store).map((shot) => ({
+    ...shot,
+    id: String(shot.id),
+    drill: !!drillIds.get(shot.sessionId),
+  }));
+  expect(rowsOf(shots, records.shots).slice(0, records.shots.rows.length)).toEqual(
+    records.shots.rows,
+  );
 }
 
 function expectWhole(store) {
@@ -80,7 +86,7 @@ test('it opens whole, is converted once, and carries on from its ids', async () 
   expect(contentOf(storage)).toEqual(converted);
   await store.dispatch(storeStart({}));
   await store.dispatch(storeShot(SHOT));
-  expect(shotsIn(store).at(-1)).toMatchObject({ id: '259', sessionId: '258' });
+  expect(shotsIn(store).at(-1)).toMatchObject({ id: 259, sessionId: '258' });
 });
 
 test('a kill or a failure at any storage call of the migration loses nothing', async () => {

@@ -21,7 +21,7 @@ export function readShots(text) {
     }
     const outcome = OUTCOMES_BY_CODE[Math.floor((kind % 30) / 10)];
     const kick = { zone: kind % 10 || null, outcome, timedOut: kind % 60 >= 30 };
-    const shot = createShot(String(idLessRow + row), takenAt, utcOffset, kick);
+    const shot = createShot(idLessRow + row, takenAt, utcOffset, kick);
     sessions.at(-1).shots.push({ ...shot, responseMs: response === 0 ? null : response - 1 });
   });
   return sessions;
