@@ -1,46 +1,29 @@
 import { parseMoment } from '../src/clock';
 import { EMPTY_DATA } from '../src/records';
-import {
-  createProfile,
-  endSession,
-  logShot,
-  putSession,
-  review,
-  startSession,
-} from '../src/redux/changes';
+import { createProfile } from '../src/redux/changes';
 import { createEngine } from '../src/storage';
 import { contentOf, memoryStorage } from '../test/adapters';
 import { readHistory } from './readHistory';
 
-// Plays a history through the app's own changes.
-
-// A review reads every shot, so one after each of thousands of sessions would take most of the run.
-// Skipping the older ones changes only the date on which a long-standing insight first appeared.
-const SESSIONS_REVIEWED = 20;
-
-/** The app's data after a history, with its insights as of the last shot. */
-export function replay(json) {
+/**
+ * The app's data for a history, as of its last shot. Creating the profile works out the milestones
+ * and insights of whatever shots there are, as it does after the first was lost.
+ */
+export function dataFor(json) {
   const { profile, sessions } = readHistory(json);
-  const startOf = ({ startedAt, utcOffset }) => ({ at: startedAt, utcOffset });
-  let data = createProfile(
-    EMPTY_DATA,
-    sessions[0] ? startOf(sessions[0]) : parseMoment(new Date().toISOString()),
-    profile,
-  );
-  sessions.forEach((session, index) => {
-    const { endedAt, drillId, subjectId, pressure, keeper } = session;
-    let now = startOf(session);
-    data = startSession(data, now, { drillId, subjectId, pressure, keeper });
-    for (const shot of session.shots) {
-      now = { at: shot.takenAt, utcOffset: shot.utcOffset };
-      data = logShot(data, now, shot);
-    }
-    if (endedAt === null) data = review(data, now);
-    else if (sessions.length - index <= SESSIONS_REVIEWED)
-      data = endSession(data, { ...now, at: endedAt });
-    else data = putSession(data, { ...data.openSession, endedAt });
-  });
-  return data;
+  const lastShot = sessions.findLast(({ shots }) => shots.length > 0)?.shots.at(-1);
+  const latest = sessions.at(-1);
+  const data = {
+    ...EMPTY_DATA,
+    lastKeeperChoice: latest?.keeper ?? true,
+    lastIds: { session: sessions.length, shot: lastShot?.id ?? 0 },
+    openSession: latest?.endedAt === null ? latest : null,
+    finishedSessions: sessions.filter(({ endedAt, shots }) => endedAt !== null && shots.length > 0),
+  };
+  const now = lastShot
+    ? { at: lastShot.takenAt, utcOffset: lastShot.utcOffset }
+    : parseMoment(new Date().toISOString());
+  return createProfile(data, now, profile);
 }
 
 /** Storage key to value, as the app stores `data`. */
@@ -52,4 +35,4 @@ export async function valuesFor(data) {
   return contentOf(storage);
 }
 
-export const seed = (history) => valuesFor(replay(history));
+export const seed = (history) => valuesFor(dataFor(history));

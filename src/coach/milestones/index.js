@@ -32,7 +32,7 @@ export const findNewMilestones = (player, unlocks, change) =>
     .filter(({ needed, progress }) => progress(player) >= needed)
     .map(({ key }) => key);
 
-/** For unlocks that were lost: each locked milestone that is met, and the shot that dates it. */
+/** For unlocks that were lost: each locked milestone that is met, and the session day that did it. */
 export function findPastMilestones(player, unlocks) {
   const { history } = player;
   return lockedOf(unlocks)
@@ -40,7 +40,7 @@ export function findPastMilestones(player, unlocks) {
     .map(({ key, needed, progress }) => {
       const progressBy = (index) => progress({ ...player, history: history.slice(0, index + 1) });
       const index = bisector(progressBy).left(range(history.length), needed);
-      return { key, shot: history[index]?.shots.at(-1) };
+      return { key, sessionDay: history[index] };
     });
 }
 

@@ -9,12 +9,15 @@ const playerIn = (data, now) => ({
   today: dayOfMoment(now),
 });
 
+/** Only the open session has a summary still to come. */
+const summaryIdOf = (session) => (session?.endedAt === null ? session.id : null);
+
 const withUnlocks = (data, unlocks) =>
   unlocks.length > 0 ? { ...data, milestones: [...data.milestones, ...unlocks] } : data;
 
 /** `change` is the { shot, day, session } that was just logged or edited, if one was. */
 export function unlockMilestones(data, now, change) {
-  const sessionId = change?.session.endedAt === null ? change.session.id : null;
+  const sessionId = summaryIdOf(change?.session);
   const keys = findNewMilestones(playerIn(data, now), data.milestones, change);
   const when = { unlockedAt: now.at, utcOffset: now.utcOffset, sessionId };
   return withUnlocks(
@@ -26,12 +29,10 @@ export function unlockMilestones(data, now, change) {
 /** Works lost unlocks out again from the shots, with their dates. */
 export function rebuildMilestones(data, now) {
   if (!data.profile) return data;
-  const unlocks = findPastMilestones(playerIn(data, now), data.milestones).map(({ key, shot }) => ({
-    key,
-    unlockedAt: shot?.takenAt ?? now.at,
-    utcOffset: shot?.utcOffset ?? now.utcOffset,
-    sessionId: null,
-  }));
+  const unlocks = findPastMilestones(playerIn(data, now), data.milestones).map(({ key, sessionDay }) => {
+    const { takenAt = now.at, utcOffset } = sessionDay?.shots.at(-1) ?? now;
+    return { key, unlockedAt: takenAt, utcOffset, sessionId: summaryIdOf(sessionDay?.session) };
+  });
   return withUnlocks(data, unlocks);
 }
 
