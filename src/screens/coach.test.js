@@ -2,7 +2,8 @@ import { evenKicks, historyWith, kicks, session } from '../../test/histories';
 import { launch } from '../../test/nativePlayer';
 
 const launchWith = (...sessions) => launch(historyWith(sessions));
-const drillFor = (subjectId, drillId, shots, more) => session(shots, { subjectId, drillId, ...more });
+const drillFor = (subjectId, drillId, shots, more) =>
+  session(shots, { subjectId, drillId, ...more });
 const timeouts = (count) => kicks(null, count, 0).map((kick) => ({ ...kick, timedOut: true }));
 
 const LEFT_HABIT = session([...kicks(9, 5), ...kicks(7, 25)], { daysAgo: 3 });
@@ -15,7 +16,10 @@ describe('an insight', () => {
     await player.tap('go-insights');
     await player.sees('insight-predictable-left', /Early sign.*20 of your last 25 shots went left/);
     await player.tap(['insight-predictable-left', 'do-drill']);
-    await player.sees('drill-why', /20 of your last 25 shots went left.*This drill trains the right/);
+    await player.sees(
+      'drill-why',
+      /20 of your last 25 shots went left.*This drill trains the right/,
+    );
   });
 
   test('0 of 6 in zone 5, at 60% overall, names zone 5', async () => {
@@ -86,14 +90,19 @@ describe('an insight', () => {
 });
 
 describe('Working on', () => {
-  const awayFromLeft = drillFor('predictable-left', 'unreadable-left', kicks(9, 12), { daysAgo: 2 });
+  const awayFromLeft = drillFor('predictable-left', 'unreadable-left', kicks(9, 12), {
+    daysAgo: 2,
+  });
 
   test('outlives the flag, and says that a habit has not changed', async () => {
     const player = await launchWith(LEFT_HABIT, awayFromLeft, session(kicks(7, 18)));
     await player.tap('go-insights');
     await player.counts('insight-predictable-left', 0);
     await player.counts('insights-empty', 0);
-    await player.sees('working-predictable-left', /25 of 30 leftSince18 of 18 left.*has not changed/);
+    await player.sees(
+      'working-predictable-left',
+      /25 of 30 leftSince18 of 18 left.*has not changed/,
+    );
   });
 
   test('"Check it" starts the free session that it asks for', async () => {
@@ -106,7 +115,10 @@ describe('Working on', () => {
 
   test('a zone that fell with everything else has not recovered', async () => {
     const fallen = [...kicks(3, 18, 3), ...evenKicks(150, 30)];
-    const player = await launchWith(WEAK_TOP_RIGHT, drillFor('weak_zone-3', 'weak-top-right', fallen));
+    const player = await launchWith(
+      WEAK_TOP_RIGHT,
+      drillFor('weak_zone-3', 'weak-top-right', fallen),
+    );
     await player.tap('go-insights');
     await player.counts('insight-weak_zone-3', 0);
     await player.sees('working-weak_zone-3', /Before12 of 30Since3 of 18This looks worse/);
@@ -169,11 +181,16 @@ describe('Your penalty', () => {
 
 describe('a drill', () => {
   test('from the list says why, with its kit, the safety line and its last score', async () => {
-    const player = await launchWith(session(evenKicks(18, 11), { drillId: 'zones-round-the-goal' }));
+    const player = await launchWith(
+      session(evenKicks(18, 11), { drillId: 'zones-round-the-goal' }),
+    );
     await player.tap('go-drills');
     await player.sees('drill-row-zones-round-the-goal', /18 shots · Last time 11 of 18/);
     await player.tap('drill-row-zones-round-the-goal');
-    await player.sees('drill-why', /each of the nine zones two kicks.*your training goal: Accuracy/);
+    await player.sees(
+      'drill-why',
+      /each of the nine zones two kicks.*your training goal: Accuracy/,
+    );
     await player.sees('drill-facts', /Last time 11 of 18/);
     await player.sees('drill-instructions', /No kit needed.*Warm up first\. Never climb/);
   });

@@ -9,7 +9,12 @@ import { TODAY, sessionsFrom } from '../../test/shots';
 import { choosePenalty, listFollowUps, reviewInsights } from '../coach';
 import { SUBJECTS } from '../coach/detectors';
 import { historyOf } from '../coach/history';
-import { describeFollowUp, describeInsight, describePenaltyAdvice, describePenaltyNeeds } from './patterns';
+import {
+  describeFollowUp,
+  describeInsight,
+  describePenaltyAdvice,
+  describePenaltyNeeds,
+} from './patterns';
 
 // A string key, or a value that was not filled in.
 const UNFINISHED = /\{\{|[a-z]\.[a-z]|undefined|null|NaN| {2}| [.,%]/;
@@ -71,14 +76,21 @@ test('every insight and penalty is put in whole words that agree with its meters
   });
   fc.assert(property, seeded(300));
   expect([...kindsSeen]).toEqual(
-    expect.arrayContaining(['clear', 'early', 'better', 'timeouts', ...SUBJECTS.map(({ type }) => type)]),
+    expect.arrayContaining([
+      'clear',
+      'early',
+      'better',
+      'timeouts',
+      ...SUBJECTS.map(({ type }) => type),
+    ]),
   );
 });
 
 test.each(SUBJECTS)('$id has wording for each strength, cause and verdict', (subject) => {
   const count = { shots: 20, goals: 5, saved: 9, missed: 6, wrongZone: 0, timedOut: 2 };
   const numbers = { count, usual: count, lately: count, allTime: count, hits: 19, shots: 30 };
-  const causes = subject.type === 'predictable' ? [null] : [null, 'timeouts', 'keeper', 'emptyGoal'];
+  const causes =
+    subject.type === 'predictable' ? [null] : [null, 'timeouts', 'keeper', 'emptyGoal'];
   const texts = causes.flatMap((cause) => {
     const insight = { ...subject, strength: 'early', detail: { ...numbers, cause, drillShots: 2 } };
     const { picture, meters, ...words } = describeInsight(t, insight);
@@ -87,7 +99,14 @@ test.each(SUBJECTS)('$id has wording for each strength, cause and verdict', (sub
   const measure = { hits: 3, shots: 9 };
   for (const verdict of ['tooEarly', 'better', 'worse', 'unchanged']) {
     for (const lean of ['better', 'same', 'worse']) {
-      const followUp = { ...subject, before: measure, since: measure, verdict, lean, shotsNeeded: 9 };
+      const followUp = {
+        ...subject,
+        before: measure,
+        since: measure,
+        verdict,
+        lean,
+        shotsNeeded: 9,
+      };
       const described = describeFollowUp(t, followUp);
       texts.push(described.title, described.verdict);
     }
@@ -99,7 +118,10 @@ const textOf = (node) => (typeof node === 'string' ? node : node.children.map(te
 
 test('Summary, Home, Insights and the drill never disagree', async () => {
   const property = fc.asyncProperty(
-    fc.record({ seed: fc.integer({ min: 1, max: 1e6 }), shots: fc.integer({ min: 300, max: 2500 }) }),
+    fc.record({
+      seed: fc.integer({ min: 1, max: 1e6 }),
+      shots: fc.integer({ min: 300, max: 2500 }),
+    }),
     fc.nat(18),
     async (size, goals) => {
       const { sessions } = randomHistory({ ...size, now: '2027-01-05T19:00:00Z' });
