@@ -1,27 +1,17 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { MODES, PERIODS, scoreOf, summarise, tallyOfPeriod } from '../../coach';
-import { HeatLegend, Heatmap, Note, Section, Selector } from '../../components';
+import { UNFILTERED, againstOf, countFiltered, keeperView } from '../../coach';
+import { Note, Tile } from '../../components';
 import { selectHistory, selectToday } from '../../redux';
-import { useCompact } from '../../theme';
+import { SPACE, useCompact } from '../../theme';
 import { AllInsightsRow, Screen, TotalsTile, useFreshInsights } from '../parts';
+import { FilterChips, FilterSelectors } from './Filters';
 import { KeeperSection } from './KeeperSection';
 import { SpreadSection } from './SpreadSection';
 import { TrendSection } from './TrendSection';
-
-const FILTERS = { period: PERIODS, mode: MODES };
-
-function Charts({ history, today, filter }) {
-  if (scoreOf(tallyOfPeriod(history, today, filter.period), filter.mode).shots === 0) return null;
-  return (
-    <>
-      <TrendSection {...{ history, today, filter }} />
-      <SpreadSection {...{ history, today, filter }} />
-    </>
-  );
-}
+import { ZonesSection } from './ZonesSection';
 
 export function StatsScreen() {
   const { t } = useTranslation();
@@ -29,44 +19,46 @@ export function StatsScreen() {
   const history = useSelector(selectHistory);
   const today = useSelector(selectToday);
   const insights = useFreshInsights();
-  const [filter, setFilter] = useState({ period: 'all', mode: 'all' });
-  // The totals and the heatmap are painted first, and the charts follow.
-  const chartFilter = useDeferredValue(filter);
-  const summary = summarise(tallyOfPeriod(history, today, filter.period), filter.mode);
-  const empty = history.count === 0 ? 'stats.noShots' : 'stats.noMatch';
+  const [chosen, setChosen] = useState(UNFILTERED);
+  const choose = (name, option) => setChosen((current) => ({ ...current, [name]: option }));
 
-  const filters = Object.entries(FILTERS).map(([name, values]) => (
-    <Selector
-      key={name}
-      name={name}
-      title={t(`stats.${name}.title`)}
-      options={values.map((value) => ({ value, label: t(`stats.${name}.${value}`) }))}
-      chosen={filter[name]}
-      onChoose={(value) => setFilter((current) => ({ ...current, [name]: value }))}
-    />
-  ));
+  const against = againstOf(history);
+  const hasBothKinds = against === 'both';
+  // The chips go when the last session of one kind does, and their choice must go with them.
+  const filters = hasBothKinds ? chosen : { ...chosen, against: 'all' };
+  const filtered = countFiltered(history, filters, today);
+  const view = keeperView(history, today);
+  const { shots } = filtered;
+  const empty = history.length === 0 ? 'stats.noShots' : 'stats.noMatch';
+
+  const selectors = <FilterSelectors filters={filters} inBody={compact} onChoose={choose} />;
 
   return (
     // Where there is room the filters stay in view, so a chart can be watched as it changes.
-    <Screen sheet title={t('stats.title')} top={!compact && filters}>
-      {compact && filters}
-      {summary.shots === 0 ? (
-        <Note inset testID="stats-empty" title={t(`${empty}.title`)} text={t(`${empty}.text`)} />
-      ) : (
-        <>
-          <TotalsTile name="stats" summary={summary} />
-          <Section title={t('heatmap.title')} help={t('heatmap.help')}>
-            <Heatmap name="heat" zones={summary.zones} />
-            <HeatLegend />
-          </Section>
-          <Charts {...{ history, today }} filter={chartFilter} />
-        </>
+    <Screen title={t('stats.title')} top={!compact && selectors}>
+      {compact && selectors}
+      {(shots > 0 || hasBothKinds) && (
+        <TotalsTile
+          name="stats"
+          summary={filtered}
+          style={hasBothKinds && { paddingBottom: SPACE.xs }}
+        >
+          {hasBothKinds && (
+            <FilterChips name="against" chosen={filters.against} onChoose={choose} />
+          )}
+        </TotalsTile>
       )}
-      {history.count > 0 && (
-        <>
-          <KeeperSection history={history} />
+      {shots === 0 && (
+        <Note testID="stats-empty" title={t(`${empty}.title`)} text={t(`${empty}.text`)} />
+      )}
+      {shots > 0 && <ZonesSection zones={filtered.zones} />}
+      {shots > 0 && <SpreadSection {...{ history, today, filtered, view, insights }} />}
+      {history.length > 0 && <KeeperSection {...{ view, against, insights }} />}
+      {shots > 0 && <TrendSection {...{ filtered, today }} />}
+      {history.length > 0 && (
+        <Tile flush>
           <AllInsightsRow testID="stats-insights" icon="lightbulb-on-outline" insights={insights} />
-        </>
+        </Tile>
       )}
     </Screen>
   );
