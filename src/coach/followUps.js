@@ -1,6 +1,6 @@
-import { ascending, greatest, group } from 'd3-array';
+import { ascending, greatest } from 'd3-array';
 
-import { detectorOf, findSubject } from './detectors';
+import { SUBJECTS, detectorOf } from './detectors';
 import { withoutFuture } from './history';
 import { splitByKeeper } from './likeWithLike';
 import { percent } from './numbers';
@@ -99,9 +99,11 @@ export function listFollowUps(history, today, closedFollowUps) {
       session.endedAt !== null &&
       Number(session.id) > (closedFollowUps[session.subjectId] ?? 0),
   );
-  return Array.from(group(drills, ({ session }) => session.subjectId))
-    .filter(([id, own]) => findSubject(id) && today - own[own.length - 1].day < RECENT_DAYS)
-    .map(([id, own]) => followUpOf(findSubject(id), own, past))
+  return SUBJECTS.flatMap((subject) => {
+    const own = drills.filter(({ session }) => session.subjectId === subject.id);
+    const isOpen = own.length > 0 && today - own[own.length - 1].day < RECENT_DAYS;
+    return isOpen ? followUpOf(subject, own, past) : [];
+  })
     .filter(({ before }) => before.shots > 0)
     .sort((a, b) => b.startedOn - a.startedOn || ascending(a.id, b.id));
 }

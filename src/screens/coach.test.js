@@ -204,11 +204,11 @@ describe('a drill', () => {
   });
 
   test('from a bar in Stats says why from that bar, and is followed up', async () => {
-    const player = await launchWith(session([...kicks(4, 5), ...kicks(6, 3, 1)]));
+    const player = await launchWith(session([...kicks(4, 5), ...kicks(6, 5, 4)]));
     await player.tap('go-stats', 'bar-right', 'bar-drill');
-    await player.sees('drill-why', /in Stats, you scored 1 of 3 at mid right/);
+    await player.sees('drill-why', /in Stats, you scored 4 of 5 at mid right/);
     await player.tap('drill-start', 'outcome-goal', 'end');
-    await player.sees('working-weak_zone-6', /Before1 of 3Since1 of 1/);
+    await player.sees('working-weak_zone-6', /Before4 of 5Since1 of 1/);
   });
 
   test('opens its lesson, whose "Try this" opens a drill', async () => {

@@ -6,7 +6,7 @@ import { compareHistories, gradeGap } from './gap';
 
 const SHOTS_NEEDED = 10;
 const GAP = 15;
-const CLEAR_SHORTFALL = 3;
+const CLEAR_SHORTFALL = 2.9;
 
 const compare = (history) => compareHistories(...splitByPressure(history), GAP);
 

@@ -11,7 +11,7 @@ const GAP = 20;
 
 // A zone that went wrong a month ago shows sooner in five weeks than in eight.
 const CLEAR_SPELLS = [
-  { days: RECENT_DAYS, shortfall: 3.85 },
+  { days: RECENT_DAYS, shortfall: 3.8 },
   { days: 35, shortfall: 4 },
 ];
 

@@ -11,21 +11,21 @@ import {
   speakerFor,
 } from '../patterns';
 
-function describeBar(t, subject, barCount) {
-  const say = speakerFor(t, subject);
-  const { goals, shots } = barCount;
-  if (shots === 0) return say('noneFromStats');
-  return joinSentences([say('fromStats', { goals, shots }), describeLosses(t, barCount)]);
-}
+const describeBar = (t, subject, barCount) =>
+  joinSentences([
+    speakerFor(t, subject)('fromStats', { goals: barCount.goals, shots: barCount.shots }),
+    describeLosses(t, barCount),
+  ]);
 
 /**
  * Why this player should do this drill. `subject` is what it is being done for, if anything, and
- * `insight` that subject's live insight. The numbers from a bar in Stats come before an insight's.
+ * `insight` that subject's live insight. A bar in Stats may count other shots than the insight does,
+ * and then its numbers are the ones that the player has just seen.
  */
 export function Why({ drill, subject, insight, barCount }) {
   const { t } = useTranslation();
   const { goal, level } = useSelector(selectProfile);
-  const isFromBar = Boolean(subject && barCount);
+  const isFromBar = Boolean(barCount) && barCount.shots !== insight?.detail.count.shots;
 
   function reasons() {
     if (isFromBar) return [describeBar(t, subject, barCount), drill.purpose];
