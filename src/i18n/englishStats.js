@@ -52,7 +52,7 @@ export default {
       leanButOtherWayLately:
         '**You lean {{way}} in this chart,** with {{hits}} of {{shots}} shots, but {{lastHits}} of your last {{lastShots}} went {{lastWay}}.',
       leanButMixedLately:
-        '**You lean {{way}} in this chart,** with {{hits}} of {{shots}} shots, but your last {{lastShots}} are not easy to guess.',
+        '**You lean {{way}} in this chart,** with {{hits}} of {{shots}} shots, but your last {{lastShots}} are mixed enough.',
       leanButNotPredictable:
         '**You lean {{way}}:** {{hits}} of {{shots}} shots went there, though not enough to make you easy to guess.',
     },
@@ -153,8 +153,7 @@ export default {
       'These are your last {{memory}} shots, with the oldest on the left. The solid dots went the way that you go most.\n\nIt is good to be able to use both sides. Once there are 20 shots, you are easy to guess if more than 6 in every 10 go the same way.\n\nThe filters do not change this, and drill shots count. A shot with no zone leaves a gap.',
     order: 'Your last shots, oldest first: {{order}}',
     predictable: '**You are easy to guess:** {{hits}} of your last {{shots}} went {{way}}.',
-    mixed:
-      '**You are not easy to guess:** no more than {{hits}} of your last {{shots}} went the same way.',
+    mixed: '**Mixed enough:** no more than {{hits}} of your last {{shots}} went the same way.',
     tooFew_one: 'Take {{count}} more shot to see if you are easy to guess.',
     tooFew_other: 'Take {{count}} more shots to see if you are easy to guess.',
     fewZones: '{{hits}} of your last {{shots}} went {{way}}, and {{unzoned}} had no zone.',

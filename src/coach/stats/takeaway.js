@@ -1,5 +1,5 @@
 import { addCounts, lostTo } from '../counts';
-import { accuracyOf } from '../numbers';
+import { accuracyOf, percent } from '../numbers';
 import { binomialAtLeast, fisherBelow } from '../significance';
 import { SHOTS_TO_JUDGE } from './judgedZones';
 
@@ -7,6 +7,9 @@ import { SHOTS_TO_JUDGE } from './judgedZones';
 // claim (weighted Bonferroni). Left and right get the most: a lean to one side is the common fault.
 const LEAN_CHANCES = { left: 0.011, center: 0.004, right: 0.011 };
 const COST_CHANCE = 0.004;
+// Thousands of shots can prove a difference that is too small to matter.
+const SMALLEST_LEAN_PERCENT = 55;
+const SMALLEST_COST_POINTS = 5;
 const SHOTS_TO_SHOW_A_HABIT = 10;
 
 // A side is tested against the other side, never against a third of the shots: good takers avoid
@@ -16,7 +19,9 @@ function findLean([left, center, right]) {
   const most = Math.max(left.shots, center.shots, right.shots);
   return [left, center, right].find(
     ({ band, shots }, index) =>
-      shots === most && binomialAtLeast(shots, shots + rivals[index]) <= LEAN_CHANCES[band],
+      shots === most &&
+      percent(shots, shots + rivals[index]) >= SMALLEST_LEAN_PERCENT &&
+      binomialAtLeast(shots, shots + rivals[index]) <= LEAN_CHANCES[band],
   );
 }
 
@@ -28,7 +33,8 @@ const accuracies = (bar, rest) => ({ accuracy: bar.accuracy, elsewhere: accuracy
 function findCost(bars) {
   return bars
     .map((bar) => ({ bar, rest: restOf(bars, bar) }))
-    .filter(({ bar, rest }) => canBeCompared(bar, rest) && bar.accuracy < accuracyOf(rest))
+    .filter(({ bar, rest }) => canBeCompared(bar, rest))
+    .filter(({ bar, rest }) => accuracyOf(rest) - bar.accuracy >= SMALLEST_COST_POINTS)
     .map((pair) => ({ ...pair, chance: fisherBelow(pair.bar, pair.rest) }))
     .filter(({ chance }) => chance <= COST_CHANCE)
     .sort((a, b) => a.chance - b.chance)

@@ -91,3 +91,8 @@ test.each([
 ])('the last shots amount to %s', (verdict, shots) => {
   expect(keeperVerdictOf(keeperView(historyFrom(shots), TODAY))).toBe(verdict);
 });
+
+test('a difference too small to matter is not told, however sure', () => {
+  const shots = [...kicks(7, 10_600, 7420), ...kicks(9, 9400, 6860), ...aimed(15, 0, 15)];
+  expect(takeaway(shots)).toMatchObject({ habit: { kind: 'noLean' }, costs: [] });
+});

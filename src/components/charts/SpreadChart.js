@@ -21,7 +21,7 @@ function wordsOf(t, bar, against) {
     attempts,
     share: t('common.percent', { value: share }),
     ofShots: t('spread.ofShots'),
-    scored: shots > 0 ? t('spread.scored', { accuracy }) : t('common.none'),
+    scored: shots > 0 && t('spread.scored', { accuracy }),
     side: side && t(`spread.side.${side}`),
     otherShare: other && t('spread.otherShare', { share: other.share }),
     label: t(`spread.barLabel.${against}`, {
@@ -79,9 +79,11 @@ function Column({ words, size, layout, plainColors, styles }) {
       <Text variant="heading" center {...fit}>
         {words.band}
       </Text>
-      <Text color="good" center style={styles.scored} {...fit}>
-        {words.scored}
-      </Text>
+      {words.scored && (
+        <Text color="good" center style={styles.scored} {...fit}>
+          {words.scored}
+        </Text>
+      )}
       <Text variant="small" color="quiet" center {...fit}>
         {words.side ? `${words.attempts}\n${words.side}` : words.attempts}
       </Text>
@@ -99,9 +101,11 @@ function Row({ words, size, layout, plainColors, styles }) {
         <Text variant="heading" style={styles.rowName} {...fit}>
           {words.band}
         </Text>
-        <Text color="good" style={styles.scored} {...fit}>
-          {words.scored}
-        </Text>
+        {words.scored && (
+          <Text color="good" style={styles.scored} {...fit}>
+            {words.scored}
+          </Text>
+        )}
         <Text variant="small" color="quiet" {...fit}>
           {words.attempts}
         </Text>

@@ -29,10 +29,10 @@ function PlainLines({ dots, color, averageColor }) {
   return (
     <Svg width="100%" height="100%" style={styles.unclipped}>
       {lineThrough('accuracy', color, 1.5)}
-      {lineThrough('average', averageColor, 3)}
       {dots.map(({ day, place, accuracy, radius }) => (
         <Circle key={day} cx={`${place}%`} cy={heightOfPercent(accuracy)} r={radius} fill={color} />
       ))}
+      {lineThrough('average', averageColor, 3)}
     </Svg>
   );
 }

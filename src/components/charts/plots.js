@@ -108,8 +108,8 @@ export function TrendLines({ dots, color, averageColor, inset }) {
       renderOutside={({ points }) => (
         <>
           <Line points={points.accuracy} color={color} strokeWidth={1.5} strokeJoin="round" />
-          <Line points={points.average} color={averageColor} strokeWidth={3} strokeJoin="round" />
           <Scatter points={points.accuracy} color={color} radius={radiusOf} />
+          <Line points={points.average} color={averageColor} strokeWidth={3} strokeJoin="round" />
         </>
       )}
     />
