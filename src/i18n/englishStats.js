@@ -74,10 +74,10 @@ export default {
     savedPart: { keeper: 'Saved', empty: 'Wrong zone', both: 'Saved or wrong zone' },
     barLabel: {
       keeper:
-        '{{band}}: {{attempts}}, {{share}}% of attempts, {{goals}}, {{saved}} saved, {{missed}} missed',
+        '{{name}}: {{attempts}}, {{share}}% of attempts, {{goals}}, {{saved}} saved, {{missed}} missed',
       empty:
-        '{{band}}: {{attempts}}, {{share}}% of attempts, {{goals}}, {{saved}} wrong zone, {{missed}} missed',
-      both: '{{band}}: {{attempts}}, {{share}}% of attempts, {{goals}}, {{saved}} saved or wrong zone, {{missed}} missed',
+        '{{name}}: {{attempts}}, {{share}}% of attempts, {{goals}}, {{saved}} wrong zone, {{missed}} missed',
+      both: '{{name}}: {{attempts}}, {{share}}% of attempts, {{goals}}, {{saved}} saved or wrong zone, {{missed}} missed',
     },
     compare: {
       title: 'Compare with',

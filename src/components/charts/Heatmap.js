@@ -10,51 +10,46 @@ import { Text } from '../Text';
 const PALE_UNDER = 5;
 const LEGEND_STEPS = [0, 25, 60, 75, 95, 100];
 
+/** A component of its own, with plain props, so that only the words that change are rendered again. */
+function ZoneWords({ t, name, zone, shots, accuracy, color }) {
+  const ink = { color };
+  const title = zoneTitle(t, zone);
+  const label = t(shots === 0 ? 'heatmap.empty' : 'heatmap.cell', {
+    title,
+    accuracy,
+    count: shots,
+  });
+  return (
+    <View testID={`${name}-${zone}`} accessible role="img" aria-label={label} style={zoneBox}>
+      <Text variant={shots < PALE_UNDER ? 'faintValue' : 'value'} tight style={ink}>
+        {shots === 0 ? t('common.none') : t('common.percent', { value: accuracy })}
+      </Text>
+      {shots > 0 && (
+        <Text variant="detail" tight style={ink}>
+          {t('heatmap.attempts', { shots })}
+        </Text>
+      )}
+      <Text variant="small" allowFontScaling={false} style={[styles.number, ink]}>
+        {zone}
+      </Text>
+    </View>
+  );
+}
+
 /** Accuracy for each of `zones`, { accuracy, shots } in zone order. Test ids are `${name}-${zone}`. */
 export function Heatmap({ zones, name, mini }) {
   const { t } = useTranslation();
   const roles = useRoles();
-  function heatIn(zone) {
-    const { shots, accuracy } = zones[zone - 1];
-    return shots === 0
-      ? { fill: roles.noHeat, ink: roles.quiet }
-      : heatOf(accuracy, shots < PALE_UNDER);
-  }
-
+  const heats = zones.map(({ shots, accuracy }) =>
+    shots === 0 ? { fill: roles.noHeat, ink: roles.quiet } : heatOf(accuracy, shots < PALE_UNDER),
+  );
   function renderZone(zone) {
     const { shots, accuracy } = zones[zone - 1];
-    const ink = { color: heatIn(zone).ink };
-    const title = zoneTitle(t, zone);
-    const label = t(shots === 0 ? 'heatmap.empty' : 'heatmap.cell', {
-      title,
-      accuracy,
-      count: shots,
-    });
     return (
-      <View
-        key={zone}
-        testID={`${name}-${zone}`}
-        accessible
-        role="img"
-        aria-label={label}
-        style={zoneBox}
-      >
-        <Text variant={shots < PALE_UNDER ? 'faintValue' : 'value'} tight style={ink}>
-          {shots === 0 ? t('common.none') : t('common.percent', { value: accuracy })}
-        </Text>
-        {shots > 0 && (
-          <Text variant="detail" tight style={ink}>
-            {t('heatmap.attempts', { shots })}
-          </Text>
-        )}
-        <Text variant="small" allowFontScaling={false} style={[styles.number, ink]}>
-          {zone}
-        </Text>
-      </View>
+      <ZoneWords key={zone} color={heats[zone - 1].ink} {...{ t, name, zone, shots, accuracy }} />
     );
   }
-
-  const fillOf = (zone) => heatIn(zone).fill;
+  const fillOf = (zone) => heats[zone - 1].fill;
   return <Goal fillOf={fillOf} renderZone={renderZone} style={mini ? styles.mini : styles.full} />;
 }
 

@@ -11,30 +11,6 @@ import { usePlots } from './usePlots';
 // A comparison puts a second line over each column, which the columns make room for.
 const COMPARED_COLUMN_PERCENT = 88;
 
-function wordsOf(t, bar, against) {
-  const { shots, goals, saved, missed, share, accuracy, side, other } = bar;
-  const band = t(`band.${bar.band}`);
-  const attempts = t('common.shots', { count: shots });
-  const goalsText = t('common.goals', { count: goals });
-  return {
-    band,
-    attempts,
-    share: t('common.percent', { value: share }),
-    ofShots: t('spread.ofShots'),
-    scored: shots > 0 && t('spread.scored', { accuracy }),
-    side: side && t(`spread.side.${side}`),
-    otherShare: other && t('spread.otherShare', { share: other.share }),
-    label: t(`spread.barLabel.${against}`, {
-      band,
-      attempts,
-      share,
-      goals: goalsText,
-      saved,
-      missed,
-    }),
-  };
-}
-
 /** What the canvas would draw, where there is none. */
 function PlainBar({ size, colors, style }) {
   return (
@@ -77,7 +53,7 @@ function Column({ words, size, layout, plainColors, styles }) {
         </View>
       </View>
       <Text variant="heading" center {...fit}>
-        {words.band}
+        {words.name}
       </Text>
       {words.scored && (
         <Text color="good" center style={styles.scored} {...fit}>
@@ -99,7 +75,7 @@ function Row({ words, size, layout, plainColors, styles }) {
     <>
       <View style={[styles.rowWords, { height: rowWordsHeight }]}>
         <Text variant="heading" style={styles.rowName} {...fit}>
-          {words.band}
+          {words.name}
         </Text>
         {words.scored && (
           <Text color="good" style={styles.scored} {...fit}>
@@ -138,41 +114,64 @@ function Row({ words, size, layout, plainColors, styles }) {
   );
 }
 
-/**
- * A column for each direction above a row for each height, from the coach's spreadOf(). A bar's
- * whole column or row is its button, so that even an empty bar is a large target.
- */
+/** A bar's whole column or row is its button, so that even an empty bar is a large target. */
+function BarButton({ t, Shape, bar, against, chosen, style, onChoose, ...shapeProps }) {
+  const { band, shots, goals, saved, missed, share, accuracy, side, other } = bar;
+  const name = t(`band.${band}`);
+  const attempts = t('common.shots', { count: shots });
+  const label = t(`spread.barLabel.${against}`, {
+    name,
+    attempts,
+    share,
+    goals: t('common.goals', { count: goals }),
+    saved,
+    missed,
+  });
+  const words = {
+    name,
+    attempts,
+    share: t('common.percent', { value: share }),
+    ofShots: t('spread.ofShots'),
+    scored: shots > 0 && t('spread.scored', { accuracy }),
+    side: side && t(`spread.side.${side}`),
+    otherShare: other && t('spread.otherShare', { share: other.share }),
+  };
+  return (
+    <Tappable
+      testID={`bar-${band}`}
+      aria-label={label}
+      aria-expanded={chosen}
+      style={style}
+      onPress={() => onChoose(band)}
+    >
+      <Shape words={words} {...shapeProps} />
+    </Tappable>
+  );
+}
+
+/** A column for each direction above a row for each height, from the coach's spreadOf(). */
 export function SpreadChart({ directions, heights, against, chosenBand, onChoose }) {
   const { t } = useTranslation();
   const roles = useRoles();
   const styles = useStyles();
   const plots = usePlots();
-  const layout = layOutBars(useWindowDimensions(), directions[0].side !== null);
+  const namesSides = directions[0].side !== null;
+  const layout = layOutBars(useWindowDimensions(), namesSides);
   const colors = Object.values(BAR_PARTS).map((role) => roles[role]);
   const columns = measureBars(directions, directions[0].other ? COMPARED_COLUMN_PERCENT : 100);
   const rows = measureBars(heights, 100);
 
   const buttonsOf = (Shape, bars, sizes, style) =>
-    bars.map((bar, index) => {
-      const words = wordsOf(t, bar, against);
-      const chosen = bar.band === chosenBand;
-      return (
-        <Tappable
-          key={bar.band}
-          testID={`bar-${bar.band}`}
-          aria-label={words.label}
-          aria-expanded={chosen}
-          style={[style, chosen && styles.chosen]}
-          onPress={() => onChoose(bar.band)}
-        >
-          <Shape
-            size={sizes[index]}
-            plainColors={!plots && colors}
-            {...{ words, layout, styles }}
-          />
-        </Tappable>
-      );
-    });
+    bars.map((bar, index) => (
+      <BarButton
+        key={bar.band}
+        chosen={bar.band === chosenBand}
+        size={sizes[index]}
+        plainColors={!plots && colors}
+        style={[style, bar.band === chosenBand && styles.chosen]}
+        {...{ t, Shape, bar, against, layout, styles, onChoose }}
+      />
+    ));
 
   return (
     <View style={styles.chart}>
