@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
 import { preload, serveExport } from '../scripts/browser';
-import { seed } from '../scripts/replay';
+import { seed } from '../scripts/seeding';
 import { NOW } from '../test/histories';
 
 // Drives the web export. test/nativePlayer.js does the same for the native components.

@@ -2,7 +2,7 @@ import { chromium } from '@playwright/test';
 
 import { NOW, kicks, randomHistory, session } from '../test/histories';
 import { PHONE, launchOptions, preload, serveExport } from './browser';
-import { seed } from './replay';
+import { seed } from './seeding';
 
 // Makes the README's strip from the web export, with a made-up history. Run build:web first.
 

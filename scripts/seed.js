@@ -1,4 +1,4 @@
 import { readJsonFile, runCommand } from './historyFile';
-import { seed } from './replay';
+import { seed } from './seeding';
 
 runCommand((file) => seed(readJsonFile(file)));

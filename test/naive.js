@@ -53,7 +53,7 @@ export const summary = (shots) => ({
 });
 
 /** By day, then in logging order. */
-export const inOrder = (shots) =>
+const inOrder = (shots) =>
   [...shots].sort((a, b) => dateOf(a).localeCompare(dateOf(b)) || a.id - b.id);
 
 /** The ids that the specification's four rules give. */

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen, within } from '@testing-library/react-n
 import { AppState, Dimensions } from 'react-native';
 
 import App from '../App';
-import { seed } from '../scripts/replay';
+import { seed } from '../scripts/seeding';
 import { contentOf, failingStorage, memoryStorage } from './adapters';
 import { NOW } from './histories';
 import { layOutNewViews } from './layout';

@@ -9,7 +9,7 @@ import { contentOf, memoryStorage } from '../../test/adapters';
 import { PROFILE } from '../../test/histories';
 import { dataIn, openStore, sessionsIn, testClock } from '../../test/openStore';
 import { EVERY_FILTER, statsShown } from '../../test/statsShown';
-import { seed } from '../replay';
+import { seed } from '../seeding';
 
 // What a player does with each history, and everything that the screens would then read.
 

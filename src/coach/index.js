@@ -1,6 +1,6 @@
 export { againstOf, lostTo, scoreOf, summarise } from './counts';
 export { findSubject } from './detectors';
-export { drillOf, hintedZone, phaseOf, shotsPerZone } from './drillPlan';
+export { hintedZone, phaseOf, shotsPerZone } from './drillPlan';
 export { drillForZone, lastScoresByDrill } from './drills';
 export { compareWithEarlierDrills } from './earlierDrills';
 export { FILTERS, UNFILTERED, applyFilters } from './filters';
@@ -8,7 +8,6 @@ export { listFollowUps, measureInSession } from './followUps';
 export {
   between,
   countAttempts,
-  groupByDay,
   historyOf,
   inHistoryOrder,
   lastBelievableDay,
@@ -31,4 +30,4 @@ export { EMPTY_ENTRY, describePad, nextEntry, nextStepOf } from './shotEntry';
 export * from './stats';
 export { TRAINING_DAYS_NEEDED_A_WEEK, streakOf } from './streak';
 export { listTrainingDays, targetChangesAsOf } from './targets';
-export { DIRECTIONS, directionOf, heightOf, zonesOf } from './zones';
+export { directionOf, zonesOf } from './zones';

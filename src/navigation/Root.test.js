@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
-import { seed } from '../../scripts/replay';
+import { seed } from '../../scripts/seeding';
 import { NEW_PLAYER } from '../../test/acceptance';
 import { intercepted, memoryStorage, slowStorage } from '../../test/adapters';
 import { NOW, evenKicks, historyWith, kicks, session } from '../../test/histories';

@@ -1,5 +1,5 @@
 import * as redux from '.';
-import { seed } from '../../scripts/replay';
+import { seed } from '../../scripts/seeding';
 import { contentOf, failingStorage, intercepted } from '../../test/adapters';
 import { DAY_MS, NOW, PROFILE, evenKicks, historyWith, kicks, session } from '../../test/histories';
 import { dataIn, openStore, shotsIn, storeShot, testClock } from '../../test/openStore';

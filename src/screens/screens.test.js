@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { seed } from '../../scripts/replay';
+import { seed } from '../../scripts/seeding';
 import { NEW_PLAYER } from '../../test/acceptance';
 import { contentOf, intercepted, memoryStorage } from '../../test/adapters';
 import { evenKicks, historyWith, kicks, session } from '../../test/histories';

@@ -1,4 +1,4 @@
-import { replay, valuesFor } from '../../scripts/replay';
+import { dataFor, valuesFor } from '../../scripts/seeding';
 import {
   contentOf,
   intercepted,
@@ -29,7 +29,7 @@ const unlockDays = ({ milestones }) =>
 
 const history = randomHistory({ shots: 3000, now: '2027-01-05T19:00:00Z' });
 history.sessions.push(session([...evenKicks(4, 2), ...kicks(1, 1)], { open: true }));
-const DATA = { ...replay(history), lessonReads: [{ lessonId: 'the-run-up', readAt: 1000 }] };
+const DATA = { ...dataFor(history), lessonReads: [{ lessonId: 'the-run-up', readAt: 1000 }] };
 let VALUES;
 let SHOTS;
 let PAGE_KEY;

@@ -1,4 +1,4 @@
-import { replay, seed, valuesFor } from '../../scripts/replay';
+import { dataFor, seed, valuesFor } from '../../scripts/seeding';
 import {
   contentOf,
   intercepted,
@@ -71,7 +71,7 @@ describe('a restart', () => {
 
   test('keeps sessions that are longer than a page, open or finished', async () => {
     const long = evenKicks(3000, 2000);
-    const data = replay(
+    const data = dataFor(
       historyWith([session(long, { daysAgo: 1 }), session(long, { open: true })]),
     );
     const storage = memoryStorage(await valuesFor(data));

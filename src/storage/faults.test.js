@@ -1,4 +1,4 @@
-import { replay, valuesFor } from '../../scripts/replay';
+import { dataFor, valuesFor } from '../../scripts/seeding';
 import { contentOf, faultyStorage, intercepted, memoryStorage } from '../../test/adapters';
 import { evenKicks, historyWith, pickFrom, randomFrom, session } from '../../test/histories';
 import {
@@ -18,7 +18,7 @@ import { createEngine } from './engine';
 expectWriteFailures();
 
 // A session of two lines, a page that is nearly full, and an open session about to need a second line.
-const START = replay(
+const START = dataFor(
   historyWith([
     session(evenKicks(160, 100), { daysAgo: 3 }),
     ...Array.from({ length: 30 }, () =>

@@ -51,12 +51,18 @@ export function DrillScreen({ route }) {
   );
   const subject = findSubject(subjectId ?? insight?.id);
   const { start, dialog } = useSessionStart();
+  const fields = {
+    drillId,
+    pressure: drill.pressure,
+    subjectId: subject?.id ?? null,
+    ...(drill.needsKeeper && { keeper: true }),
+  };
   const footer = (
     <Button
       testID="drill-start"
       icon="play"
       label={t('drill.start')}
-      onPress={() => start({ drillId, pressure: drill.pressure, subjectId: subject?.id ?? null })}
+      onPress={() => start(fields)}
     />
   );
 

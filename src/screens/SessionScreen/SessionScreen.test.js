@@ -1,4 +1,4 @@
-import { seed } from '../../../scripts/replay';
+import { seed } from '../../../scripts/seeding';
 import { NEW_PLAYER, shoot } from '../../../test/acceptance';
 import { intercepted, memoryStorage, slowStorage } from '../../../test/adapters';
 import { historyWith, kicks, session } from '../../../test/histories';

@@ -4,7 +4,6 @@ import { useSelector } from 'react-redux';
 import { findSubject, isOpenInsight, measureInSession } from '../../coach';
 import { Caption, Heading, Meters, Row, Text, Tile } from '../../components';
 import { selectFollowUps, selectInsights } from '../../redux';
-import { AllInsightsRow } from '../parts';
 import { InsightRow, describeFollowUp, speakerFor } from '../patterns';
 
 function FollowUpNote({ followUp, sessionId }) {
@@ -73,9 +72,6 @@ export function CoachNotes({ session, insightIdsBefore }) {
       {gone.map((subject) => (
         <GoneRow key={subject.id} subject={subject} />
       ))}
-      <Tile flush>
-        <AllInsightsRow testID="summary-insights" icon="lightbulb-on-outline" insights={insights} />
-      </Tile>
     </>
   );
 }

@@ -12,7 +12,7 @@ import {
   selectUnlocks,
 } from '../../redux';
 import { SPACE } from '../../theme';
-import { Screen, TotalsTile, joinFacts, sessionTitle, useGoBack, useLastPresent } from '../parts';
+import { AllInsightsRow, Screen, TotalsTile, joinFacts, sessionTitle, useGoBack, useLastPresent } from '../parts';
 import { CoachNotes } from './CoachNotes';
 import { LastTime } from './LastTime';
 
@@ -49,47 +49,39 @@ function Totals({ session, days, summary }) {
   );
 }
 
-function Achievements({ sessionId, day }) {
+function NewMilestones({ sessionId }) {
   const { t } = useTranslation();
-  const today = useSelector(selectToday);
   const unlocks = useSelector(selectUnlocks).filter((unlock) => unlock.sessionId === sessionId);
   const earned = MILESTONES.filter(({ key }) => unlocks.some((unlock) => unlock.key === key));
-  const [{ shots, isOnTarget }] = listTrainingDays(
-    between(useSelector(selectHistory), day, day),
-    useSelector(selectProfile),
-  );
+  if (earned.length === 0) return null;
   return (
     <>
-      {earned.length > 0 && (
-        <>
-          <Caption>{t('summary.milestones', { count: earned.length })}</Caption>
-          <Tile flush>
-            {earned.map(({ key, icon }) => (
-              <Row
-                key={key}
-                testID={`new-${key}`}
-                icon={icon}
-                iconColor="good"
-                title={t(`milestones.names.${key}`)}
-              />
-            ))}
-          </Tile>
-        </>
-      )}
-      {isOnTarget && (
-        <Tile flush>
-          <Row
-            testID="summary-goal-met"
-            icon="check-circle"
-            iconColor="good"
-            title={t('summary.goalMet')}
-            description={t(day === today ? 'summary.shotsToday' : 'summary.shotsThatDay', {
-              shots,
-            })}
-          />
-        </Tile>
-      )}
+      <Caption>{t('summary.milestones', { count: earned.length })}</Caption>
+      <Tile flush>
+        {earned.map(({ key, icon }) => (
+          <Row key={key} testID={`new-${key}`} icon={icon} iconColor="good" title={t(`milestones.names.${key}`)} />
+        ))}
+      </Tile>
     </>
+  );
+}
+
+function DailyGoal({ day }) {
+  const { t } = useTranslation();
+  const today = useSelector(selectToday);
+  const thatDay = between(useSelector(selectHistory), day, day);
+  const [trainingDay] = listTrainingDays(thatDay, useSelector(selectProfile));
+  if (!trainingDay?.isOnTarget) return null;
+  return (
+    <Tile flush>
+      <Row
+        testID="summary-goal-met"
+        icon="check-circle"
+        iconColor="good"
+        title={t('summary.goalMet')}
+        description={t(day === today ? 'summary.shotsToday' : 'summary.shotsThatDay', trainingDay)}
+      />
+    </Tile>
   );
 }
 
@@ -107,8 +99,10 @@ export function SummaryScreen({ route }) {
       <Tile>
         <Heatmap mini name="summary-heat" zones={summary.zones} />
       </Tile>
-      <Achievements sessionId={sessionId} day={days.at(-1).day} />
+      <NewMilestones sessionId={sessionId} />
       <CoachNotes session={session} insightIdsBefore={insightIdsBefore} />
+      <DailyGoal day={days.at(-1).day} />
+      <AllInsightsRow testID="summary-insights" />
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
-export * from './cards';
+export { AllInsightsRow, LessonRow } from './rows';
 export { LongList } from './LongList';
 export { Notice } from './Notice';
 export { ProfileChoices, ProfileNumberField } from './profileFields';
 export { ResetDialog } from './ResetDialog';
-export { showDrillFor, showOverHome, useGoBack } from './routes';
+export { showDrillFor, useGoBack } from './routes';
 export { Screen } from './Screen';
 export { TotalsTile } from './TotalsTile';
 export { TrainingCalendar } from './TrainingCalendar';
@@ -11,4 +11,4 @@ export { useFreshInsights } from './useFreshInsights';
 export { useLastPresent } from './useLastPresent';
 export { useSessionEnd, useUnsavedShotsGuard } from './useSessionEnding';
 export { useSessionStart } from './useSessionStart';
-export { dayInWords, joinFacts, measureRow, sessionTitle, timeInWords } from './words';
+export { dayInWords, joinFacts, sessionTitle, timeInWords } from './words';

@@ -18,9 +18,3 @@ export const timeInWords = ({ loggedAfterwards }, at, utcOffset) =>
 
 /** Short facts on one line. Those that do not apply are falsy. */
 export const joinFacts = (t, facts) => facts.filter(Boolean).join(t('common.dot'));
-
-/** A row for Meters from { hits, shots, percent }. */
-export function measureRow(t, label, { hits, shots, percent }, color) {
-  const text = shots === 0 ? t('common.noShots') : t('common.measure', { percent, hits, shots });
-  return { label, percent, color, text };
-}
