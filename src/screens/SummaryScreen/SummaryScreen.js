@@ -12,7 +12,15 @@ import {
   selectUnlocks,
 } from '../../redux';
 import { SPACE } from '../../theme';
-import { AllInsightsRow, Screen, TotalsTile, joinFacts, sessionTitle, useGoBack, useLastPresent } from '../parts';
+import {
+  AllInsightsRow,
+  Screen,
+  TotalsTile,
+  joinFacts,
+  sessionTitle,
+  useGoBack,
+  useLastPresent,
+} from '../parts';
 import { CoachNotes } from './CoachNotes';
 import { LastTime } from './LastTime';
 
@@ -59,7 +67,13 @@ function NewMilestones({ sessionId }) {
       <Caption>{t('summary.milestones', { count: earned.length })}</Caption>
       <Tile flush>
         {earned.map(({ key, icon }) => (
-          <Row key={key} testID={`new-${key}`} icon={icon} iconColor="good" title={t(`milestones.names.${key}`)} />
+          <Row
+            key={key}
+            testID={`new-${key}`}
+            icon={icon}
+            iconColor="good"
+            title={t(`milestones.names.${key}`)}
+          />
         ))}
       </Tile>
     </>
