@@ -10,10 +10,10 @@ import { Inline } from './Stack';
 import { Heading } from './Text';
 
 /**
- * Open for as long as it is mounted. `actions` are Button props, shown after Cancel. With `typing`,
+ * Open for as long as it is mounted. `actions` are Button props, shown after Cancel, or over it if they are too long for a row and so `stacked`. With `typing`,
  * a stray tap outside does not close it and lose the text. While a change is being stored it takes no input.
  */
-export function Dialog({ title, actions = [], cancelLabel, onCancel, typing, children }) {
+export function Dialog({ title, actions = [], cancelLabel, onCancel, typing, stacked, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isBusy = useIsBusy();
@@ -36,7 +36,7 @@ export function Dialog({ title, actions = [], cancelLabel, onCancel, typing, chi
               <Heading variant="title">{title}</Heading>
               {children}
             </ScrollView>
-            <Inline wrap gap="xs" style={styles.actions}>
+            <Inline wrap gap="xs" style={[styles.actions, stacked && styles.stacked]}>
               <Button
                 kind="plain"
                 testID="cancel"
@@ -75,5 +75,6 @@ const useStyles = themedStyles((roles) => ({
     backgroundColor: roles.surface,
   },
   content: { padding: SPACE.xl, paddingBottom: SPACE.s, gap: SPACE.m },
+  stacked: { flexDirection: 'column-reverse', alignItems: 'flex-end', gap: 0 },
   actions: { justifyContent: 'flex-end', padding: SPACE.s },
 }));

@@ -39,7 +39,7 @@ const useStyles = themedStyles((roles) => ({
     backgroundColor: roles.tint,
     borderColor: roles.line,
     borderWidth: 1,
-    borderRadius: RADIUS.control,
+    borderRadius: RADIUS.tile,
   },
   inset: { margin: SPACE.l },
 }));

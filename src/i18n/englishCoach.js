@@ -10,6 +10,7 @@ export default {
     empty:
       'Keep logging your shots. The coach will tell you if you go one way too often, have a weak zone, score less under pressure or lose form.',
     couldBeLuck: 'This could still be luck.',
+    notSureLately: 'Your shots from the last 8 weeks are not enough to be sure of this.',
     doDrill: 'Do drill',
     doDrillLabel: 'Do drill: {{title}}',
     more: 'More for {{title}}',
@@ -20,7 +21,7 @@ export default {
     appeared_other: 'New insights',
     goneHeading: 'No longer showing',
     all: 'See insights',
-    count_zero: 'Your penalty, and what you are working on',
+    count_zero: 'No patterns right now',
     count_one: '{{count}} pattern found',
     count_other: '{{count}} patterns found',
     gone: 'This no longer stands out in your numbers.',

@@ -29,10 +29,12 @@ export function unlockMilestones(data, now, change) {
 /** Works lost unlocks out again from the shots, with their dates. */
 export function rebuildMilestones(data, now) {
   if (!data.profile) return data;
-  const unlocks = findPastMilestones(playerIn(data, now), data.milestones).map(({ key, sessionDay }) => {
-    const { takenAt = now.at, utcOffset } = sessionDay?.shots.at(-1) ?? now;
-    return { key, unlockedAt: takenAt, utcOffset, sessionId: summaryIdOf(sessionDay?.session) };
-  });
+  const unlocks = findPastMilestones(playerIn(data, now), data.milestones).map(
+    ({ key, sessionDay }) => {
+      const { takenAt = now.at, utcOffset } = sessionDay?.shots.at(-1) ?? now;
+      return { key, unlockedAt: takenAt, utcOffset, sessionId: summaryIdOf(sessionDay?.session) };
+    },
+  );
   return withUnlocks(data, unlocks);
 }
 

@@ -35,8 +35,16 @@ export function OpenSession({ onResume }) {
             </Text>
           )}
         </Stack>
-        <Button kind="plain" testID="home-end" label={t('session.end')} onPress={end} />
-        <Button testID="go-resume" icon="play" label={t('openSession.resume')} onPress={onResume} />
+        <Inline gap="xs" style={{ marginLeft: 'auto' }}>
+          {' '}
+          <Button kind="plain" testID="home-end" label={t('session.end')} onPress={end} />
+          <Button
+            testID="go-resume"
+            icon="play"
+            label={t('openSession.resume')}
+            onPress={onResume}
+          />
+        </Inline>
       </Inline>
       {dialog}
     </Tile>

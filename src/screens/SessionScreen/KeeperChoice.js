@@ -33,6 +33,7 @@ export function KeeperChoice({ session, kickCount, iconsOnly }) {
   const words = keeper ? 'keeperSwitch.toKeeper' : 'keeperSwitch.toEmpty';
   const dialog = isAsking && (
     <Dialog
+      stacked
       title={t(`${words}.title`)}
       onCancel={close}
       actions={[

@@ -8,8 +8,9 @@ import { SPACE } from '../../theme';
 
 const onEveryButton = (note) => Object.fromEntries(OUTCOMES.map((outcome) => [outcome, note]));
 
-function notesFor(t, { session, drill, zone, hint, isCorrecting, kickCount }) {
+function notesFor(t, { session, drill, zone, hint, isCorrecting, isDrillComplete, kickCount }) {
   if (isCorrecting) return onEveryButton(t('session.fixKick', { number: kickCount }));
+  if (isDrillComplete && zone === null) return null;
   const target = zone ?? hint;
   const place = target && t(`zone.place.${target}`);
   if (session.keeper) return drill ? onEveryButton(place) : null;

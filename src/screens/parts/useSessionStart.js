@@ -33,6 +33,7 @@ export function useSessionStart() {
 
   const dialog = question && (
     <Dialog
+      stacked
       title={t('openSession.title')}
       onCancel={() => setQuestion(null)}
       actions={[

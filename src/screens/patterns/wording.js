@@ -29,6 +29,9 @@ export function describeInsight(t, insight) {
   const context = isRecent ? 'recent' : undefined;
   const say = speakerFor(t, insight, { ...pattern.numbers(detail), context });
 
+  // Over a long record the gap may be far beyond luck. It is only the recent shots that are unsure.
+  const hasOlderShots = detail.lately?.shots < detail.allTime?.shots;
+
   function explain() {
     if (strength === 'better') return say('better');
     if (cause) return say(`${cause}.explanation`);
@@ -42,7 +45,9 @@ export function describeInsight(t, insight) {
     because: say('because'),
     explanation: explain(),
     note: joinSentences([
-      strength === 'early' && !cause && t('insights.couldBeLuck'),
+      strength === 'early' &&
+        !cause &&
+        t(hasOlderShots ? 'insights.notSureLately' : 'insights.couldBeLuck'),
       pattern.note(detail, say),
     ]),
     picture: { ...pattern.picture(subject), color: strength === 'better' ? 'good' : 'weak' },
