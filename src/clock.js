@@ -73,9 +73,11 @@ export const dayOfMoment = ({ at, utcOffset }) => dayOf(at, utcOffset);
 /** The same local time of day as `at`, on another day. */
 export const onDay = (day, at, utcOffset) => at + (day - dayOf(at, utcOffset)) * DAY_MS;
 
-export function msUntilMidnight(moment) {
-  return (dayOfMoment(moment) + 1) * DAY_MS - moment.at - moment.utcOffset * MINUTE_MS;
-}
+/** When a day begins. */
+export const midnightOf = (day, utcOffset) => day * DAY_MS - utcOffset * MINUTE_MS;
+
+export const msUntilMidnight = (moment) =>
+  midnightOf(dayOfMoment(moment) + 1, moment.utcOffset) - moment.at;
 
 const FIRST_MONDAY = localTime(0).startOf('week').toMillis() / DAY_MS;
 

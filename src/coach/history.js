@@ -1,6 +1,6 @@
 import { bisector, groups } from 'd3-array';
 
-import { dayOf } from '../clock';
+import { dayOf, midnightOf } from '../clock';
 import { byId } from '../records';
 
 // A session day is { day, session, shots }: the shots that one session had on one day. Nearly every
@@ -8,9 +8,15 @@ import { byId } from '../records';
 
 const dayOfShot = ({ takenAt, utcOffset }) => dayOf(takenAt, utcOffset);
 
-function areAllOn(day, shots) {
-  for (let index = 0; index < shots.length; index += 1) {
-    if (dayOf(shots[index].takenAt, shots[index].utcOffset) !== day) return false;
+// The start does this for every shot, so it compares times and works out just one day.
+function areOnOneDay(shots) {
+  const { utcOffset } = shots[0];
+  const day = dayOfShot(shots[0]);
+  const from = midnightOf(day, utcOffset);
+  const to = midnightOf(day + 1, utcOffset);
+  for (let index = 1; index < shots.length; index += 1) {
+    const shot = shots[index];
+    if (shot.takenAt < from || shot.takenAt >= to || shot.utcOffset !== utcOffset) return false;
   }
   return true;
 }
@@ -19,8 +25,7 @@ function areAllOn(day, shots) {
 export function splitByDay(session) {
   const { shots } = session;
   if (shots.length === 0) return [];
-  const firstDay = dayOfShot(shots[0]);
-  if (areAllOn(firstDay, shots)) return [{ day: firstDay, session, shots }];
+  if (areOnOneDay(shots)) return [{ day: dayOfShot(shots[0]), session, shots }];
   return groups(shots, dayOfShot)
     .map(([day, shotsThatDay]) => ({ day, session, shots: shotsThatDay }))
     .sort(inHistoryOrder);

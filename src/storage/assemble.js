@@ -1,5 +1,3 @@
-import { sort } from 'd3-array';
-
 import { EMPTY_DATA, UNKNOWN_DRILL_ID, byId } from '../records';
 
 // A fragment is what one stored value held: { sessions, records, openSession }, each optional.
@@ -45,17 +43,16 @@ const finished = (session) =>
 /** The data, from the root in use (null if it could not be read) and every other fragment. */
 export function assemble(root, others) {
   const fragments = root ? [root, ...others] : others;
-  const sessions = new Map();
-  for (const { openSession, sessions: parts = [] } of fragments) {
-    for (const part of openSession ? [openSession, ...parts] : parts) {
-      sessions.set(
-        part.id,
-        sessions.has(part.id) ? joinSession(sessions.get(part.id), part) : part,
-      );
-    }
+  // An object lists whole-number keys in order, which spares the start a sort.
+  const sessions = {};
+  const add = (part) =>
+    (sessions[part.id] = part.id in sessions ? joinSession(sessions[part.id], part) : part);
+  for (const fragment of fragments) {
+    if (fragment.openSession) add(fragment.openSession);
+    fragment.sessions?.forEach(add);
   }
-  const openSession = sessions.get(root?.openSession?.id) ?? null;
-  const all = [...sessions.values()];
+  const openSession = sessions[root?.openSession?.id] ?? null;
+  const all = Object.values(sessions);
   const records = others
     .filter((fragment) => fragment.records)
     .reduce((joined, { records: earlier }) => joinRecords(joined, { ...EMPTY_DATA, ...earlier }), {
@@ -66,9 +63,6 @@ export function assemble(root, others) {
     ...records,
     lastIds: root?.records?.lastIds ?? lastIdsPast(all),
     openSession,
-    finishedSessions: sort(
-      all.filter((session) => session !== openSession).map(finished),
-      ({ id }) => Number(id),
-    ),
+    finishedSessions: all.filter((session) => session !== openSession).map(finished),
   };
 }

@@ -29,11 +29,12 @@ const pack = ({ id, startedAt, utcOffset, endedAt }, shots) => [
 function unpack([id, startSecond, utcOffset, secondsLong, firstShotId, kicks, secondsApart]) {
   const session = createSession(String(id), startSecond * 1000, utcOffset);
   if (secondsLong !== null) session.endedAt = (startSecond + secondsLong) * 1000;
-  const { shots } = session;
-  for (let index = 0, second = startSecond; index < kicks.length; index += 1) {
+  const { length } = kicks;
+  const shots = (session.shots = Array(length));
+  for (let index = 0, second = startSecond; index < length; index += 1) {
     const kick = KICKS[kicks.charCodeAt(index) - FIRST_KICK_CODE];
     second += secondsApart[index];
-    shots.push(createShot(firstShotId + index, second * 1000, utcOffset, kick));
+    shots[index] = createShot(firstShotId + index, second * 1000, utcOffset, kick);
   }
   return session;
 }
@@ -70,8 +71,10 @@ export function encodeSession(session) {
 export function decodeSessionLine(line) {
   const parsed = JSON.parse(line);
   const session = Object.assign(unpack(parsed), parsed[7]);
-  for (const [field, values] of Object.entries(parsed[8])) {
-    session.shots.forEach((shot, index) => (shot[field] = values[index]));
+  const { shots } = session;
+  for (const field in parsed[8]) {
+    const values = parsed[8][field];
+    for (let index = 0; index < shots.length; index += 1) shots[index][field] = values[index];
   }
   knownLines.set(session, [line]);
   return session;
