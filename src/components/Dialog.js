@@ -10,8 +10,9 @@ import { Inline } from './Stack';
 import { Heading } from './Text';
 
 /**
- * Open for as long as it is mounted. `actions` are Button props, shown after Cancel, or over it if they are too long for a row and so `stacked`. With `typing`,
- * a stray tap outside does not close it and lose the text. While a change is being stored it takes no input.
+ * Open for as long as it is mounted. `actions` are Button props, shown after Cancel, or over it if
+ * they are too long for a row and so `stacked`. With `typing`, a stray tap outside does not close it
+ * and lose the text. While a change is being stored it takes no input.
  */
 export function Dialog({ title, actions = [], cancelLabel, onCancel, typing, stacked, children }) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { UNFILTERED, againstOf, countFiltered, keeperView } from '../../coach';
-import { Note, Tile } from '../../components';
+import { Note } from '../../components';
 import { selectHistory, selectToday } from '../../redux';
 import { SPACE, useCompact } from '../../theme';
 import { AllInsightsRow, Screen, TotalsTile, useFreshInsights } from '../parts';
@@ -55,11 +55,7 @@ export function StatsScreen() {
       {shots > 0 && <SpreadSection {...{ history, today, filtered, view, insights }} />}
       {history.length > 0 && <KeeperSection {...{ view, against, insights }} />}
       {shots > 0 && <TrendSection {...{ filtered, today }} />}
-      {history.length > 0 && (
-        <Tile flush>
-          <AllInsightsRow testID="stats-insights" icon="lightbulb-on-outline" insights={insights} />
-        </Tile>
-      )}
+      {history.length > 0 && <AllInsightsRow testID="stats-insights" />}
     </Screen>
   );
 }
