@@ -1,6 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 
 import { NEW_PLAYER, shoot } from '../test/acceptance';
+import { evenKicks, historyWith, session } from '../test/histories';
 import { expect, test } from './player';
 
 // The kicks come with no licence, so the file is not in the repository: see docs/development.md.
@@ -40,18 +41,7 @@ function readKicks() {
     .filter(({ zone }) => zone > 0);
 }
 
-test('279 World Cup kicks, tapped in and reloaded, give the known figures', async ({ launch }) => {
-  const missing = !FILE || !existsSync(FILE);
-  if (missing) console.log('Skipped the World Cup kicks: WORLD_CUP_CSV does not name a file.');
-  test.skip(missing);
-  test.slow();
-
-  const player = await launch(NEW_PLAYER);
-  await player.tap('go-free');
-  await shoot(player, readKicks());
-  await player.sees('shot-count', /^279$/);
-  await player.restart();
-  await player.tap('go-stats');
+async function expectKnownFigures(player) {
   await player.sees('stats-goals', /^195$/);
   await player.sees('stats-accuracy', /^70%$/);
   for (const [index, [shots, accuracy]] of ZONES.entries()) {
@@ -61,7 +51,36 @@ test('279 World Cup kicks, tapped in and reloaded, give the known figures', asyn
     const label = `${band}: ${shots} shots, ${share}% of attempts, ${goals} goals, ${saved} saved, ${missed} missed`;
     await player.hears(`bar-${band.toLowerCase()}`, label);
   }
+}
+
+test.beforeEach(() => {
+  const missing = !FILE || !existsSync(FILE);
+  if (missing) console.log('Skipped the World Cup kicks: WORLD_CUP_CSV does not name a file.');
+  test.skip(missing);
+});
+
+test('279 World Cup kicks, tapped in and reloaded, give the known figures', async ({ launch }) => {
+  test.slow();
+
+  const player = await launch(NEW_PLAYER);
+  await player.tap('go-free');
+  await shoot(player, readKicks());
+  await player.sees('shot-count', /^279$/);
+  await player.restart();
+  await player.tap('go-stats');
+  await expectKnownFigures(player);
   await player.tap('stats-insights');
   await player.sees('insight-predictable-left', /Early sign.*19 of your last 30/);
   await expect(player.page.getByTestId(/^insight-/)).toHaveCount(1);
+});
+
+test('the keeper filter finds the same figures among shots at an empty goal', async ({
+  launch,
+}) => {
+  const emptyGoal = session(evenKicks(40, 31), { daysAgo: 1, keeper: false });
+  const player = await launch(historyWith([emptyGoal, session(readKicks())]));
+  await player.tap('go-stats');
+  await player.sees('stats-count', /^319$/);
+  await player.tap('against-keeper');
+  await expectKnownFigures(player);
 });

@@ -1,4 +1,4 @@
-// Made-up histories, in the shape that scripts/replay.js reads.
+// Made-up histories, in the shape that scripts/readHistory.js reads.
 
 export const PROFILE = {
   foot: 'right',

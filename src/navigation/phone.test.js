@@ -22,7 +22,7 @@ test('Stats draws its charts after the first shot', async () => {
   const player = await launch(historyWith([]));
   await player.tap('go-free', 'zone-7', 'outcome-goal', 'back', 'go-stats');
   await player.sees('stats-accuracy', /100/);
-  for (const plot of ['trend-plot', 'direction-plot', 'height-plot']) {
+  for (const plot of ['trend-plot', 'spread-plot']) {
     expect(player.find(plot, 0, EVEN_IF_HIDDEN).findAllByType('skPath').length).toBeGreaterThan(0);
   }
 });
@@ -101,7 +101,7 @@ describe('a screen reader', () => {
     const player = await launch(LEANS_LEFT);
     await player.tap('go-stats', 'bar-left');
     expectToHear(/25 of 25/);
-    await player.tap('back', 'go-settings', 'setting-dailyTarget');
+    await player.tap('bar-close', 'back', 'go-settings', 'setting-dailyTarget');
     await player.type('daily-target', '0');
     expectToHear(player.find('field-error').props.children);
   });

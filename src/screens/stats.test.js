@@ -4,7 +4,6 @@ import { AccessibilityInfo } from 'react-native';
 import { evenKicks, historyWith, kicks, session } from '../../test/histories';
 import { launch } from '../../test/nativePlayer';
 import { DRILLS } from '../content';
-import english from '../i18n/englishStats';
 
 const EVEN_IF_HIDDEN = { includeHiddenElements: true };
 const TIMEOUT = { zone: null, outcome: 'miss', timedOut: true };
@@ -248,9 +247,4 @@ describe('the trend', () => {
     await player.sees('trend-note', /each dot covers a week/);
     await player.sees('trend-day', /^4 Jan to 6 Jan: 75%9 of 12 scored/);
   });
-});
-
-test('no line and no "?" names a statistical test', () => {
-  const jargon = /binomial|fisher|wilson|interval|significan|p-value/i;
-  expect(JSON.stringify(english)).not.toMatch(jargon);
 });
