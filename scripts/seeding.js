@@ -20,8 +20,9 @@ export function dataFor(json) {
     openSession: latest?.endedAt === null ? latest : null,
     finishedSessions: sessions.filter(({ endedAt, shots }) => endedAt !== null && shots.length > 0),
   };
-  const now = lastShot
-    ? { at: lastShot.takenAt, utcOffset: lastShot.utcOffset }
+  const last = lastShot ?? latest;
+  const now = last
+    ? { at: last.takenAt ?? last.startedAt, utcOffset: last.utcOffset }
     : parseMoment(new Date().toISOString());
   return createProfile(data, now, profile);
 }
