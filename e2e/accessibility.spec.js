@@ -37,7 +37,7 @@ const TOURS = {
       [],
       ['go-stats'],
       ['compare-worldCup', 'bar-left'],
-      ['help'],
+      ['bar-close', 'help'],
       ['cancel', 'stats-insights'],
       ['more'],
     ],
@@ -134,7 +134,7 @@ test('a shot can be logged by role, name and keyboard alone', async ({ launch })
   const { page } = await launch(historyWith([]));
   await page.getByRole('button', { name: 'Free session' }).press('Enter');
   await page.getByRole('radio', { name: 'Zone 3, top right' }).press('Enter');
-  await expect(page.getByRole('radio', { checked: true })).toHaveAccessibleName(
+  await expect(page.getByRole('radio', { name: 'Zone', checked: true })).toHaveAccessibleName(
     'Zone 3, top right',
   );
   await page.getByRole('button', { name: 'Goal', exact: true }).press('Enter');

@@ -7,7 +7,15 @@ import { useSingleTap } from './DoubleTapGuard';
  * Anything that can be pressed. A doubled tap acts once, unless it is `rapid`: for controls where
  * a second tap is harmless or has rules of its own.
  */
-export function Tappable({ onPress, rapid, disabled, style, role = 'button', ...props }) {
+export function Tappable({
+  onPress,
+  rapid,
+  disabled,
+  style,
+  pressedStyle = styles.pressed,
+  role = 'button',
+  ...props
+}) {
   const pressOnce = useSingleTap(onPress);
   return (
     <Pressable
@@ -17,7 +25,7 @@ export function Tappable({ onPress, rapid, disabled, style, role = 'button', ...
       style={({ pressed }) => [
         styles.target,
         style,
-        pressed && styles.pressed,
+        pressed && pressedStyle,
         disabled && styles.disabled,
       ]}
       {...props}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { LEFT_TO_RIGHT, RADIUS, SPACE, TYPE, themedStyles, useRoles } from '../../theme';
 import { Tappable } from '../Tappable';
@@ -114,8 +114,11 @@ function Row({ words, size, layout, plainColors, styles }) {
   );
 }
 
-/** A bar's whole column or row is its button, so that even an empty bar is a large target. */
-function BarButton({ t, Shape, bar, against, chosen, style, onChoose, ...shapeProps }) {
+/**
+ * A bar's button covers its whole column or row, so that even an empty bar is a large target. Its
+ * label speaks for the words beneath it.
+ */
+function BarButton({ t, Shape, bar, against, chosen, style, styles, onChoose, ...shapeProps }) {
   const { band, shots, goals, saved, missed, share, accuracy, side, other } = bar;
   const name = t(`band.${band}`);
   const attempts = t('common.shots', { count: shots });
@@ -137,15 +140,19 @@ function BarButton({ t, Shape, bar, against, chosen, style, onChoose, ...shapePr
     otherShare: other && t('spread.otherShare', { share: other.share }),
   };
   return (
-    <Tappable
-      testID={`bar-${band}`}
-      aria-label={label}
-      aria-expanded={chosen}
-      style={style}
-      onPress={() => onChoose(band)}
-    >
-      <Shape words={words} {...shapeProps} />
-    </Tappable>
+    <View style={style}>
+      <View aria-hidden>
+        <Shape words={words} styles={styles} {...shapeProps} />
+      </View>
+      <Tappable
+        testID={`bar-${band}`}
+        aria-label={label}
+        aria-expanded={chosen}
+        style={StyleSheet.absoluteFill}
+        pressedStyle={styles.pressed}
+        onPress={() => onChoose(band)}
+      />
+    </View>
   );
 }
 
@@ -191,6 +198,7 @@ export function SpreadChart({ directions, heights, against, chosenBand, onChoose
 const useStyles = themedStyles((roles) => ({
   chart: { ...LEFT_TO_RIGHT, marginHorizontal: -SPACE.s },
   chosen: { backgroundColor: roles.chosenBar, borderRadius: RADIUS.control },
+  pressed: { backgroundColor: roles.text, opacity: 0.1, borderRadius: RADIUS.control },
   share: { ...TYPE.value, fontSize: 18 },
   scored: { ...TYPE.strong, fontSize: 14, lineHeight: 19 },
   other: { fontSize: 12, lineHeight: 15 },
