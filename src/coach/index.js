@@ -13,7 +13,7 @@ export {
   lastBelievableDay,
   splitByDay,
 } from './history';
-export { isOpenInsight, reviewInsights } from './insights';
+export { findPatterns, isOpenInsight, reviewInsights } from './insights';
 export { KEEPER_MEMORY, keeperView } from './keeper';
 export {
   MILESTONES,

@@ -22,14 +22,19 @@ export const findPatterns = (history, day) =>
   ).sort(inDisplayOrder);
 
 /**
- * The insights that hold today. `known` lists those already shown, as { id, createdAt, dismissed }.
+ * The insights among the `patterns` that hold today. `known` lists those already shown, as
+ * { id, createdAt, dismissed }.
  *
  * `shotsChangedOn` is the day the shots last changed, or null if they have not since the last
  * review. Only a pattern that held on that day may be new, so the passing of days never creates one.
  */
-export function reviewInsights({ known, shotsChangedOn }, history, profile, today) {
-  if (known.length === 0 && shotsChangedOn === null) return [];
-  const patterns = findPatterns(history, today);
+export function reviewInsights(
+  { known, shotsChangedOn },
+  history,
+  profile,
+  today,
+  patterns = findPatterns(history, today),
+) {
   let mayBeNew = [];
   if (shotsChangedOn === today) mayBeNew = patterns;
   else if (shotsChangedOn !== null) mayBeNew = findPatterns(history, shotsChangedOn);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,7 +9,16 @@ import { describeResult } from './outcomes';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-function OutcomeButton({ outcome, keeper, note, isSolid, isChoice, compact, disabled, onChoose }) {
+const OutcomeButton = memo(function OutcomeButton({
+  outcome,
+  keeper,
+  note,
+  isSolid,
+  isChoice,
+  compact,
+  disabled,
+  onChoose,
+}) {
   const { t } = useTranslation();
   const roles = useRoles();
   const { icon, color, name } = describeResult(t, { outcome }, keeper);
@@ -40,7 +50,7 @@ function OutcomeButton({ outcome, keeper, note, isSolid, isChoice, compact, disa
       )}
     </Tappable>
   );
-}
+});
 
 /**
  * A button for each outcome, with its entry in `notes` under its name. They are all solid, unless

@@ -1,6 +1,6 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 
-import { historyOf, inHistoryOrder, reviewInsights, splitByDay } from '../coach';
+import { findPatterns, historyOf, inHistoryOrder, reviewInsights, splitByDay } from '../coach';
 
 // The caches between the stored data and the rules, each of its last answer alone. So a shot does
 // not sort the past again, and showing the insights and recording them works them out once.
@@ -20,10 +20,13 @@ const withOpenSession = lruMemoize((finished, openSession) => {
 export const historyIn = ({ finishedSessions, openSession }) =>
   withOpenSession(finishedHistory(finishedSessions), openSession);
 
+const lastPatterns = lruMemoize(findPatterns);
 const lastInsights = lruMemoize(reviewInsights);
 
-export const insightsIn = (data, today) =>
-  lastInsights(data.insights, historyIn(data), data.profile, today);
+export function insightsIn(data, today) {
+  const history = historyIn(data);
+  return lastInsights(data.insights, history, data.profile, today, lastPatterns(history, today));
+}
 
 export const findSession = ({ finishedSessions, openSession }, id) =>
   (openSession?.id === id ? openSession : finishedSessions.findLast((one) => one.id === id)) ??

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -24,6 +25,7 @@ function notesFor(t, { session, drill, zone, hint, isCorrecting, isDrillComplete
 export function Outcomes({ pad, layout }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const choose = useCallback((outcome) => void dispatch(tapOutcome(outcome)), [dispatch]);
   const { failedStep, isCorrecting, lastKick } = pad;
   // Outlined buttons log no new kick. The solid one among them is the result as it stands.
   const standing = failedStep ?? (isCorrecting ? lastKick : null);
@@ -34,7 +36,7 @@ export function Outcomes({ pad, layout }) {
       solid={standing ? (standing.timedOut ? null : standing.outcome) : undefined}
       disabled={!pad.takesOutcome}
       compact={!layout.isRoomy}
-      onChoose={(outcome) => void dispatch(tapOutcome(outcome))}
+      onChoose={choose}
       style={{
         height: layout.outcomeHeight,
         marginHorizontal: SPACE.s,

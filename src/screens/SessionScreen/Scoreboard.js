@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
 
@@ -12,6 +13,10 @@ export function Scoreboard({ pad: { session, entry, drill }, summary, layout }) 
   const navigation = useNavigation();
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
   const sessionId = session.id;
+  const openEditor = useCallback(
+    ({ id }) => navigation.navigate('Shot', { sessionId, shotId: id }),
+    [navigation, sessionId],
+  );
   return (
     <TotalsTile
       name="shot"
@@ -27,7 +32,7 @@ export function Scoreboard({ pad: { session, entry, drill }, summary, layout }) 
             waiting={entry.queue.filter(({ type }) => type === 'log')}
             room={Math.floor((width - 4 * SPACE.s) / TOUCH)}
             keeper={session.keeper}
-            onChoose={({ id }) => navigation.navigate('Shot', { sessionId, shotId: id })}
+            onChoose={openEditor}
           />
         </View>
       )}
