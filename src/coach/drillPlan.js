@@ -3,8 +3,8 @@ import { findDrill } from '../content';
 /** The drill that a session runs, with the zones that it calls. Null for a session with none. */
 export function drillOf({ drillId, targetZones }) {
   const drill = findDrill(drillId);
-  const zones = targetZones ?? drill?.targetZones;
-  return drill && zones ? { ...drill, targetZones: zones } : null;
+  if (drill && targetZones) return { ...drill, targetZones };
+  return drill?.targetZones ? drill : null;
 }
 
 /** Where the next shot goes. It follows from the count alone, so Undo and Resume stay right. */

@@ -30,22 +30,31 @@ const applyQueue = (shots, queue) =>
     return [...kicks.slice(0, -1), ...(step.type === 'correct' ? [corrected] : [])];
   }, shots);
 
+const lastKickOf = (entry, session) => applyQueue(session.shots, entry.queue).at(-1);
+
 /** What the pad shows and takes, for an entry and the open session. */
 export function describePad(entry, session) {
   const kicks = applyQueue(session.shots, entry.queue);
   const drill = drillOf(session);
-  const lastKick = kicks.at(-1);
+  const hasTimedOut = kicks.at(-1)?.timedOut ?? false;
   const failedStep = entry.hasFailed ? entry.queue[0] : null;
-  const correctableKick = entry.correctableKick ?? (lastKick?.timedOut ? kicks.length : 0);
+  const correctableKick = entry.correctableKick ?? (hasTimedOut ? kicks.length : 0);
   const isCorrecting = correctableKick > 0 && correctableKick === kicks.length;
+  const standing = failedStep ?? (isCorrecting ? kicks.at(-1) : null);
   const isDrillComplete = kicks.length === drill?.shotCount && !session.keptGoing;
   const isWaitingForKick = session.pressure ? entry.countdown !== null : !isDrillComplete;
   return {
+    keeper: session.keeper,
+    pressure: session.pressure,
+    keptGoing: session.keptGoing,
     drill,
+    countdown: entry.countdown,
+    isZoneMissing: entry.isZoneMissing,
     kickCount: kicks.length,
-    lastKick,
+    hasTimedOut,
     failedStep,
     isCorrecting,
+    standingOutcome: standing && !standing.timedOut ? standing.outcome : null,
     isDrillComplete,
     hint: drill && hintedZone(drill, kicks.length),
     zone: failedStep ? failedStep.zone : entry.pickedZone,
@@ -72,7 +81,8 @@ function logKick(entry, kick) {
   };
 }
 
-function correctKick(entry, { lastKick, kickCount, drill }, { outcome, moment }) {
+function correctKick(entry, { kickCount, drill }, { outcome, moment, session }) {
+  const lastKick = lastKickOf(entry, session);
   const zone = lastKick.zone ?? entry.pickedZone ?? (drill && hintedZone(drill, kickCount - 1));
   if (zone === null) return { ...entry, isZoneMissing: true };
   if (!lastKick.timedOut && lastKick.outcome === outcome) return entry;
@@ -95,8 +105,9 @@ const dropLastKick = (queue) =>
 
 const TRANSITIONS = {
   zonePicked(entry, { zone, session }) {
-    const { lastKick, isCorrecting } = describePad(entry, session);
-    const isBlocked = entry.hasFailed && !(isCorrecting && lastKick.zone === null);
+    const { isCorrecting } = describePad(entry, session);
+    const needsZone = isCorrecting && lastKickOf(entry, session).zone === null;
+    const isBlocked = entry.hasFailed && !needsZone;
     return isBlocked ? entry : { ...entry, pickedZone: zone, isZoneMissing: false };
   },
 

@@ -16,14 +16,14 @@ export const Caption = (props) => (
 );
 
 /**
- * A tinted card: an empty state that says what to do next, or a note. `inset` is for a sheet. With
+ * A tinted card: an empty state that says what to do next, or a note. With
  * role="alert", its title and text are announced.
  */
-export function Note({ title, text, inset, style, children, ...props }) {
+export function Note({ title, text, style, children, ...props }) {
   const styles = useStyles();
   useAnnouncement(props.role === 'alert' && [title, text].filter(Boolean).join('. '));
   return (
-    <View style={[styles.note, styles.padded, inset && styles.inset, style]} {...props}>
+    <View style={[styles.note, styles.padded, style]} {...props}>
       {title && <Text variant="strong">{title}</Text>}
       {text && <Text>{text}</Text>}
       {children}
@@ -41,5 +41,4 @@ const useStyles = themedStyles((roles) => ({
     borderWidth: 1,
     borderRadius: RADIUS.tile,
   },
-  inset: { margin: SPACE.l },
 }));

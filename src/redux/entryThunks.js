@@ -5,7 +5,7 @@ import { entryEvent, selectEntry } from './entrySlice';
 import { failureShown, trackChange } from './reporting';
 import { noticeShown } from './runtimeSlice';
 import { selectOpenSession, selectProfile } from './storedSlice';
-import { checkDay, thunkOf, whileBusy } from './thunks';
+import { readClock, thunkOf, whileBusy } from './thunks';
 
 // Feeds taps to the shot entry machine, and stores the steps that it queues.
 
@@ -15,9 +15,9 @@ const STEPS = {
   undo: { change: changes.undoShot, done: 'shotUndone', failed: 'changeFailed' },
 };
 
-const send = (type, details) => (dispatch, getState, services) => {
+const send = (type, details) => (dispatch, getState) => {
   const session = selectOpenSession(getState());
-  const moment = services.clock.now();
+  const moment = dispatch(readClock());
   if (session)
     dispatch(entryEvent({ type, session, moment, stopwatchMs: stopwatch(), ...details }));
 };
@@ -48,7 +48,6 @@ const storeQueue = () => (dispatch, getState, services) =>
   });
 
 const sendAndStore = (type, details) => (dispatch) => {
-  dispatch(checkDay());
   dispatch(send(type, details));
   return dispatch(storeQueue());
 };

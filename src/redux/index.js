@@ -1,3 +1,4 @@
+export { selectEntry } from './entrySlice';
 export * from './entryThunks';
 export {
   noticeExpired,

@@ -6,7 +6,9 @@ import {
   describePad,
   listFollowUps,
   recommendDrill,
+  splitByDay,
   streakOf,
+  summarise,
 } from '../coach';
 import { selectEntry } from './entrySlice';
 import { findSession, historyIn, insightsIn } from './history';
@@ -45,8 +47,20 @@ export const selectMilestones = createSelector(
     describeMilestones({ history, profile, today, lessonReads }, unlocks),
 );
 
-/** The open session, its entry and what they make of the pad. Null while no session is open. */
+export const selectOpenSummary = createSelector(
+  [selectOpenSession],
+  (session) => session && summarise(splitByDay(session)),
+);
+
+export const selectWaitingKicks = createSelector([(state) => selectEntry(state).queue], (queue) =>
+  queue.filter(({ type }) => type === 'log'),
+);
+
+/**
+ * What Session's controls show and take, or null while no session is open. It counts waiting kicks
+ * already, so storing one changes none of its values, and the controls render once for each shot.
+ */
 export const selectPad = createSelector(
   [selectEntry, selectOpenSession],
-  (entry, session) => session && { entry, session, ...describePad(entry, session) },
+  (entry, session) => session && describePad(entry, session),
 );

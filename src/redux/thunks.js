@@ -4,12 +4,15 @@ import { findSession } from './history';
 import { failureShown, trackChange, unlocksToAnnounce } from './reporting';
 import { changeBegan, changeEnded, daySeen, noticeShown, selectToday } from './runtimeSlice';
 
-/** Moves the app to the current day, and returns the milliseconds until the next. */
-export const checkDay = () => (dispatch, getState, services) => {
+/** The moment now. The app moves to its day. */
+export const readClock = () => (dispatch, getState, services) => {
   const now = services.clock.now();
   if (dayOfMoment(now) !== selectToday(getState())) dispatch(daySeen(dayOfMoment(now)));
-  return msUntilMidnight(now);
+  return now;
 };
+
+/** Moves the app to the current day, and returns the milliseconds until the next. */
+export const checkDay = () => (dispatch) => msUntilMidnight(dispatch(readClock()));
 
 export const whileBusy = (thunk) => async (dispatch) => {
   dispatch(changeBegan());
@@ -35,8 +38,7 @@ const attempt = (task) =>
  */
 export function thunkOf(change, noticeOf) {
   return (input) => (dispatch, _getState, services) => {
-    dispatch(checkDay());
-    const now = services.clock.now();
+    const now = dispatch(readClock());
     function onStored(before, after) {
       trackChange(services.track, before, after);
       const notice = noticeOf?.(input, before);

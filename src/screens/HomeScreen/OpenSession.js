@@ -3,18 +3,18 @@ import { useSelector } from 'react-redux';
 
 import { dayOf, formatDay } from '../../clock';
 import { Button, Inline, Stack, Text, Tile } from '../../components';
-import { selectPad, selectToday } from '../../redux';
+import { selectEntry, selectOpenSession, selectToday } from '../../redux';
 import { joinFacts, sessionTitle, useSessionEnd } from '../parts';
 
 /** The card that resumes or ends the open session, if there is one. */
 export function OpenSession({ onResume }) {
   const { t } = useTranslation();
-  const pad = useSelector(selectPad);
+  const session = useSelector(selectOpenSession);
+  const entry = useSelector(selectEntry);
   const today = useSelector(selectToday);
   const { end, dialog } = useSessionEnd();
-  if (!pad) return null;
+  if (!session) return null;
 
-  const { session, entry } = pad;
   const { takenAt = session.startedAt, utcOffset } = session.shots[0] ?? session;
   const day = dayOf(takenAt, utcOffset);
   const facts = [

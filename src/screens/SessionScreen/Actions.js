@@ -72,7 +72,7 @@ export function Actions({ pad, layout, secondsLeft, onEnd }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const button = (testID, key, onPress) => ({ testID, label: t(key), onPress });
-  const { countdown } = pad.entry;
+  const { countdown } = pad;
   if (pad.failedStep) {
     return (
       <Decision
@@ -89,7 +89,7 @@ export function Actions({ pad, layout, secondsLeft, onEnd }) {
       />
     );
   }
-  if (!pad.session.pressure) return null;
+  if (!pad.pressure) return null;
   if (!countdown) return <Ready layout={layout} />;
   return (
     <Stack style={{ height: layout.hasTallActions ? 2 * TOUCH + SPACE.s : TOUCH }}>

@@ -1,18 +1,20 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { hintedZone, phaseOf } from '../../coach';
 import { AnnouncedText, Stack, Text, kickInWords, useAnnouncement } from '../../components';
 import { cueOf } from '../../content';
+import { selectWaitingKicks } from '../../redux';
 
 // The words above the crossbar, which tell the player what comes next.
 
 const CENTERED = { center: true, tight: true };
 const ONE_LINE = { ...CENTERED, numberOfLines: 1, adjustsFontSizeToFit: true };
 
-function Unsaved({ pad: { entry, failedStep, session }, isTiny }) {
+function Unsaved({ pad: { failedStep, keeper }, isTiny }) {
   const { t } = useTranslation();
-  const kick = kickInWords(t, failedStep, session.keeper);
-  const waiting = entry.queue.slice(1).filter(({ type }) => type === 'log').length;
+  const kick = kickInWords(t, failedStep, keeper);
+  const waiting = useSelector(selectWaitingKicks).filter((step) => step !== failedStep).length;
   return (
     <AnnouncedText
       testID="unsaved"
@@ -35,14 +37,14 @@ export function TimedOut({ style }) {
   );
 }
 
-function DrillTarget({ pad: { drill, hint, kickCount, session }, layout, isAskingAboutTimeout }) {
+function DrillTarget({ pad: { drill, hint, kickCount, keptGoing }, layout, isAskingAboutTimeout }) {
   const { t } = useTranslation();
   const phase = phaseOf(drill, kickCount);
   const place = (zone) => t(`zone.place.${zone}`);
   const target = t('session.target', { zone: hint, place: t(`zone.name.${hint}`) });
   // No target is named beyond the drill's end, until the player has chosen to go on.
   const next = [1, 2]
-    .filter((ahead) => session.keptGoing || kickCount + ahead < drill.shotCount)
+    .filter((ahead) => keptGoing || kickCount + ahead < drill.shotCount)
     .map((ahead) => place(hintedZone(drill, kickCount + ahead)));
   useAnnouncement(t('session.nextTarget', { target }), kickCount);
   return (
@@ -80,12 +82,12 @@ function DrillTarget({ pad: { drill, hint, kickCount, session }, layout, isAskin
 
 export function Guidance({ pad, layout }) {
   const { t } = useTranslation();
-  const { entry, session, drill, zone } = pad;
+  const { keeper, pressure, drill, countdown, zone, isZoneMissing } = pad;
   // With room, the question has a line of its own beside Undo.
-  const isAskingAboutTimeout = pad.isCorrecting && pad.lastKick.timedOut && !layout.isRoomy;
+  const isAskingAboutTimeout = pad.isCorrecting && pad.hasTimedOut && !layout.isRoomy;
 
-  if (pad.failedStep && !entry.isZoneMissing) return <Unsaved pad={pad} isTiny={layout.isTiny} />;
-  if (entry.isZoneMissing && !(layout.hasTallActions && session.pressure)) {
+  if (pad.failedStep && !isZoneMissing) return <Unsaved pad={pad} isTiny={layout.isTiny} />;
+  if (isZoneMissing && !(layout.hasTallActions && pressure)) {
     return (
       <AnnouncedText testID="advice" variant="strong" color="error" {...CENTERED}>
         {t('session.zoneFirst')}
@@ -101,13 +103,13 @@ export function Guidance({ pad, layout }) {
   }
   if (drill) return <DrillTarget {...{ pad, layout, isAskingAboutTimeout }} />;
   if (isAskingAboutTimeout) return <TimedOut style={{ textAlign: 'center' }} />;
-  if (session.pressure && layout.hasTallActions) return null;
+  if (pressure && layout.hasTallActions) return null;
 
-  const question = zone === null ? 'pickZone' : session.keeper ? 'pickOutcome' : 'pickOutcomeEmpty';
-  const underPressure = entry.countdown ? 'breathe' : 'beforeReady';
+  const question = zone === null ? 'pickZone' : keeper ? 'pickOutcome' : 'pickOutcomeEmpty';
+  const underPressure = countdown ? 'breathe' : 'beforeReady';
   return (
     <Text testID="advice" variant={layout.isTiny ? 'detail' : 'body'} {...CENTERED}>
-      {t(`session.${session.pressure ? underPressure : question}`, {
+      {t(`session.${pressure ? underPressure : question}`, {
         place: zone && t(`zone.name.${zone}`),
       })}
     </Text>
@@ -115,21 +117,21 @@ export function Guidance({ pad, layout }) {
 }
 
 /** The line beside Undo on a roomy screen. */
-export function StatusLine({ pad: { entry, session, isCorrecting, lastKick, failedStep }, style }) {
+export function StatusLine({ pad, style }) {
   const { t } = useTranslation();
-  if (entry.isZoneMissing && session.pressure && !failedStep) {
+  const { pressure, countdown, isZoneMissing, failedStep } = pad;
+  if (isZoneMissing && pressure && !failedStep) {
     return (
       <AnnouncedText testID="advice" variant="strong" color="error" tight style={style}>
         {t('session.zoneFirst')}
       </AnnouncedText>
     );
   }
-  if (isCorrecting && lastKick.timedOut) return <TimedOut style={style} />;
-  const isFirstUnderPressure = session.pressure && !lastKick;
-  const tip = isFirstUnderPressure ? 'beforeReady' : lastKick ? 'tapToChange' : 'noShots';
+  if (pad.isCorrecting && pad.hasTimedOut) return <TimedOut style={style} />;
+  const tip = pad.kickCount > 0 ? 'tapToChange' : pressure ? 'beforeReady' : 'noShots';
   return (
     <Text variant="detail" color="quiet" numberOfLines={2} tight style={style}>
-      {t(`session.${entry.countdown ? 'breathe' : tip}`)}
+      {t(`session.${countdown ? 'breathe' : tip}`)}
     </Text>
   );
 }

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 
 import { dayOf } from '../../clock';
 import { Dialog, KeeperSwitch, Text } from '../../components';
-import { cancelCountdown, setKeeper, startSession } from '../../redux';
+import { cancelCountdown, selectOpenSession, setKeeper, startSession } from '../../redux';
 import { useUnsavedShotsGuard } from '../parts';
 
 /** A session like this one, with or without a keeper. */
@@ -15,15 +15,18 @@ function twinOf(session, keeper) {
 }
 
 /** The switch. With shots logged, it asks whether they change too. */
-export function KeeperChoice({ session, kickCount, iconsOnly }) {
+export function KeeperChoice({ pad, iconsOnly }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const store = useStore();
   const guard = useUnsavedShotsGuard();
   const [isAsking, setIsAsking] = useState(false);
   const close = () => setIsAsking(false);
-  const keeper = !session.keeper;
+  const { kickCount } = pad;
+  const keeper = !pad.keeper;
+  const session = () => selectOpenSession(store.getState());
   const change = async () =>
-    (await dispatch(setKeeper({ sessionId: session.id, keeper }))) && close();
+    (await dispatch(setKeeper({ sessionId: session().id, keeper }))) && close();
 
   function ask() {
     dispatch(cancelCountdown());
@@ -40,7 +43,7 @@ export function KeeperChoice({ session, kickCount, iconsOnly }) {
         {
           testID: 'keeper-new-session',
           label: t('keeperSwitch.startNew'),
-          onPress: () => guard.run(startSession, twinOf(session, keeper), close),
+          onPress: () => guard.run(startSession, twinOf(session(), keeper), close),
         },
         {
           testID: 'confirm',
@@ -55,7 +58,7 @@ export function KeeperChoice({ session, kickCount, iconsOnly }) {
   return (
     <>
       <KeeperSwitch
-        keeper={session.keeper}
+        keeper={pad.keeper}
         iconsOnly={iconsOnly}
         onChange={kickCount > 0 ? ask : change}
       />

@@ -9,12 +9,12 @@ import { SPACE } from '../../theme';
 
 const onEveryButton = (note) => Object.fromEntries(OUTCOMES.map((outcome) => [outcome, note]));
 
-function notesFor(t, { session, drill, zone, hint, isCorrecting, isDrillComplete, kickCount }) {
+function notesFor(t, { keeper, drill, zone, hint, isCorrecting, isDrillComplete, kickCount }) {
   if (isCorrecting) return onEveryButton(t('session.fixKick', { number: kickCount }));
   if (isDrillComplete && zone === null) return null;
   const target = zone ?? hint;
   const place = target && t(`zone.place.${target}`);
-  if (session.keeper) return drill ? onEveryButton(place) : null;
+  if (keeper) return drill ? onEveryButton(place) : null;
   return {
     goal: place ? t('session.emptyGoal.goalIn', { place }) : t('session.emptyGoal.goal'),
     saved: t('session.emptyGoal.saved'),
@@ -26,14 +26,13 @@ export function Outcomes({ pad, layout }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const choose = useCallback((outcome) => void dispatch(tapOutcome(outcome)), [dispatch]);
-  const { failedStep, isCorrecting, lastKick } = pad;
   // Outlined buttons log no new kick. The solid one among them is the result as it stands.
-  const standing = failedStep ?? (isCorrecting ? lastKick : null);
+  const logsNewKick = !pad.failedStep && !pad.isCorrecting;
   return (
     <OutcomeButtons
-      keeper={pad.session.keeper}
+      keeper={pad.keeper}
       notes={notesFor(t, pad)}
-      solid={standing ? (standing.timedOut ? null : standing.outcome) : undefined}
+      solid={logsNewKick ? undefined : pad.standingOutcome}
       disabled={!pad.takesOutcome}
       compact={!layout.isRoomy}
       onChoose={choose}

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { splitByDay, summarise } from '../../coach';
 import { Button, IconButton, Inline, LastSeconds, Stack, ZonePicker } from '../../components';
-import { pickZone, selectPad, undoLast } from '../../redux';
+import { pickZone, selectOpenSummary, selectPad, undoLast } from '../../redux';
 import { SPACE, TOUCH } from '../../theme';
 import { Notice, useLastPresent } from '../parts';
 import { Actions, needsDecision } from './Actions';
@@ -25,35 +24,37 @@ function Undo({ disabled, isTiny }) {
   return isTiny ? <IconButton {...props} /> : <Button kind="plain" tight {...props} />;
 }
 
+function ScoredZones(props) {
+  const dispatch = useDispatch();
+  const { zones } = useLastPresent(selectOpenSummary);
+  return <ZonePicker scores={zones} onPick={(zone) => dispatch(pickZone(zone))} {...props} />;
+}
+
 /** All of Session that a shot changes. */
 export function Pitch({ focused, onEnd }) {
-  const dispatch = useDispatch();
   const pad = useLastPresent(selectPad);
-  const { session, drill, kickCount } = pad;
-  const layout = useSessionLayout(session, drill);
+  const { drill, kickCount } = pad;
+  const layout = useSessionLayout(pad);
   const { isRoomy, isTiny } = layout;
-  const summary = summarise(splitByDay(session));
-  const secondsLeft = useCountdown(pad.entry.countdown);
+  const secondsLeft = useCountdown(pad.countdown);
 
   const guidance = <Guidance pad={pad} layout={layout} />;
   const actions = <Actions {...{ pad, layout, secondsLeft, onEnd }} />;
-  const keeperChoice = (
-    <KeeperChoice session={session} kickCount={kickCount} iconsOnly={!isRoomy} />
-  );
-  const hasRoomForToast = isRoomy && !drill && !session.pressure && !pad.failedStep;
+  const keeperChoice = <KeeperChoice pad={pad} iconsOnly={!isRoomy} />;
+  const hasRoomForToast = isRoomy && !drill && !pad.pressure && !pad.failedStep;
   const notice = focused && <Notice inline={hasRoomForToast} />;
 
   return (
     <>
       {isTiny ? (
         <Inline style={styles.tinyTop}>
-          <ShotCount shots={summary.shots} outOf={drill?.shotCount} />
+          <ShotCount outOf={drill?.shotCount} />
           <Stack fill>{guidance}</Stack>
           {notice}
         </Inline>
       ) : (
         <>
-          <Scoreboard {...{ pad, summary, layout }} />
+          <Scoreboard outOf={drill?.shotCount} layout={layout} />
           {isRoomy && <View style={styles.keeper}>{keeperChoice}</View>}
           <View style={[styles.stage, { height: layout.stageHeight }]}>
             <View style={styles.notice}>{notice}</View>
@@ -63,23 +64,21 @@ export function Pitch({ focused, onEnd }) {
         </>
       )}
       <View style={[styles.goal, isTiny && styles.tinyGoal]}>
-        <ZonePicker
+        <ScoredZones
           size={isTiny ? 'plain' : 'pitch'}
           picked={pad.zone}
           hinted={pad.isDrillComplete ? null : pad.hint}
-          scores={summary.zones}
-          onPick={(zone) => dispatch(pickZone(zone))}
           style={styles.fill}
         />
         {secondsLeft !== null &&
           secondsLeft <= SIGNALLED_SECONDS &&
-          (secondsLeft > 0 || pad.lastKick?.timedOut) && <LastSeconds secondsLeft={secondsLeft} />}
+          (secondsLeft > 0 || pad.hasTimedOut) && <LastSeconds secondsLeft={secondsLeft} />}
       </View>
       <Inline gap="xs" style={styles.row}>
         {isRoomy && <StatusLine pad={pad} style={styles.status} />}
         {!isRoomy && !(isTiny && needsDecision(pad)) && keeperChoice}
         {isTiny && <Stack fill>{actions}</Stack>}
-        {!isRoomy && !isTiny && <KeeperName keeper={session.keeper} />}
+        {!isRoomy && !isTiny && <KeeperName keeper={pad.keeper} />}
         <Undo disabled={kickCount === 0} isTiny={isTiny} />
       </Inline>
       <Outcomes pad={pad} layout={layout} />

@@ -2,13 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { KickStrip, Text } from '../../components';
+import { selectOpenSession, selectOpenSummary, selectWaitingKicks } from '../../redux';
 import { COLUMN_WIDTH, SPACE, TOUCH, themedStyles } from '../../theme';
-import { TotalsTile } from '../parts';
+import { TotalsTile, useLastPresent } from '../parts';
 
 /** The totals, and under them the last kicks. */
-export function Scoreboard({ pad: { session, entry, drill }, summary, layout }) {
+export function Scoreboard({ outOf, layout }) {
+  const session = useLastPresent(selectOpenSession);
+  const summary = useLastPresent(selectOpenSummary);
+  const waiting = useSelector(selectWaitingKicks);
   const styles = useStyles();
   const navigation = useNavigation();
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
@@ -21,7 +26,7 @@ export function Scoreboard({ pad: { session, entry, drill }, summary, layout }) 
     <TotalsTile
       name="shot"
       summary={summary}
-      outOf={drill?.shotCount}
+      outOf={outOf}
       compact={!layout.isRoomy}
       style={[styles.tile, layout.hasStrip && styles.withStrip]}
     >
@@ -29,7 +34,7 @@ export function Scoreboard({ pad: { session, entry, drill }, summary, layout }) 
         <View style={styles.strip}>
           <KickStrip
             stored={session.shots}
-            waiting={entry.queue.filter(({ type }) => type === 'log')}
+            waiting={waiting}
             room={Math.floor((width - 4 * SPACE.s) / TOUCH)}
             keeper={session.keeper}
             onChoose={openEditor}
@@ -41,8 +46,9 @@ export function Scoreboard({ pad: { session, entry, drill }, summary, layout }) 
 }
 
 /** For a window with room for nothing more. */
-export function ShotCount({ shots, outOf }) {
+export function ShotCount({ outOf }) {
   const { t } = useTranslation();
+  const { shots } = useLastPresent(selectOpenSummary);
   return (
     <Text
       testID="shot-count"

@@ -7,7 +7,7 @@ const SHORTEST_WITH_STAGE = 556;
  * What Session has room for. It follows the window and the kind of session, never the shots, so no
  * control moves between them. As the window shortens, the extras fold away before the pad shrinks.
  */
-export function useSessionLayout({ pressure }, drill) {
+export function useSessionLayout({ pressure, drill }) {
   const height = useUsableHeight();
   const isRoomy = !useCompact();
   const isTiny = height < SHORTEST_WITH_STAGE;

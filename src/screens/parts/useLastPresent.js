@@ -1,6 +1,6 @@
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 
-const isSameOrGone = (shown, next) => shown === next || !next;
+const isSameOrGone = (shown, next) => !next || shallowEqual(shown, next);
 
 /** A selector's value, kept once it has gone, for the moment until its screen goes too. */
 export const useLastPresent = (selector) => useSelector(selector, isSameOrGone);

@@ -6,9 +6,9 @@ import { useDispatch, useStore } from 'react-redux';
 import { Dialog, Text } from '../../components';
 import {
   endSession,
+  selectEntry,
   selectKnownInsights,
   selectOpenSession,
-  selectPad,
   selectSession,
 } from '../../redux';
 import { showOverHome } from './routes';
@@ -26,7 +26,7 @@ export function useUnsavedShotsGuard() {
   async function run(thunk, input, onDone, options) {
     const result = await dispatch(thunk(input, options));
     if (result === 'unsaved') {
-      const count = selectPad(store.getState()).entry.queue.length;
+      const count = selectEntry(store.getState()).queue.length;
       const goOn = (more) => run(thunk, input, onDone, more);
       setQuestion({ count, goOn });
     } else if (result === 'done') {

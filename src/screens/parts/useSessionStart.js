@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 
 import { Dialog, Text } from '../../components';
-import { selectPad, startSession } from '../../redux';
+import { selectOpenSession, selectPad, startSession } from '../../redux';
 import { showOverHome } from './routes';
 import { useUnsavedShotsGuard } from './useSessionEnding';
 import { sessionTitle } from './words';
@@ -28,7 +28,8 @@ export function useSessionStart() {
   function start(fields) {
     const pad = selectPad(store.getState());
     if (!(pad?.kickCount > 0)) return guard.run(startSession, fields, resume);
-    setQuestion({ fields, title: sessionTitle(t, pad.session), count: pad.kickCount });
+    const title = sessionTitle(t, selectOpenSession(store.getState()));
+    setQuestion({ fields, title, count: pad.kickCount });
   }
 
   const dialog = question && (
