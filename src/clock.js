@@ -25,7 +25,8 @@ function offsetInZone(timeZone, at) {
   const [month, day, year, shownHour, minute] = text.match(/\d+/g).map(Number);
   // An iPhone's own 24-hour setting can override the locale's.
   const hour = /[AP]M/i.test(text) ? (shownHour % 12) + (/PM/i.test(text) ? 12 : 0) : shownHour;
-  return Date.UTC(year, month - 1, day, hour, minute) / MINUTE_MS - Math.floor(at / MINUTE_MS);
+  // `| 0` makes it an integer to the engine too: one shot with a float has V8 reshape all the rest.
+  return Math.ceil((Date.UTC(year, month - 1, day, hour, minute) - at) / MINUTE_MS) | 0;
 }
 
 function currentOffset(timeZone, at) {
