@@ -8,7 +8,7 @@ import { draftStored } from './storedSlice';
 
 export const entryEvent = createAction('entry/event');
 
-const emptyEntryFor = (session) => ({ ...EMPTY_ENTRY, sessionId: session?.id ?? null });
+const emptyEntryFor = (session) => ({ ...EMPTY_ENTRY, sessionId: session?.id });
 
 export function entryReducer(entry = emptyEntryFor(null), action) {
   if (entryEvent.match(action)) {
@@ -16,9 +16,11 @@ export function entryReducer(entry = emptyEntryFor(null), action) {
     const isCurrent = session.id === entry.sessionId;
     return nextEntry(isCurrent ? entry : emptyEntryFor(session), action.payload);
   }
-  const hasSessionChanged =
-    draftStored.match(action) && action.payload.openSession?.id !== entry.sessionId;
-  return hasSessionChanged ? emptyEntryFor(action.payload.openSession) : entry;
+  if (!draftStored.match(action)) return entry;
+  const { openSession } = action.payload;
+  if (openSession?.id !== entry.sessionId) return emptyEntryFor(openSession);
+  // The same action stores a step and takes it off the queue, so no state counts it twice.
+  return action.meta?.isStep ? nextEntry(entry, { type: 'stepStored' }) : entry;
 }
 
 export const selectEntry = (state) => state.entry;

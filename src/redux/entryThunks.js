@@ -26,16 +26,14 @@ const storeStep = (step) => async (dispatch, _getState, services) => {
   const { change, done, failed } = STEPS[step.type];
   const { zone, outcome, timedOut } = step;
   function onStored(before, after) {
-    const session = after.openSession;
-    const kick = { zone, outcome, keeper: session.keeper };
-    dispatch(entryEvent({ type: 'stepStored', session }));
+    const kick = { zone, outcome, keeper: after.openSession.keeper };
     dispatch(
       noticeShown(timedOut ? { message: 'timedOut', tone: 'warning' } : { message: done, kick }),
     );
     trackChange(services.track, before, after);
   }
   try {
-    await services.write((data) => change(data, step.moment, step), onStored);
+    await services.write((data) => change(data, step.moment, step), onStored, { isStep: true });
   } catch (error) {
     dispatch(send('stepFailed'));
     dispatch(failureShown(failed, error));

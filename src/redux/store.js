@@ -48,8 +48,11 @@ export function createStore({ storage, clock, track }) {
     return done;
   }
 
-  /** Within a turn. `onStored(before, after)` runs as the change shows, so the two paint as one. */
-  async function write(change, onStored) {
+  /**
+   * Within a turn. `onStored(before, after)` runs as the change shows, so the two paint as one.
+   * `meta` goes with the action that shows it.
+   */
+  async function write(change, onStored, meta) {
     const before = store.getState().stored;
     const after = change(before);
     if (after !== before) {
@@ -57,8 +60,8 @@ export function createStore({ storage, clock, track }) {
       store.dispatch(draftStaged(after));
       await persistor.flush();
       if (writeFailure) throw writeFailure.error;
-      store.dispatch(draftStored(after));
     }
+    store.dispatch({ ...draftStored(after), meta });
     onStored(before, after);
   }
 
