@@ -10,6 +10,8 @@ export function StretchingSvg({ children, ...props }) {
   const lastSize = useRef(null);
   const [resizeCount, setResizeCount] = useState(0);
   function noteSize({ nativeEvent: { layout } }) {
+    // In a browser, a covered screen has no size.
+    if (layout.width === 0) return;
     const size = `${layout.width}x${layout.height}`;
     if (lastSize.current !== null && lastSize.current !== size) setResizeCount(resizeCount + 1);
     lastSize.current = size;
