@@ -41,7 +41,7 @@ async function boxOf(player, id) {
 async function expectBars(player, shotsByBand) {
   // Some words are in the colour of goals.
   await player.page.addStyleTag({
-    content: '[data-testid^="bar-"] * { color: transparent !important }',
+    content: '[data-testid^="band-"] * { color: transparent !important }',
   });
   const total = (values) => values.reduce((sum, value) => sum + value);
   const shots = Object.values(shotsByBand).flat();

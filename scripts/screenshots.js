@@ -15,8 +15,9 @@ const SCENES = [
   { taps: [] },
   { taps: ['go-resume', 'zone-9', 'outcome-goal', 'zone-6'] },
   { taps: ['go-stats'] },
-  { taps: ['go-stats', 'compare-worldCup'], scrollTo: 'Direction and height' },
+  { taps: ['go-stats'], scrollTo: 'Direction and height' },
   { taps: ['go-insights'] },
+  { taps: ['go-history'] },
 ];
 
 async function photograph(browser, url, { taps, scrollTo }) {

@@ -13,7 +13,7 @@
   const enqueue = setTimeout;
   const liveTimers = new Set();
   let lastTimerId = 0;
-  function startTimer(repeats, callback, delayMs = 0, ...values) {
+  function scheduleCall(repeats, callback, delayMs = 0, ...values) {
     const id = (lastTimerId += 1);
     let dueAt = Date.now() + delayMs;
     function poll() {
@@ -28,8 +28,8 @@
     enqueue(poll, 0);
     return id;
   }
-  globalThis.setTimeout = (...values) => startTimer(false, ...values);
-  globalThis.setInterval = (...values) => startTimer(true, ...values);
+  globalThis.setTimeout = (...values) => scheduleCall(false, ...values);
+  globalThis.setInterval = (...values) => scheduleCall(true, ...values);
   globalThis.clearTimeout = globalThis.clearInterval = (id) => void liveTimers.delete(id);
 
   for (const { prototype } of [Array, String, Object.getPrototypeOf(Int8Array)]) {

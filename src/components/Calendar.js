@@ -12,7 +12,7 @@ import { Text } from './Text';
 
 export const WEEKDAYS = range(7);
 
-function Day({ day, number, training, isToday, isChosen, disabled, onChoose }) {
+function Day({ day, number, training, isCurrentDay, isChosen, disabled, onChoose }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const shade = training && (training.isOnTarget ? 'onTarget' : 'trained');
@@ -29,7 +29,12 @@ function Day({ day, number, training, isToday, isChosen, disabled, onChoose }) {
       onPress={() => onChoose(day)}
     >
       <View
-        style={[styles.face, isToday && styles.today, styles[shade], isChosen && styles.chosen]}
+        style={[
+          styles.face,
+          isCurrentDay && styles.today,
+          styles[shade],
+          isChosen && styles.chosen,
+        ]}
       >
         <Text
           variant={shade === 'onTarget' ? 'strong' : 'body'}
@@ -67,7 +72,7 @@ export function Calendar(props) {
         day={day}
         number={day - month + 1}
         training={trainingDays.find((one) => one.day === day)}
-        isToday={day === today}
+        isCurrentDay={day === today}
         isChosen={day === chosenDay}
         disabled={day > lastDay}
         onChoose={onDay}

@@ -70,8 +70,8 @@ describe('direction and height', () => {
   test('every percent on a bar says what it is', async () => {
     const player = await openStats(session([...kicks(1, 12, 11), ...evenKicks(72, 50)]));
     await player.tap('compare-worldCup');
-    await player.sees('bar-high', /^High92% scored12 shots14% of shotsvs 23% of shots$/);
-    await player.sees('bar-left', /^43% of shotsvs 46% of shotsLeft\d+% scored36 shots\snatural/);
+    await player.sees('band-high', /^High92% scored12 shots14% of shotsvs 23% of shots$/);
+    await player.sees('band-left', /^43% of shotsvs 46% of shotsLeft\d+% scored36 shots\snatural/);
   });
 
   test('a comparison that cannot be made explains itself once it is tapped', async () => {

@@ -140,7 +140,7 @@ function BarButton({ t, Shape, bar, against, chosen, style, styles, onChoose, ..
     otherShare: other && t('spread.otherShare', { share: other.share }),
   };
   return (
-    <View style={style}>
+    <View testID={`band-${band}`} style={style}>
       <View aria-hidden>
         <Shape words={words} styles={styles} {...shapeProps} />
       </View>

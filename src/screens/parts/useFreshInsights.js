@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { recordInsights, selectInsights, selectToday } from '../../redux';
 
-/** The insights. Which of them hold is recorded whenever this screen shows and whenever the day turns while it does. */
+/** The insights. Those that hold are recorded when this screen shows, and when the day turns. */
 export function useFreshInsights() {
   const dispatch = useDispatch();
   const today = useSelector(selectToday);
