@@ -9,19 +9,23 @@ import { selectOpenSession, selectOpenSummary, selectWaitingKicks } from '../../
 import { COLUMN_WIDTH, SPACE, TOUCH, themedStyles } from '../../theme';
 import { TotalsTile, useLastPresent } from '../parts';
 
-/** The totals, and under them the last kicks. */
-export function Scoreboard({ outOf, layout }) {
-  const session = useLastPresent(selectOpenSession);
-  const summary = useLastPresent(selectOpenSummary);
-  const waiting = useSelector(selectWaitingKicks);
-  const styles = useStyles();
+function LastKicks() {
   const navigation = useNavigation();
+  const { id: sessionId, shots, keeper } = useLastPresent(selectOpenSession);
+  const waiting = useSelector(selectWaitingKicks);
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
-  const sessionId = session.id;
+  const room = Math.floor((width - 4 * SPACE.s) / TOUCH);
   const openEditor = useCallback(
     ({ id }) => navigation.navigate('Shot', { sessionId, shotId: id }),
     [navigation, sessionId],
   );
+  return <KickStrip stored={shots} {...{ waiting, room, keeper }} onChoose={openEditor} />;
+}
+
+/** The totals, and under them the last kicks. */
+export function Scoreboard({ outOf, layout }) {
+  const styles = useStyles();
+  const summary = useLastPresent(selectOpenSummary);
   return (
     <TotalsTile
       name="shot"
@@ -32,13 +36,7 @@ export function Scoreboard({ outOf, layout }) {
     >
       {layout.hasStrip && (
         <View style={styles.strip}>
-          <KickStrip
-            stored={session.shots}
-            waiting={waiting}
-            room={Math.floor((width - 4 * SPACE.s) / TOUCH)}
-            keeper={session.keeper}
-            onChoose={openEditor}
-          />
+          <LastKicks />
         </View>
       )}
     </TotalsTile>

@@ -7,18 +7,20 @@ import { selectOpenSession } from '../../redux';
 import { Screen, joinFacts, sessionTitle, useLastPresent, useSessionEnd } from '../parts';
 import { Pitch } from './Pitch';
 
-function selectTitle(t, state) {
+/** What the title is made of, so that a shot does not render the header. */
+function selectTitleFacts(state) {
   const session = selectOpenSession(state);
   if (!session) return null;
-  const { loggedAfterwards, startedAt, utcOffset } = session;
-  const day = loggedAfterwards && formatDay(dayOf(startedAt, utcOffset), 'weekday');
-  return joinFacts(t, [day, sessionTitle(t, session)]);
+  const { drillId, pressure, loggedAfterwards, startedAt, utcOffset } = session;
+  return { drillId, pressure, pastDay: loggedAfterwards ? dayOf(startedAt, utcOffset) : null };
 }
 
 export function SessionScreen() {
   const { t } = useTranslation();
   const focused = useIsFocused();
-  const title = useLastPresent((state) => selectTitle(t, state));
+  const facts = useLastPresent(selectTitleFacts);
+  const day = facts.pastDay !== null && formatDay(facts.pastDay, 'weekday');
+  const title = joinFacts(t, [day, sessionTitle(t, facts)]);
   const { end, dialog } = useSessionEnd();
   const action = (
     <Button kind="plain" testID="end" color="onBar" tight label={t('session.end')} onPress={end} />
