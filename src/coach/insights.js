@@ -1,6 +1,7 @@
 import { ascending } from 'd3-array';
 
 import { DETECTORS, detectorOf, subjectIdOf } from './detectors';
+import { countByConditions } from './likeWithLike';
 
 const STRENGTHS = ['clear', 'early', 'better'];
 
@@ -10,9 +11,10 @@ const inDisplayOrder = (a, b) =>
   ascending(a.id, b.id);
 
 /** Every pattern that holds on a day, as { id, type, subject, strength, detail }. */
-export const findPatterns = (history, day) =>
-  DETECTORS.flatMap(({ type, find }) =>
-    find(history, day).map(({ subject, strength, ...detail }) => ({
+export function findPatterns(history, day) {
+  const counts = countByConditions(history);
+  return DETECTORS.flatMap(({ type, find }) =>
+    find(history, day, counts).map(({ subject, strength, ...detail }) => ({
       id: subjectIdOf(type, subject),
       type,
       subject,
@@ -20,6 +22,7 @@ export const findPatterns = (history, day) =>
       detail,
     })),
   ).sort(inDisplayOrder);
+}
 
 /**
  * The insights among the `patterns` that hold today. `known` lists those already shown, as

@@ -1,5 +1,7 @@
 import { sum } from 'd3-array';
 
+import { countByZone } from './counts';
+
 // Comparisons in which a shot is only ever set against shots taken in the same conditions.
 // A score is { goals, shots }.
 
@@ -16,6 +18,10 @@ export const splitByPressure = (history) =>
   [true, false].map((pressure) => history.filter(({ session }) => session.pressure === pressure));
 
 export const splitByConditions = (history) => splitByKeeper(history).flatMap(splitByPressure);
+
+/** countByZone() of each part: [against a keeper, at an empty goal], each [pressure, normal]. */
+export const countByConditions = (history) =>
+  splitByKeeper(history).map((part) => splitByPressure(part).map(countByZone));
 
 /** A timeout may be a slow walk back to the phone, so it is no evidence about the kick. */
 export function scoreWithoutTimeouts(history, zone = null) {

@@ -1,14 +1,24 @@
-import { scoreOf } from '../counts';
+import { transpose } from 'd3-array';
+
+import { addCounts, scoreOf } from '../counts';
 import { drillForLevel } from '../drills';
-import { shortfallBetweenSessions, splitByKeeper, splitByPressure } from '../likeWithLike';
+import {
+  countByConditions,
+  shortfallBetweenSessions,
+  splitByKeeper,
+  splitByPressure,
+} from '../likeWithLike';
 import { recentPartOf } from '../recent';
-import { compareHistories, gradeGap } from './gap';
+import { compareCounts, compareHistories, gradeGap } from './gap';
 
 const SHOTS_NEEDED = 10;
 const GAP = 15;
 const CLEAR_SHORTFALL = 2.9;
 
-const compare = (history) => compareHistories(...splitByPressure(history), GAP);
+const compareModes = (byConditions) =>
+  compareCounts(...transpose(byConditions.map((byMode) => byMode.map(addCounts))), GAP);
+
+const compare = (history) => compareModes(countByConditions(history));
 
 const hasDrop = ({ count, usual, margin }) =>
   count.shots >= SHOTS_NEEDED && usual.shots >= SHOTS_NEEDED && margin >= 0;
@@ -31,8 +41,8 @@ export default {
   subjects: [null],
   measuresAim: false,
 
-  find(history, today) {
-    const allTime = compare(history);
+  find(history, today, counts) {
+    const allTime = compareModes(counts);
     if (!hasDrop(allTime)) return [];
     const recent = recentPartOf(history, today);
     return [

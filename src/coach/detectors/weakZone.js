@@ -1,6 +1,6 @@
 import { addCounts, countByZone } from '../counts';
 import { drillForZone } from '../drills';
-import { scoreWithoutTimeouts, shortfallOf, splitByKeeper } from '../likeWithLike';
+import { countByConditions, scoreWithoutTimeouts, shortfallOf } from '../likeWithLike';
 import { withoutScore } from '../numbers';
 import { RECENT_DAYS, recentPartOf } from '../recent';
 import { ZONES } from '../zones';
@@ -16,12 +16,11 @@ const CLEAR_SPELLS = [
 ];
 
 /** Each zone against all shots, its own included, in the order of ZONES. */
-function compareZones(history) {
-  const byZone = splitByKeeper(history).map(countByZone);
-  const overall = byZone.map(addCounts);
+function compareZones(byConditions) {
+  const overall = byConditions.map((byMode) => addCounts(byMode.flat()));
   return ZONES.map((zone) =>
     compareCounts(
-      byZone.map((counts) => counts[zone]),
+      byConditions.map((byMode) => addCounts(byMode.map((byZone) => byZone[zone]))),
       overall,
       GAP,
     ),
@@ -45,9 +44,9 @@ export default {
   subjects: ZONES,
   measuresAim: false,
 
-  find(history, today) {
+  find(history, today, counts) {
     const recent = recentPartOf(history, today);
-    const [allTime, lately] = [history, recent].map(compareZones);
+    const [allTime, lately] = [counts, countByConditions(recent)].map(compareZones);
     return ZONES.flatMap((zone, index) => {
       const isClear = isWeak(lately[index]) && isBeyondLuck(recent, today, zone);
       if (!isClear && !isWeak(allTime[index])) return [];
@@ -60,7 +59,8 @@ export default {
   evidenceIn(history, today, zone) {
     const recent = recentPartOf(history, today);
     const isClear =
-      isWeak(compareZones(recent)[ZONES.indexOf(zone)]) && isBeyondLuck(recent, today, zone);
+      isWeak(compareZones(countByConditions(recent))[ZONES.indexOf(zone)]) &&
+      isBeyondLuck(recent, today, zone);
     return isClear ? recent : history;
   },
 
