@@ -13,9 +13,18 @@ import { openStore } from './openStore';
 // Long enough for the double-tap guard, and for a screen to slide in.
 const BETWEEN_TAPS_MS = 700;
 
+/** A phone refuses text outside a Text, which a browser and the test renderer both allow. */
+function refuseBareText({ type, children }) {
+  for (const child of children ?? []) {
+    if (typeof child !== 'string') refuseBareText(child);
+    else if (type !== 'Text') throw new Error(`The text "${child}" is straight inside a ${type}`);
+  }
+}
+
 async function wait(ms) {
   await act(() => jest.advanceTimersByTimeAsync(ms));
   await layOutNewViews();
+  [screen.toJSON() ?? []].flat().forEach(refuseBareText);
 }
 
 /** `path` is a test id, or several from the outside in. */

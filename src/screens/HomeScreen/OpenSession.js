@@ -36,7 +36,6 @@ export function OpenSession({ onResume }) {
           )}
         </Stack>
         <Inline gap="xs" style={{ marginLeft: 'auto' }}>
-          {' '}
           <Button kind="plain" testID="home-end" label={t('session.end')} onPress={end} />
           <Button
             testID="go-resume"
