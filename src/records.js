@@ -31,15 +31,27 @@ export const createSession = (id, startedAt, utcOffset) => ({
   keeper: true,
   // What its drill was done for, in the form of an insight's id, such as 'weak_zone-3'.
   subjectId: null,
+  // If that was a bar in Stats, the filters that the bar was under.
+  statsFilters: null,
   // The zones that a rehearsal calls, in place of a drill's own.
   targetZones: null,
   // The player chose "Keep going" when the drill was complete.
   keptGoing: false,
   // Logged on a later day, so its time of day is not known.
   loggedAfterwards: false,
+  note: null,
   // In logging order, which is the order of their ids.
   shots: [],
 });
+
+/** The fields of the spec's Profile that onboarding does not ask for. */
+export const PROFILE_DEFAULTS = {
+  id: '1',
+  pressureSeconds: 5,
+  analyticsOptIn: false,
+  // Null follows the phone.
+  language: null,
+};
 
 /** Stands for a drill whose id was lost with damaged data. */
 export const UNKNOWN_DRILL_ID = 'unknown';

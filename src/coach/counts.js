@@ -38,7 +38,7 @@ export function addCounts(counts) {
   return sum;
 }
 
-export const countShots = (history) => addCounts(countByZone(history));
+export const countOutcomes = (history) => addCounts(countByZone(history));
 
 /** The count of some zones together, from countByZone(). */
 export const countZones = (byZone, zones) => addCounts(zones.map((zone) => byZone[zone]));

@@ -2,7 +2,7 @@ import { PROFILE, kicks } from '../../test/histories';
 import { BANDS } from '../../test/naive';
 import { historyFrom, withAll } from '../../test/shots';
 import { DRILLS, findLesson } from '../content';
-import { countShots } from './counts';
+import { countOutcomes } from './counts';
 import { DETECTORS, SUBJECTS, detectorOf } from './detectors';
 import { shotsPerZone } from './drillPlan';
 import { drillAwayFrom, drillForLevel, drillForZone, lastScoresByDrill } from './drills';
@@ -12,7 +12,9 @@ import { DIRECTIONS, ZONES } from './zones';
 
 const { foot: FEET, level: LEVELS, goal: GOALS } = PROFILE_CHOICES;
 const PLAYERS = FEET.flatMap((foot) => LEVELS.map((level) => ({ foot, level })));
-const LOSSES = ['saved', 'miss'].map((outcome) => countShots(historyFrom(kicks(5, 5, 0, outcome))));
+const LOSSES = ['saved', 'miss'].map((outcome) =>
+  countOutcomes(historyFrom(kicks(5, 5, 0, outcome))),
+);
 
 const shotsAt = (drill, zones) =>
   zones.reduce((sum, zone) => sum + (shotsPerZone(drill)[zone] ?? 0), 0);

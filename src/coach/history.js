@@ -51,7 +51,10 @@ export const lastBelievableDay = (today) => today + 1;
 export const withoutFuture = (history, today) =>
   between(history, -Infinity, lastBelievableDay(today));
 
-export const countAttempts = (history) => history.reduce((sum, { shots }) => sum + shots.length, 0);
+/** A drill dictates the aim, so only the other shots can show a habit. */
+export const freeShotsOf = (history) => history.filter(({ session }) => session.drillId === null);
+
+export const numberOfShots = (history) => history.reduce((sum, { shots }) => sum + shots.length, 0);
 
 /** Each day that has shots, as { day, sessionDays }, earliest first. */
 export function groupByDay(history) {

@@ -24,3 +24,8 @@ export const withoutScore = (whole, part) => ({
   goals: whole.goals - part.goals,
   shots: whole.shots - part.shots,
 });
+
+export const SHOTS_TO_JUDGE = 5;
+
+/** Whether a score has the attempts for anything to be said of it. */
+export const canBeJudged = ({ shots }) => shots >= SHOTS_TO_JUDGE;

@@ -1,5 +1,5 @@
 import { countByZone, countZones } from './counts';
-import { countAttempts, withoutFuture } from './history';
+import { numberOfShots, withoutFuture } from './history';
 import { splitByKeeper } from './likeWithLike';
 import { recentPartOf } from './recent';
 import { ZONES, directionOf, heightOf, zonesOf } from './zones';
@@ -41,7 +41,7 @@ function chooseFrom(history, against, isRecent) {
     expected: against === 'keeper' ? Math.round(first.chance * 100) : null,
     against,
     isRecent,
-    shots: countAttempts(history),
+    shots: numberOfShots(history),
     shotsNeeded: 0,
   };
 }
@@ -49,8 +49,8 @@ function chooseFrom(history, against, isRecent) {
 function chooseAgainst(against, history, today) {
   const recent = recentPartOf(history, today);
   return (
-    (countAttempts(recent) >= RECENT_SHOTS_NEEDED ? chooseFrom(recent, against, true) : null) ??
-    (countAttempts(history) >= SHOTS_NEEDED ? chooseFrom(history, against, false) : null)
+    (numberOfShots(recent) >= RECENT_SHOTS_NEEDED ? chooseFrom(recent, against, true) : null) ??
+    (numberOfShots(history) >= SHOTS_NEEDED ? chooseFrom(history, against, false) : null)
   );
 }
 
@@ -64,7 +64,7 @@ export function choosePenalty(history, today) {
   const penalty =
     chooseAgainst('keeper', withKeeper, today) ?? chooseAgainst('empty', atEmptyGoal, today);
   if (penalty) return penalty;
-  const [keeperShots, emptyGoalShots] = [withKeeper, atEmptyGoal].map(countAttempts);
+  const [keeperShots, emptyGoalShots] = [withKeeper, atEmptyGoal].map(numberOfShots);
   const shots = Math.max(keeperShots, emptyGoalShots);
   return {
     first: null,

@@ -1,4 +1,4 @@
-import { between, countAttempts, groupByDay } from './history';
+import { between, numberOfShots, groupByDay } from './history';
 
 // A profile's `targetChanges` are { fromDay, target }, earliest first. The first also covers the
 // days before it.
@@ -12,7 +12,7 @@ const targetOn = ({ targetChanges }, day) =>
 /** Each day that has shots, as { day, shots, isOnTarget } against the target in force on it. */
 export const listTrainingDays = (history, profile) =>
   groupByDay(history).map(({ day, sessionDays }) => {
-    const shots = countAttempts(sessionDays);
+    const shots = numberOfShots(sessionDays);
     return { day, shots, isOnTarget: shots >= targetOn(profile, day) };
   });
 

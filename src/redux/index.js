@@ -1,5 +1,3 @@
-export { selectEntry } from './entrySlice';
-export * from './entryThunks';
 export {
   noticeExpired,
   noticeScreenLeft,
@@ -11,11 +9,11 @@ export {
   selectToday,
 } from './runtimeSlice';
 export * from './selectors';
-export { createStore } from './store';
-export {
-  selectKnownInsights,
-  selectLessonIsRead,
-  selectOpenSession,
-  selectProfile,
-} from './storedSlice';
+export { selectLessonIsRead, selectOpenSession, selectProfile } from './storedSlice';
 export * from './thunks';
+export * from './padExports';
+export * from './coachExports';
+export * from './statsExports';
+export * from './drillsExports';
+export * from './summaryExports';
+export * from './storageExports';

@@ -19,6 +19,7 @@ export default {
   error: KEYS.coral,
   onError: INK,
   warning: '#F5B964',
+  award: '#FFC94D',
   caution: '#FFC02E',
   onCaution: INK,
   toast: CHALK,

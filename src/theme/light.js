@@ -16,6 +16,7 @@ export default {
   error: KEYS.red,
   onError: grey(100),
   warning: '#8F4700',
+  award: '#B87400',
   caution: '#FFC02E',
   onCaution: grey(10),
   toast: slate(15),

@@ -2,7 +2,7 @@ import { zip } from 'd3-array';
 
 import { scoreOf } from '../counts';
 import { drillForLevel } from '../drills';
-import { countAttempts, inLastDays } from '../history';
+import { numberOfShots, inLastDays } from '../history';
 import { shortfallBetweenSessions, splitByConditions } from '../likeWithLike';
 import { RECENT_DAYS } from '../recent';
 import { compareHistories } from './gap';
@@ -35,7 +35,7 @@ export default {
     const gap = compareHistories(...weeks, GAP);
     if (Math.min(gap.count.shots, gap.usual.shots) < SHOTS_NEEDED || gap.margin < 0) return [];
     const isClear = gap.cause === null && isBeyondLuck(history, today);
-    const drillShots = countAttempts(weeks[0].filter(({ session }) => session.drillId !== null));
+    const drillShots = numberOfShots(weeks[0].filter(({ session }) => session.drillId !== null));
     return [{ subject: null, strength: isClear ? 'clear' : 'early', ...gap, drillShots }];
   },
 

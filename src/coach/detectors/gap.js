@@ -1,6 +1,6 @@
 import { sum } from 'd3-array';
 
-import { addCounts, countShots } from '../counts';
+import { addCounts, countOutcomes } from '../counts';
 import { splitByKeeper } from '../likeWithLike';
 import { accuracyOf } from '../numbers';
 
@@ -24,8 +24,8 @@ export function compareCounts(counts, usualCounts, threshold) {
 
 export const compareHistories = (history, usualHistory, threshold) =>
   compareCounts(
-    splitByKeeper(history).map(countShots),
-    splitByKeeper(usualHistory).map(countShots),
+    splitByKeeper(history).map(countOutcomes),
+    splitByKeeper(usualHistory).map(countOutcomes),
     threshold,
   );
 

@@ -1,6 +1,6 @@
 import { countByZone, countZones } from '../counts';
 import { drillAwayFrom } from '../drills';
-import { countAttempts, listLastShots } from '../history';
+import { numberOfShots, listLastShots } from '../history';
 import { KEEPER_MEMORY, keeperView } from '../keeper';
 import { recentPartOf } from '../recent';
 import { binomialAtLeast } from '../significance';
@@ -14,7 +14,7 @@ const lastShotsOf = (history, count) =>
 
 const measure = (history, direction) => ({
   hits: countZones(countByZone(history), zonesOf(direction)).shots,
-  shots: countAttempts(history),
+  shots: numberOfShots(history),
 });
 
 // A drill dictates the aim, so only free shots can show a habit. The test is against one half,

@@ -1,10 +1,10 @@
-import { countAttempts } from '../history';
+import { numberOfShots } from '../history';
 
 const shotCount = (key, needed, icon) => ({
   key,
   icon,
   needed,
-  progress: ({ history }) => countAttempts(history),
+  progress: ({ history }) => numberOfShots(history),
 });
 
 export default [

@@ -1,6 +1,7 @@
-export const SHOTS_TO_JUDGE = 5;
+import { canBeJudged } from '../numbers';
 
-const hasEnoughShots = ({ shots }) => shots >= SHOTS_TO_JUDGE;
+export { SHOTS_TO_JUDGE } from '../numbers';
+
 const goalsLost = ({ shots, goals }) => shots - goals;
 
 /**
@@ -8,7 +9,7 @@ const goalsLost = ({ shots, goals }) => shots - goals;
  * 'ranked', or else why not: 'noneJudged', 'oneJudged' or 'allEqual'. More shots break a tie.
  */
 export function rankZones(zones) {
-  const judged = zones.filter(hasEnoughShots);
+  const judged = zones.filter(canBeJudged);
   if (judged.length === 0) return { kind: 'noneJudged' };
   if (judged.length === 1) return { kind: 'oneJudged', only: judged[0].zone };
   const [best] = [...judged].sort((a, b) => b.accuracy - a.accuracy || b.shots - a.shots);
@@ -20,6 +21,6 @@ export function rankZones(zones) {
 
 /** Of the zones with enough shots, the one that loses most goals. Null if they lose none. */
 export function zoneLosingMost(zones) {
-  const losing = zones.filter((zone) => hasEnoughShots(zone) && goalsLost(zone) > 0);
+  const losing = zones.filter((zone) => canBeJudged(zone) && goalsLost(zone) > 0);
   return losing.sort((a, b) => goalsLost(b) - goalsLost(a) || a.shots - b.shots)[0] ?? null;
 }

@@ -1,14 +1,14 @@
 import { dayOfMoment } from '../../clock';
-import { PROFILE_NUMBERS, targetChangesAsOf } from '../../coach';
+import { targetChangesAsOf } from '../../coach';
+import { PROFILE_DEFAULTS } from '../../records';
 import { historyIn } from '../history';
-import { noteShotsChanged, rebuildMilestones, review, unlockMilestones } from './coaching';
+import { noteShotsChanged, review } from './insights';
+import { rebuildMilestones, unlockMilestones } from './milestones';
 
 /** There are shots already if the profile was lost with damaged data. */
 export function createProfile(data, now, answers) {
   const profile = {
-    id: '1',
-    pressureSeconds: PROFILE_NUMBERS.pressureSeconds.initial,
-    analyticsOptIn: false,
+    ...PROFILE_DEFAULTS,
     ...answers,
     createdAt: now.at,
     targetChanges: [{ fromDay: dayOfMoment(now), target: answers.dailyTarget }],

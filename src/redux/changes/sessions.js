@@ -1,7 +1,8 @@
 import { dayOfMoment, onDay } from '../../clock';
 import { byId, createSession } from '../../records';
 import { findSession } from '../history';
-import { noteShotsChanged, review, unlockMilestones } from './coaching';
+import { noteShotsChanged, review } from './insights';
+import { unlockMilestones } from './milestones';
 
 /** Puts a session in the place of the one with its id. A finished one goes with its last shot. */
 export function putSession(data, session) {

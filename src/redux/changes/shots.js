@@ -1,7 +1,8 @@
 import { dayOf } from '../../clock';
 import { byId, createShot } from '../../records';
 import { findSession } from '../history';
-import { noteShotsChanged, review, unlockMilestones } from './coaching';
+import { noteShotsChanged, review } from './insights';
+import { unlockMilestones } from './milestones';
 import { recordTodaysTarget } from './profile';
 import { putSession } from './sessions';
 

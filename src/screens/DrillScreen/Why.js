@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { Heading, Inline, Note, Text } from '../../components';
 import { selectProfile } from '../../redux';
+import { drillWords } from '../parts';
 import {
   StrengthBadge,
   describeInsight,
@@ -25,17 +26,15 @@ const describeBar = (t, subject, barCount) =>
 export function Why({ drill, subject, insight, barCount }) {
   const { t } = useTranslation();
   const { goal, level } = useSelector(selectProfile);
+  const { purpose } = drillWords(t, drill.id);
   const isFromBar = Boolean(barCount) && barCount.shots !== insight?.detail.count.shots;
 
   function reasons() {
-    if (isFromBar) return [describeBar(t, subject, barCount), drill.purpose];
-    if (insight) return [describeInsight(t, insight).explanation, drill.purpose];
-    if (subject) return [speakerFor(t, subject)('followUp.why'), drill.purpose];
+    if (isFromBar) return [describeBar(t, subject, barCount), purpose];
+    if (insight) return [describeInsight(t, insight).explanation, purpose];
+    if (subject) return [speakerFor(t, subject)('followUp.why'), purpose];
     const suitsGoal = drill.goals.includes(goal) && drill.levels.includes(level);
-    return [
-      drill.purpose,
-      suitsGoal && t('drill.suitsGoal', { goal: t(`profile.goal.${goal}.title`) }),
-    ];
+    return [purpose, suitsGoal && t('drill.suitsGoal', { goal: t(`profile.goal.${goal}.title`) })];
   }
 
   return (

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { addMonths, firstDayOfMonth } from '../../clock';
-import { between, countAttempts, lastBelievableDay } from '../../coach';
+import { between, numberOfShots, lastBelievableDay } from '../../coach';
 import { Caption, IconButton, Note, Stack, Text } from '../../components';
 import { selectHistory, selectToday } from '../../redux';
 import { SPACE } from '../../theme';
@@ -43,7 +43,7 @@ export function HistoryScreen({ navigation, route }) {
   });
   const [isChoosingMonth, setIsChoosingMonth] = useState(false);
   const listed = listedPart(history, view, today).toReversed();
-  const futureShots = countAttempts(between(history, lastBelievableDay(today) + 1, Infinity));
+  const futureShots = numberOfShots(between(history, lastBelievableDay(today) + 1, Infinity));
 
   function showMonth(month) {
     setView({ month, day: null });

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 
 import { Button, GoalThumb, Inline, Stack, Text, Tile } from '../../components';
 import { selectProfile, selectRecommendation } from '../../redux';
-import { joinFacts } from '../parts';
+import { drillWords, joinFacts } from '../parts';
 import { describeInsight } from '../patterns';
 
 export function Recommendation() {
@@ -21,7 +21,7 @@ export function Recommendation() {
       <Inline testID="recommended" accessible>
         <GoalThumb zones={drill.targetZones} />
         <Stack fill>
-          <Text variant="heading">{drill.title}</Text>
+          <Text variant="heading">{drillWords(t, drill.id).title}</Text>
           <Text variant="detail" color="quiet">
             {joinFacts(t, [t('common.shots', { count: drill.shotCount }), reason])}
           </Text>

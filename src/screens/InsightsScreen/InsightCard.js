@@ -6,7 +6,7 @@ import { useDispatch } from 'react-redux';
 import { Button, Inline, Meters, Text, Tile } from '../../components';
 import { findDrill } from '../../content';
 import { setInsightHidden } from '../../redux';
-import { joinFacts, showDrillFor } from '../parts';
+import { drillWords, joinFacts, showDrillFor } from '../parts';
 import { PatternPicture, StrengthBadge, describeInsight } from '../patterns';
 import { CardBottom } from './CardBottom';
 import { CardTop } from './CardTop';
@@ -25,7 +25,7 @@ export function InsightCard({ insight }) {
     onPress: () => dispatch(setInsightHidden({ id, hidden: !dismissed })),
   };
   const facts = [
-    drill.title,
+    drillWords(t, drill.id).title,
     t('common.shots', { count: drill.shotCount }),
     canBeOnHome && dismissed && t('insights.hidden'),
   ];
@@ -50,7 +50,7 @@ export function InsightCard({ insight }) {
           testID="do-drill"
           kind={canBeOnHome ? 'filled' : 'outlined'}
           label={t('insights.doDrill')}
-          aria-label={t('insights.doDrillLabel', { title: drill.title })}
+          aria-label={t('insights.doDrillLabel', { title: drillWords(t, drill.id).title })}
           onPress={() => showDrillFor(navigation, insight)}
         />
       </CardBottom>

@@ -3,8 +3,8 @@ import { useSelector } from 'react-redux';
 
 import { hintedZone, phaseOf } from '../../coach';
 import { AnnouncedText, Stack, Text, kickInWords, useAnnouncement } from '../../components';
-import { cueOf } from '../../content';
 import { selectWaitingKicks } from '../../redux';
+import { drillWords } from '../parts';
 
 // The words above the crossbar, which tell the player what comes next.
 
@@ -71,7 +71,7 @@ function DrillTarget({ pad: { drill, hint, kickCount, keptGoing }, layout, isAsk
             <TimedOut style={{ textAlign: 'center' }} />
           ) : (
             <Text testID="drill-cue" variant="detail" {...ONE_LINE}>
-              {cueOf(drill)}
+              {drillWords(t, drill.id).cue}
             </Text>
           )}
         </>

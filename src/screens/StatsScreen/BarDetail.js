@@ -4,8 +4,8 @@ import { useSelector } from 'react-redux';
 
 import { SHOTS_TO_JUDGE, drillForZone, findBarDrillReason } from '../../coach';
 import { Button, Meters, Sheet, Text, useAnnouncement } from '../../components';
-import { findDrill } from '../../content';
 import { selectProfile } from '../../redux';
+import { drillWords } from '../parts';
 import { Sentences } from './Sentences';
 
 /** What the drill's page needs for a findBarDrillReason(), or null if there is no drill. */
@@ -60,7 +60,7 @@ export function BarDetail({ bar, otherName, days, isFiltered, view, insights, on
     <Button
       testID="bar-drill"
       icon="play"
-      label={t('stats.drill', { title: findDrill(route.drillId).title })}
+      label={t('stats.drill', { title: drillWords(t, route.drillId).title })}
       onPress={openDrill}
     />
   );

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { KEEPER_MEMORY, keeperVerdictOf } from '../../coach';
 import { Button, KeeperStrip, Section } from '../../components';
-import { findDrill } from '../../content';
 import { SPACE } from '../../theme';
-import { showDrillFor } from '../parts';
+import { drillWords, showDrillFor } from '../parts';
 import { Sentences } from './Sentences';
 
 /** The last shots, whatever the filters. Only a player who has faced a keeper is told about one. */
@@ -35,7 +34,7 @@ export function KeeperSection({ view, against, insights }) {
           kind="plain"
           testID="keeper-drill"
           icon="play"
-          label={t('stats.drill', { title: findDrill(insight.drillId).title })}
+          label={t('stats.drill', { title: drillWords(t, insight.drillId).title })}
           style={{ alignSelf: 'flex-end', margin: -SPACE.s }}
           onPress={() => showDrillFor(navigation, insight)}
         />

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { COMPARISONS, SHOTS_TO_COMPARE, countAttempts, spreadOf } from '../../coach';
+import { COMPARISONS, SHOTS_TO_COMPARE, numberOfShots, spreadOf } from '../../coach';
 import {
   AnnouncedText,
   BarLegend,
@@ -97,7 +97,7 @@ export function SpreadSection({ history, today, filtered, view, insights }) {
       {chosenBar && (
         <BarDetail
           bar={chosenBar}
-          isFiltered={zonedShots + unzonedShots < countAttempts(history)}
+          isFiltered={zonedShots + unzonedShots < numberOfShots(history)}
           {...{ otherName, days, view, insights }}
           onClose={() => setChosenBand(null)}
         />

@@ -1,14 +1,13 @@
-export { AllInsightsRow, LessonRow } from './rows';
 export { LongList } from './LongList';
 export { Notice } from './Notice';
 export { ProfileChoices, ProfileNumberField } from './profileFields';
 export { ResetDialog } from './ResetDialog';
-export { showDrillFor, useGoBack } from './routes';
 export { Screen } from './Screen';
-export { TotalsTile } from './TotalsTile';
 export { TrainingCalendar } from './TrainingCalendar';
 export { useFreshInsights } from './useFreshInsights';
-export { useLastPresent } from './useLastPresent';
-export { useSessionEnd, useUnsavedShotsGuard } from './useSessionEnding';
 export { useSessionStart } from './useSessionStart';
 export { dayInWords, joinFacts, sessionTitle, timeInWords } from './words';
+export { AllInsightsRow } from './AllInsightsRow';
+export * from './padExports';
+export * from './drillsExports';
+export * from './navigationExports';

@@ -1,8 +1,10 @@
 import { formatDay, formatTime, isoDate } from '../../clock';
 import { findDrill } from '../../content';
+import { drillWords } from './contentWords';
 
 export function sessionTitle(t, { drillId, pressure }) {
-  if (drillId !== null) return findDrill(drillId)?.title ?? t('session.unknownDrill');
+  if (drillId !== null)
+    return findDrill(drillId) ? drillWords(t, drillId).title : t('session.unknownDrill');
   return t(pressure ? 'session.pressure' : 'session.free');
 }
 

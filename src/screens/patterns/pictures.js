@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Goal, GoalThumb, Icon, Text, zoneBox } from '../../components';
-import { useRoles } from '../../theme';
+import { GoalThumb, Icon } from '../../components';
 
 /** The zones that an insight is about, or an icon in the same space. */
 export function PatternPicture({ picture: { zones, icon, color } }) {
@@ -13,44 +12,7 @@ export function PatternPicture({ picture: { zones, icon, color } }) {
   );
 }
 
-const CHOICE_LOOKS = [
-  { fill: 'goalButton', ink: 'onOutcome' },
-  { fill: 'trainedDay', ink: 'text' },
-];
-
-/** The goal with a 1 and a 2 on the player's choices. It is decoration beside their names. */
-export function PenaltyPicture({ penalty: { first, second }, large }) {
-  const roles = useRoles();
-  const rankOf = (zone) => [first?.zone, second?.zone].indexOf(zone);
-  const lookOf = (zone) => CHOICE_LOOKS[rankOf(zone)];
-  const renderZone = (zone) => (
-    <View key={zone} style={zoneBox}>
-      {lookOf(zone) && (
-        <Text
-          variant="strong"
-          color={lookOf(zone).ink}
-          allowFontScaling={false}
-          style={!large && styles.smallRank}
-        >
-          {rankOf(zone) + 1}
-        </Text>
-      )}
-    </View>
-  );
-  return (
-    <Goal
-      aria-hidden
-      size="thumb"
-      fillOf={(zone) => roles[lookOf(zone)?.fill]}
-      renderZone={renderZone}
-      style={large ? styles.large : styles.small}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   small: { width: 76, height: 50 },
-  large: { width: '48%', maxWidth: 200, aspectRatio: 1.55 },
   centered: { alignItems: 'center', justifyContent: 'center' },
-  smallRank: { fontSize: 12, lineHeight: 14 },
 });

@@ -1,0 +1,2 @@
+export { hintedZone, phaseOf, shotsPerZone } from './drillPlan';
+export { bestDrillResults, drillResultOf, goalsForStars } from './stars';

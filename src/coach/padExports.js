@@ -1,0 +1,1 @@
+export { EMPTY_ENTRY, describePad, nextEntry, nextStepOf } from './shotEntry';

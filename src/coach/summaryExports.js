@@ -1,0 +1,1 @@
+export { compareWithEarlierDrills } from './earlierDrills';

@@ -1,0 +1,2 @@
+export { Goal, GoalThumb, zoneBox, zoneTitle } from './Goal';
+export { Stars } from './Stars';

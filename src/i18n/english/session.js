@@ -1,0 +1,75 @@
+export default {
+  unsaved: {
+    title_one: '{{count}} shot is not saved',
+    title_other: '{{count}} shots are not saved',
+    text_one: 'Storage would not take it. Try again, or end this session without it.',
+    text_other: 'Storage would not take them. Try again, or end this session without them.',
+    goOn_one: 'End without it',
+    goOn_other: 'End without them',
+  },
+
+  session: {
+    free: 'Free session',
+    pressure: 'Pressure session',
+    unknownDrill: 'Drill session',
+    end: 'End',
+    undo: 'Undo last',
+    noShots: 'No shots yet',
+    tapToChange: 'Tap a kick above to change it',
+    kick: 'Kick {{number}}: {{kick}}',
+    waitingKick: 'Kick {{number}}: {{kick}}, waiting to be stored',
+    unsaved_zero: 'Not saved: {{kick}}',
+    unsaved_one: 'Not saved: {{kick}}. {{count}} more shot is waiting.',
+    unsaved_other: 'Not saved: {{kick}}. {{count}} more shots are waiting.',
+    pickZone: 'Where did you aim?',
+    pickOutcome: '{{place}}. What happened?',
+    pickOutcomeEmpty: '{{place}}. Did it go there?',
+    zoneFirst: 'Pick a zone first',
+    emptyGoal: {
+      goal: 'where you aimed',
+      goalIn: 'in {{place}}',
+      saved: 'in the net',
+      miss: 'wide or over',
+    },
+    beforeReady: 'Pick a zone, then tap Ready',
+    timer: 'Timer',
+    ready: 'Ready',
+    readyFor: 'Ready · {{seconds}} s',
+    breathe: 'Breathe, look at your spot, strike',
+    secondsLeft_one: '{{count}} second left',
+    secondsLeft_other: '{{count}} seconds left',
+    timedOut: 'Timed out. Did you kick in time?',
+    fixKick: 'fix kick {{number}}',
+    target: '{{place}} · zone {{zone}}',
+    nextTarget: 'Next target: {{target}}',
+    then: { 0: 'the last kick', 1: 'then {{first}}', 2: 'then {{first}}, {{second}}' },
+    phase_one: 'Kick {{from}} · {{label}}',
+    phase_other: 'Kicks {{from}} to {{to}} · {{label}}',
+    drillComplete: 'Drill complete',
+    finish: 'Finish',
+    keepGoing: 'Keep going',
+  },
+
+  keeperSwitch: {
+    group: 'Who is in goal',
+    on: 'Keeper',
+    off: 'Empty goal',
+    toKeeper: {
+      title: 'Switch to a keeper?',
+      text_one:
+        'This session has {{count}} shot at an empty goal. If there was a keeper for it too, change it. If not, start a new session.',
+      text_other:
+        'This session has {{count}} shots at an empty goal. If there was a keeper for them too, change them all. If not, start a new session.',
+    },
+    toEmpty: {
+      title: 'Switch to an empty goal?',
+      text_one:
+        'This session has {{count}} shot against a keeper. If the goal was empty for it too, change it. If not, start a new session.',
+      text_other:
+        'This session has {{count}} shots against a keeper. If the goal was empty for them too, change them all. If not, start a new session.',
+    },
+    changeAll_one: 'Change it',
+    changeAll_other: 'Change them all',
+    startNew: 'Start a new session',
+  },
+};

@@ -1,0 +1,42 @@
+export default {
+  summary: {
+    title: 'Session summary',
+    done: 'Done',
+    keeper: 'with a keeper',
+    emptyGoal: 'empty goal',
+    minutes: '{{minutes}} min',
+    timedOut_one: '{{count}} shot timed out, and counts as a miss.',
+    timedOut_other: '{{count}} shots timed out, and count as misses.',
+    unzoned_one: '{{count}} shot had no zone, so it is not on the map.',
+    unzoned_other: '{{count}} shots had no zone, so they are not on the map.',
+    best: 'Your best at this drill.',
+    lastTime: {
+      same: 'Last time: {{goals}} of {{shots}}.',
+      keeper: 'Last time, with a keeper: {{goals}} of {{shots}}.',
+      empty: 'Last time, at an empty goal: {{goals}} of {{shots}}.',
+    },
+    goalMet: 'Daily goal met',
+    shotsToday: '{{shots}} shots today',
+    shotsThatDay: '{{shots}} shots that day',
+    milestones_one: 'New milestone',
+    milestones_other: 'New milestones',
+  },
+
+  milestones: {
+    title: 'Milestones',
+    unlocked: 'Unlocked {{date}}',
+    progress: '{{reached}} of {{needed}}',
+    names: {
+      first_shot: 'First shot',
+      shots_100: '100 shots',
+      shots_500: '500 shots',
+      shots_1000: '1000 shots',
+      goal_run_10: 'First 10-goal run',
+      daily_goal_7: 'Daily goal met 7 times',
+      streak_4: '4-week streak',
+      all_zones: 'All 9 zones scored',
+      pressure_goals_10: '10 pressure goals',
+      all_lessons: 'All lessons read',
+    },
+  },
+};

@@ -1,0 +1,3 @@
+export { selectEntry } from './entrySlice';
+export * from './entryThunks';
+export * from './entrySelectors';

@@ -1,0 +1,7 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { choosePenalty } from '../coach';
+import { selectToday } from './runtimeSlice';
+import { selectHistory } from './selectors';
+
+export const selectPenalty = createSelector([selectHistory, selectToday], choosePenalty);

@@ -1,0 +1,1 @@
+export { selectKnownInsights } from './storedSlice';

@@ -1,0 +1,2 @@
+export { LessonRow } from './LessonRow';
+export { drillWords } from './contentWords';

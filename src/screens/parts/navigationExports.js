@@ -1,0 +1,2 @@
+export { showDrillFor, useGoBack } from './routes';
+export { useLastPresent } from './useLastPresent';

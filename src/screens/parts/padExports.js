@@ -1,0 +1,2 @@
+export { TotalsTile } from './TotalsTile';
+export { useSessionEnd, useUnsavedShotsGuard } from './useSessionEnding';
