@@ -1,11 +1,11 @@
 import { dayOf } from '../src/clock';
 import { historyOf } from '../src/coach/history';
 import { createSession, createShot } from '../src/records';
-import { DAY_MS, NOW } from './histories';
+import { DAY_MS, NOW, kicks } from './histories';
 
 export const TODAY = dayOf(Date.parse(NOW), 0);
 
-const SESSION_FIELDS = ['pressure', 'keeper', 'drillId', 'subjectId'];
+const SESSION_FIELDS = ['pressure', 'keeper', 'drillId', 'subjectId', 'statsFilters'];
 const USUAL = { utcOffset: 0, timedOut: false, pressure: false, keeper: true };
 
 /**
@@ -18,6 +18,7 @@ export const recordsFrom = (shots) =>
     takenAt: Date.parse(NOW) - daysAgo * DAY_MS,
     drillId: null,
     subjectId: null,
+    statsFilters: null,
     ...USUAL,
     ...shot,
   }));
@@ -45,3 +46,9 @@ export function sessionsFrom(shots) {
 export const historyFrom = (shots) => historyOf(sessionsFrom(shots));
 
 export const withAll = (fields, shots) => shots.map((shot) => ({ ...shot, ...fields }));
+
+export const ago = (daysAgo, shots) => withAll({ daysAgo }, shots);
+export const pressed = (shots) => withAll({ pressure: true }, shots);
+export const emptyGoal = (shots) => withAll({ keeper: false }, shots);
+export const timeouts = (count, zone = null) =>
+  pressed(withAll({ timedOut: true }, kicks(zone, count, 0)));

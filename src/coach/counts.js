@@ -7,27 +7,66 @@ import { ZONES } from './zones';
 const emptyCount = () => ({ shots: 0, goals: 0, saved: 0, missed: 0, wrongZone: 0, timedOut: 0 });
 
 const NO_ZONE = 0;
+const ANY_ZONE = 10;
+const EVERYWHERE = [ANY_ZONE];
+
+// A tally holds four numbers for each zone, and then for all of them together.
+const [GOAL, SAVED, MISSED, TIMED_OUT, KINDS] = [0, 1, 2, 3, 4];
+const EMPTY_TALLY = Array((ANY_ZONE + 1) * KINDS).fill(0);
+
+// A list of shots never changes in place, so each is read once, however often it is counted.
+const tallies = new WeakMap();
+
+function tallyOf(shots) {
+  const known = tallies.get(shots);
+  if (known) return known;
+  const tally = EMPTY_TALLY.slice();
+  for (let index = 0; index < shots.length; index += 1) {
+    const { zone, outcome, timedOut } = shots[index];
+    let kind = GOAL;
+    if (outcome === 'saved') kind = SAVED;
+    else if (outcome === 'miss') kind = timedOut ? TIMED_OUT : MISSED;
+    tally[(zone ?? NO_ZONE) * KINDS + kind] += 1;
+    tally[ANY_ZONE * KINDS + kind] += 1;
+  }
+  tallies.set(shots, tally);
+  return tally;
+}
+
+function addZone(count, tally, zone, { keeper }) {
+  const at = zone * KINDS;
+  const goals = tally[at + GOAL];
+  const saved = tally[at + SAVED];
+  const missed = tally[at + MISSED] + tally[at + TIMED_OUT];
+  count.shots += goals + saved + missed;
+  count.goals += goals;
+  count.saved += saved;
+  count.missed += missed;
+  count.timedOut += tally[at + TIMED_OUT];
+  if (!keeper) count.wrongZone += saved;
+}
 
 /** A count for each zone, by its number. The first is for the shots that had no zone. */
 export function countByZone(history) {
   const counts = [NO_ZONE, ...ZONES].map(emptyCount);
   for (const { session, shots } of history) {
-    for (let index = 0; index < shots.length; index += 1) {
-      const { zone, outcome, timedOut } = shots[index];
-      const count = counts[zone ?? NO_ZONE];
-      count.shots += 1;
-      if (outcome === 'goal') {
-        count.goals += 1;
-      } else if (outcome === 'saved') {
-        count.saved += 1;
-        if (!session.keeper) count.wrongZone += 1;
-      } else {
-        count.missed += 1;
-        if (timedOut) count.timedOut += 1;
-      }
-    }
+    const tally = tallyOf(shots);
+    for (let zone = 0; zone < ANY_ZONE; zone += 1) addZone(counts[zone], tally, zone, session);
   }
   return counts;
+}
+
+/** The count of a history's shots at some `zones`, or of all its shots. */
+export function countOutcomes(history, zones = EVERYWHERE) {
+  const count = emptyCount();
+  for (let index = 0; index < history.length; index += 1) {
+    const { session, shots } = history[index];
+    const tally = tallyOf(shots);
+    for (let place = 0; place < zones.length; place += 1) {
+      addZone(count, tally, zones[place], session);
+    }
+  }
+  return count;
 }
 
 const COUNTED = Object.keys(emptyCount());
@@ -37,8 +76,6 @@ export function addCounts(counts) {
   for (const count of counts) for (const name of COUNTED) sum[name] += count[name];
   return sum;
 }
-
-export const countOutcomes = (history) => addCounts(countByZone(history));
 
 /** The count of some zones together, from countByZone(). */
 export const countZones = (byZone, zones) => addCounts(zones.map((zone) => byZone[zone]));

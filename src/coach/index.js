@@ -1,3 +1,4 @@
+export { CONDITIONS, hasConditions, nameOfConditions } from './conditions';
 export { againstOf, lostTo, scoreOf, summarise } from './counts';
 export { findSubject } from './detectors';
 export { drillForZone, lastScoresByDrill } from './drills';

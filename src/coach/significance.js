@@ -21,6 +21,10 @@ export function fisherBelow(a, b) {
   );
 }
 
+/** By how many standard errors `hits` exceed half of `trials`, with a continuity correction. */
+export const leanOf = (hits, trials) =>
+  trials === 0 ? 0 : (2 * hits - trials - 1) / Math.sqrt(trials);
+
 /** Wilson's 95% interval for a score, in whole percents. */
 export function likelyRange({ goals, shots }) {
   const z2 = Z_95 * Z_95;

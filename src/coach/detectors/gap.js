@@ -24,8 +24,8 @@ export function compareCounts(counts, usualCounts, threshold) {
 
 export const compareHistories = (history, usualHistory, threshold) =>
   compareCounts(
-    splitByKeeper(history).map(countOutcomes),
-    splitByKeeper(usualHistory).map(countOutcomes),
+    splitByKeeper(history).map((part) => countOutcomes(part)),
+    splitByKeeper(usualHistory).map((part) => countOutcomes(part)),
     threshold,
   );
 

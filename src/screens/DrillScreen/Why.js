@@ -23,7 +23,8 @@ const describeBar = (t, subject, barCount) =>
  * `insight` that subject's live insight. A bar in Stats may count other shots than the insight does,
  * and then its numbers are the ones that the player has just seen.
  */
-export function Why({ drill, subject, insight, barCount }) {
+export function Why({ drill, reason, ...props }) {
+  const { subject, insight, barCount } = reason ?? props;
   const { t } = useTranslation();
   const { goal, level } = useSelector(selectProfile);
   const { purpose } = drillWords(t, drill.id);

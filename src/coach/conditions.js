@@ -1,0 +1,20 @@
+// Conditions are { keeper, pressure }, as a session has them. One that is left out may be either.
+
+export const CONDITIONS = {
+  keeper: { keeper: true, pressure: false },
+  keeperCountdown: { keeper: true, pressure: true },
+  empty: { keeper: false, pressure: false },
+  emptyCountdown: { keeper: false, pressure: true },
+};
+
+/** The key in CONDITIONS of a session, or of some conditions. */
+export function nameOfConditions({ keeper, pressure }) {
+  if (keeper) return pressure ? 'keeperCountdown' : 'keeper';
+  return pressure ? 'emptyCountdown' : 'empty';
+}
+
+export const hasConditions = (session, { keeper = session.keeper, pressure = session.pressure }) =>
+  session.keeper === keeper && session.pressure === pressure;
+
+export const inConditions = (history, conditions) =>
+  history.filter(({ session }) => hasConditions(session, conditions));
