@@ -1,78 +1,77 @@
-import { countByZone, countZones } from './counts';
+import { greatest } from 'd3-array';
+
+import { inConditions } from './conditions';
+import { countOutcomes } from './counts';
 import { numberOfShots, withoutFuture } from './history';
-import { splitByKeeper } from './likeWithLike';
-import { recentPartOf } from './recent';
-import { ZONES, directionOf, heightOf, zonesOf } from './zones';
+import { accuracyOf, canBeJudged } from './numbers';
+import { readPenaltyRecord } from './penaltyRecord';
+import { directionOf } from './zones';
 
 const SHOTS_NEEDED = 20;
-const RECENT_SHOTS_NEEDED = 30;
-const ATTEMPTS_NEEDED = 5;
+const COUNTDOWN_SHOTS_NEEDED = 10;
+/** No penalty is certain, so the promise never rounds to 10 in 10. */
+const HIGHEST_PROMISE = 94;
 
-// A zone's own shots count for half once it has this many, and likewise a row's or a column's.
-const WEIGHT_IN_SHOTS = 40;
+const outscores = (one, other) =>
+  one.shots >= other.shots && one.goals * other.shots > other.goals * one.shots;
 
-const SIDE_ZONES = ZONES.filter((zone) => directionOf(zone) !== 'center');
+/** The likeliest of some zones, passing over any that another has beaten in as many attempts. */
+const bestOf = (zones) =>
+  greatest(
+    zones.filter((zone) => !zones.some((other) => outscores(other, zone))),
+    (a, b) => a.edge - b.edge || a.shots - b.shots,
+  );
 
-const pulledTowards = (rate, { goals, shots }, weight) =>
-  (goals + rate * weight) / (shots + weight);
-
-/** A zone's chance of a goal, pulled towards its row, its column and the player's overall rate. */
-function chanceAt(zone, byZone) {
-  // Laplace's rule, so that a perfect record never promises a certain goal.
-  const overall = pulledTowards(0.5, countZones(byZone, ZONES), 2);
-  const edgeOf = (band) =>
-    pulledTowards(overall, countZones(byZone, zonesOf(band)), WEIGHT_IN_SHOTS) - overall;
-  const fromBands = overall + edgeOf(heightOf(zone)) + edgeOf(directionOf(zone));
-  return pulledTowards(Math.min(1, Math.max(0, fromBands)), byZone[zone], WEIGHT_IN_SHOTS);
+function countdownScoreOf(record, first) {
+  if (record.countdown.shots < COUNTDOWN_SHOTS_NEEDED) return null;
+  const isAtZone = canBeJudged(first.countdown);
+  const { goals, shots } = (isAtZone ? first : record).countdown;
+  return { goals, shots, isAtZone };
 }
 
-function chooseFrom(history, against, isRecent) {
-  const byZone = countByZone(history);
-  const ranked = (against === 'keeper' ? ZONES : SIDE_ZONES)
-    .map((zone) => ({ zone, goals: byZone[zone].goals, shots: byZone[zone].shots }))
-    .filter(({ goals, shots }) => shots >= ATTEMPTS_NEEDED && goals > 0)
-    .map((choice) => ({ ...choice, chance: chanceAt(choice.zone, byZone) }))
-    .sort((a, b) => b.chance - a.chance || b.shots - a.shots || a.zone - b.zone);
-  if (ranked.length === 0) return null;
-  const [first] = ranked;
+function chooseFrom(history, today, weakZones) {
+  const overall = countOutcomes(history);
+  if (overall.shots < SHOTS_NEEDED) return null;
+  const record = readPenaltyRecord(history, today);
+  const fit = record.zones
+    .filter((zone) => canBeJudged(zone) && !weakZones.includes(zone.zone))
+    .filter((zone) => zone.goals > 0 && 2 * accuracyOf(zone) >= accuracyOf(overall));
+  const choices = ['left', 'right'].flatMap(
+    (side) => bestOf(fit.filter(({ zone }) => directionOf(zone) === side)) ?? [],
+  );
+  const first = bestOf(choices);
+  if (!first) return null;
+  // Keeper is the switch's default, so only a save shows that someone was in goal.
+  const hasMetKeeper = overall.saved > overall.wrongZone;
+  const promise = Math.max(0, Math.min(HIGHEST_PROMISE, Math.round(first.chance * 100)));
   return {
     first,
-    second: ranked.find(({ zone }) => directionOf(zone) !== directionOf(first.zone)) ?? null,
-    expected: against === 'keeper' ? Math.round(first.chance * 100) : null,
-    against,
-    isRecent,
-    shots: numberOfShots(history),
-    shotsNeeded: 0,
+    second: choices.find((choice) => choice !== first) ?? null,
+    expected: hasMetKeeper ? promise : null,
+    countdown: hasMetKeeper ? countdownScoreOf(record, first) : null,
+    isAtEmptyGoal: !history[0].session.keeper,
+    fadedShots: record.fadedShots,
   };
-}
-
-function chooseAgainst(against, history, today) {
-  const recent = recentPartOf(history, today);
-  return (
-    (numberOfShots(recent) >= RECENT_SHOTS_NEEDED ? chooseFrom(recent, against, true) : null) ??
-    (numberOfShots(history) >= SHOTS_NEEDED ? chooseFrom(history, against, false) : null)
-  );
 }
 
 /**
- * Where to put a penalty that counts: { first, second, expected, against, isRecent, shots,
- * shotsNeeded }. A choice is { zone, goals, shots }, or null if no zone qualifies. `expected` is the
- * first choice's chance in percent, and null at an empty goal, which says little about a keeper.
+ * Where to put a penalty that counts. `first` and `second` are { zone, goals, shots, isRecent }, on
+ * opposite sides, or null if no zone will do. `expected` is the first's chance in percent, and
+ * `countdown` a score under pressure; both are null until a keeper has saved a shot.
  */
-export function choosePenalty(history, today) {
-  const [withKeeper, atEmptyGoal] = splitByKeeper(withoutFuture(history, today));
-  const penalty =
-    chooseAgainst('keeper', withKeeper, today) ?? chooseAgainst('empty', atEmptyGoal, today);
-  if (penalty) return penalty;
-  const [keeperShots, emptyGoalShots] = [withKeeper, atEmptyGoal].map(numberOfShots);
-  const shots = Math.max(keeperShots, emptyGoalShots);
-  return {
-    first: null,
-    second: null,
-    expected: null,
-    against: emptyGoalShots > keeperShots ? 'empty' : 'keeper',
-    isRecent: false,
-    shots,
-    shotsNeeded: Math.max(0, SHOTS_NEEDED - shots),
-  };
+export function choosePenalty(history, today, insights = []) {
+  const weakZones = insights
+    .filter(({ type, strength }) => type === 'weak_zone' && strength !== 'better')
+    .map(({ subject }) => subject);
+  const past = withoutFuture(history, today);
+  const [withKeeper, atEmptyGoal] = [true, false].map((keeper) => inConditions(past, { keeper }));
+
+  const againstKeeper = chooseFrom(withKeeper, today, weakZones);
+  if (againstKeeper?.expected && againstKeeper.fadedShots >= SHOTS_NEEDED) return againstKeeper;
+  const penalties = [againstKeeper, chooseFrom(atEmptyGoal, today, weakZones)].filter(Boolean);
+  if (penalties.length > 0) return greatest(penalties, ({ fadedShots }) => fadedShots);
+
+  const shots = Math.max(numberOfShots(withKeeper), numberOfShots(atEmptyGoal));
+  const shotsNeeded = Math.max(0, SHOTS_NEEDED - shots);
+  return { first: null, second: null, expected: null, shotsNeeded };
 }

@@ -11,9 +11,9 @@ const ORDERS = [
   [1, 1, 2, 2, 1, 2, 1, 1, 2, 2],
 ];
 
-const STEPS_TO_OTHER_SIDE = { left: 2, center: -1, right: -2 };
+const STEPS_TO_OTHER_SIDE = { left: 2, right: -2 };
 
-/** The second choice's zone, or until there is one, a side zone at the first choice's height. */
+/** The second choice's zone, or until there is one, the first choice's on the other side. */
 const secondZoneOf = ({ first, second }) =>
   second?.zone ?? first.zone + STEPS_TO_OTHER_SIDE[directionOf(first.zone)];
 

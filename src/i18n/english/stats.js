@@ -186,46 +186,24 @@ export default {
 
   penalty: {
     title: 'Your penalty',
-    basis: {
-      keeper: 'Against a keeper, all time',
-      keeper_recent: 'Against a keeper, last 8 weeks',
-      empty: 'At an empty goal, all time',
-      empty_recent: 'At an empty goal, last 8 weeks',
-    },
-    second: 'Then {{place}}',
-    expect: 'Expect about {{tenths}} in 10 from your first choice.',
-    expectFew: 'Expect 1 in 10 at most from your first choice.',
-    mixItUp: 'Go {{way}} often enough that a keeper has to guess.',
-    noRate:
-      'This is where your aim to the sides is most reliable. An empty goal cannot show how often you would score in a match.',
-    needsSecond: {
-      keeper:
-        'For a second choice, take at least five shots at a zone in another column, and score there.',
-      empty:
-        'For a second choice, take at least five shots at a zone on the other side, and score there.',
-    },
-    weakChoice: '{{placeTitle}} is also one of your weak zones, so it needs practice.',
-    restsOn: 'This comes from {{shots}} shots, and allows for lucky and unlucky runs.',
-    noShots: 'Take {{count}} shots, and the coach will look for your best place to aim.',
-    needsShots: {
-      keeper_one:
-        'Take {{count}} more shot against a keeper, and the coach will look for your best place to aim.',
-      keeper_other:
-        'Take {{count}} more shots against a keeper, and the coach will look for your best place to aim.',
-      empty_one:
-        'Take {{count}} more shot at an empty goal, and the coach will look for your best place to aim.',
-      empty_other:
-        'Take {{count}} more shots at an empty goal, and the coach will look for your best place to aim.',
-    },
-    needsZone: {
-      keeper:
-        'No zone is ready yet. Take at least five shots at one zone against a keeper, and score there.',
-      empty:
-        'No zone is ready yet. Take at least five shots at one zone on the left or right, and score there.',
-    },
-    rehearse: 'Rehearse it',
-    rehearsal: '{{count}} kicks under the countdown. Warm up first.',
     row: 'Your penalty: {{place}}',
-    rowSecond: 'then {{place}}',
+    second: 'Then {{place}}',
+    noSecond: 'No second choice yet',
+    onlyOn: {
+      left: 'Next, build one on the right.',
+      right: 'Next, build one on the left.',
+    },
+    scoredLately: '{{goals}} of {{shots}} lately',
+    rate: 'In training with a keeper, about {{tenths}} in 10.',
+    countdown:
+      'In training with a keeper, about {{tenths}} in 10. Under the countdown, {{goals}} of {{shots}}.',
+    countdownAnywhere:
+      'In training with a keeper, about {{tenths}} in 10. Under the countdown, {{goals}} of {{shots}} overall.',
+    atEmptyGoal: 'Your surest aim at an empty goal.',
+    noRate: 'Your surest aim so far.',
+    needsShots_one: 'Take {{count}} more shot to find your best place to aim.',
+    needsShots_other: 'Take {{count}} more shots to find your best place to aim.',
+    needsZone: 'No zone is ready yet. Pick one on the left or right, and practise it.',
+    rehearse: 'Rehearse',
   },
 };

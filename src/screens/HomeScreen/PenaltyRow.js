@@ -1,25 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { Tile } from '../../components';
-import { joinFacts } from '../parts';
-import { PenaltyPicture, PictureRow, namesOfZone } from '../patterns';
+import { selectPenalty } from '../../redux';
+import { PenaltyPicture, PictureRow } from '../patterns';
 
-export function PenaltyRow({ penalty }) {
+export function PenaltyRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { first, second } = penalty;
-  const facts = [
-    t('common.scored', { goals: first.goals, shots: first.shots }),
-    second && t('penalty.rowSecond', namesOfZone(t, second.zone)),
-  ];
+  const penalty = useSelector(selectPenalty);
+  if (!penalty.first) return null;
+  const say = (key, choice) => choice && t(key, { place: t(`zone.place.${choice.zone}`) });
   return (
     <Tile flush>
       <PictureRow
         testID="home-penalty"
         picture={<PenaltyPicture penalty={penalty} />}
-        title={t('penalty.row', namesOfZone(t, first.zone))}
-        description={joinFacts(t, facts)}
+        title={say('penalty.row', penalty.first)}
+        description={say('penalty.second', penalty.second) ?? t('penalty.noSecond')}
         onPress={() => navigation.navigate('Insights')}
       />
     </Tile>

@@ -1,55 +1,57 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { rehearsalZones } from '../../coach';
-import { Button, Heading, Inline, Stack, Text, Tile } from '../../components';
+import { directionOf, rehearsalZones } from '../../coach';
+import { Button, Inline, Stack, Text, Tile } from '../../components';
 import { REHEARSAL } from '../../content';
 import { selectHistory, selectPenalty } from '../../redux';
-import {
-  PenaltyPicture,
-  describePenaltyAdvice,
-  describePenaltyNeeds,
-  namesOfZone,
-} from '../patterns';
+import { PenaltyPicture } from '../patterns';
 import { CardBottom } from './CardBottom';
 
-function Choice({ choice: { goals, shots }, variant, name }) {
+function describePromise(t, { expected, countdown, isAtEmptyGoal }) {
+  if (isAtEmptyGoal) return t('penalty.atEmptyGoal');
+  const tenths = Math.round(expected / 10);
+  if (tenths === 0) return t('penalty.noRate');
+  if (!countdown) return t('penalty.rate', { tenths });
+  const { goals, shots, isAtZone } = countdown;
+  return t(isAtZone ? 'penalty.countdown' : 'penalty.countdownAnywhere', { tenths, goals, shots });
+}
+
+function Choice({ choice: { goals, shots, isRecent }, variant, name }) {
   const { t } = useTranslation();
   return (
     <Stack accessible>
       <Text variant={variant}>{name}</Text>
       <Text variant="detail" color="quiet">
-        {t('common.scored', { goals, shots })}
+        {t(isRecent ? 'penalty.scoredLately' : 'common.scored', { goals, shots })}
       </Text>
     </Stack>
   );
 }
 
-function Choices({ penalty, insights, onStart }) {
+function Choices({ penalty, onStart }) {
   const { t } = useTranslation();
   const history = useSelector(selectHistory);
-  const { first, second, shots } = penalty;
-  const { id: drillId, pressure, shotCount } = REHEARSAL;
+  const { first, second } = penalty;
+  const { id: drillId, pressure } = REHEARSAL;
   return (
     <>
       <Inline gap="m">
         <PenaltyPicture large penalty={penalty} />
-        <Stack fill gap="s">
-          <Choice choice={first} variant="value" name={namesOfZone(t, first.zone).placeTitle} />
-          {second && (
+        <Stack fill gap="xs">
+          <Choice choice={first} variant="value" name={t(`zone.name.${first.zone}`)} />
+          {second ? (
             <Choice
               choice={second}
               variant="heading"
-              name={t('penalty.second', namesOfZone(t, second.zone))}
+              name={t('penalty.second', { place: t(`zone.place.${second.zone}`) })}
             />
+          ) : (
+            <Text variant="label">{t(`penalty.onlyOn.${directionOf(first.zone)}`)}</Text>
           )}
         </Stack>
       </Inline>
-      <Text>{describePenaltyAdvice(t, penalty, insights)}</Text>
-      <Text variant="detail" color="quiet">
-        {t('penalty.restsOn', { shots })}
-      </Text>
-      <CardBottom quiet text={t('penalty.rehearsal', { count: shotCount })}>
+      <CardBottom text={describePromise(t, penalty)}>
         <Button
           testID="rehearse"
           kind="plain"
@@ -64,26 +66,16 @@ function Choices({ penalty, insights, onStart }) {
   );
 }
 
-export function PenaltyCard({ insights, onStart }) {
+export function PenaltyCard({ onStart }) {
   const { t } = useTranslation();
   const penalty = useSelector(selectPenalty);
-  const { first, against, isRecent } = penalty;
+  const { first, shotsNeeded: count } = penalty;
   return (
     <Tile testID="your-penalty">
-      <Inline spread wrap gap="xs">
-        <Heading variant="caption" color="quiet">
-          {t('penalty.title')}
-        </Heading>
-        {first && (
-          <Text variant="small" color="quiet">
-            {t(`penalty.basis.${against}`, { context: isRecent ? 'recent' : undefined })}
-          </Text>
-        )}
-      </Inline>
       {first ? (
-        <Choices penalty={penalty} insights={insights} onStart={onStart} />
+        <Choices penalty={penalty} onStart={onStart} />
       ) : (
-        <Text>{describePenaltyNeeds(t, penalty)}</Text>
+        <Text>{count > 0 ? t('penalty.needsShots', { count }) : t('penalty.needsZone')}</Text>
       )}
     </Tile>
   );
