@@ -1,1 +1,2 @@
+export * from './progressSelectors';
 export { selectKnownInsights } from './storedSlice';

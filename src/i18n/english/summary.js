@@ -22,8 +22,62 @@ export default {
     milestones_other: 'New milestones',
   },
 
+  progress: {
+    question: 'Am I getting better?',
+    daysNeeded_one: '{{count}} more training day will tell.',
+    daysNeeded_other: '{{count}} more training days will tell.',
+    headline: {
+      up: 'You are scoring more',
+      down: 'You are scoring less',
+      steady: 'No clear change yet',
+    },
+    // For when the last week has a Declining form card.
+    besideDip: {
+      up: 'Up overall, despite this week',
+      down: 'You are scoring less',
+      steady: 'No clear change yet overall',
+    },
+    conditions: {
+      keeper: 'Against a keeper',
+      keeperCountdown: 'Keeper and countdown',
+      empty: 'At an empty goal',
+      emptyCountdown: 'Empty goal and countdown',
+    },
+    rise: {
+      keeper: '{{before}}% to {{after}}% against a keeper',
+      keeperCountdown: '{{before}}% to {{after}}%, keeper and countdown',
+      empty: '{{before}}% to {{after}}%, empty goal',
+      emptyCountdown: '{{before}}% to {{after}}%, empty goal and countdown',
+    },
+    dates: '{{first}} – {{last}}',
+    cause: {
+      keeper: 'You face a keeper more often now.',
+      emptyGoal: 'You face a keeper less often now.',
+      countdown: 'You use the countdown more now.',
+      noCountdown: 'You use the countdown less now.',
+      lowerAim: 'You are aiming lower now.',
+      higherAim: 'You are aiming higher now.',
+      timeouts: 'Timeouts make the difference.',
+      turned: 'Your latest days went the other way.',
+    },
+    nothingAlike: 'Your sessions are too different to compare.',
+  },
+
+  records: {
+    title: 'Your records',
+    run: 'Goals in a row',
+    keeper: 'Best session with a keeper',
+    empty: 'Best session at an empty goal',
+    stars: 'Drill stars',
+    score: '{{goals}} of {{shots}}',
+    none_one: 'Finish a session of {{count}} shot to set your first.',
+    none_other: 'Finish a session of {{count}} shots to set your first.',
+  },
+
   milestones: {
     title: 'Milestones',
+    count_one: '{{count}} of {{total}} unlocked',
+    count_other: '{{count}} of {{total}} unlocked',
     unlocked: 'Unlocked {{date}}',
     progress: '{{reached}} of {{needed}}',
     names: {

@@ -1,0 +1,1 @@
+export { MilestonesScreen } from './MilestonesScreen';
