@@ -1,184 +1,181 @@
 import { drillOf, hintedZone } from './drillPlan';
+import { kicksAfter, oneStepPerKick, stillNeeded, withShotIds } from './shotEntryQueue';
 
 // Shot entry as one state machine: taps and storage's answers in, a queue of steps to store out.
-// A step is { type: 'log' | 'correct' | 'undo', moment, ... }. `moment` is the time of its tap, and
-// `stopwatchMs` is a reading of a clock that only runs forward.
+// Its rule: a tap stores what was lit and named on its button, once, and changes no other kick. So
+// the screen and the transitions both go by `describePad`.
+//
+// `moment` is the time of a tap, and `stopwatchMs` a reading of a clock that only runs forward.
 
-// An outcome tap that has no zone of its own this soon after the last is that tap doubled.
-const DOUBLED_TAP_MS = 600;
+const DOUBLED_TAP_MS = 350;
 
 export const EMPTY_ENTRY = {
   pickedZone: null,
   isZoneMissing: false,
-  lastOutcomeMs: null,
+  // { outcome, stopwatchMs }, until a zone, Ready or Undo shows that the next tap is no double.
+  lastOutcomeTap: null,
   // null, or { startedMs, seconds }.
   countdown: null,
-  // The number of the kick that an outcome tap corrects, or 0 for none. Null, as after a restart,
-  // leaves it to whether the last kick timed out.
-  correctableKick: null,
+  // The player has moved on from the last timeout. A restart forgets it, and offers that again.
+  isTimeoutPast: false,
   queue: [],
-  // The first step failed. Nothing more is taken or stored until it is retried or discarded.
-  hasFailed: false,
+  // { cause } once the first step has failed. Nothing is stored until it is retried or discarded.
+  failure: null,
   isEnding: false,
 };
 
-/** The session's kicks as they will be once the queue is stored. */
-const applyQueue = (shots, queue) =>
-  queue.reduce((kicks, step) => {
-    if (step.type === 'log') return [...kicks, step];
-    const corrected = { ...kicks.at(-1), zone: step.zone, outcome: step.outcome, timedOut: false };
-    return [...kicks.slice(0, -1), ...(step.type === 'correct' ? [corrected] : [])];
-  }, shots);
-
-const lastKickOf = (entry, session) => applyQueue(session.shots, entry.queue).at(-1);
-
 /** What the pad shows and takes, for an entry and the open session. */
 export function describePad(entry, session) {
-  const kicks = applyQueue(session.shots, entry.queue);
+  const { queue, countdown } = entry;
+  const kicks = kicksAfter(queue, session.shots);
   const drill = drillOf(session);
-  const hasTimedOut = kicks.at(-1)?.timedOut ?? false;
-  const failedStep = entry.hasFailed ? entry.queue[0] : null;
-  const correctableKick = entry.correctableKick ?? (hasTimedOut ? kicks.length : 0);
-  const isCorrecting = correctableKick > 0 && correctableKick === kicks.length;
-  const standing = failedStep ?? (isCorrecting ? kicks.at(-1) : null);
+  const hintAfter = (count) => drill && hintedZone(drill, count);
+  const failedStep = entry.failure && queue[0];
+  const lastKick = kicks.at(-1);
+  const isCorrecting =
+    Boolean(lastKick?.timedOut) && !entry.isTimeoutPast && (!failedStep || failedStep === lastKick);
+  const isBlocked = failedStep !== null && !isCorrecting;
   const isDrillComplete = kicks.length === drill?.shotCount && !session.keptGoing;
-  const isWaitingForKick = session.pressure ? entry.countdown !== null : !isDrillComplete;
+  const awaitsKick = session.pressure ? countdown !== null : !isDrillComplete;
+  const takesOutcome = isBlocked ? failedStep.type !== 'undo' : isCorrecting || awaitsKick;
+  const litZone = isBlocked ? (failedStep.zone ?? null) : entry.pickedZone;
+  const unlitZone = isCorrecting
+    ? (lastKick.zone ?? hintAfter(kicks.length - 1))
+    : hintAfter(kicks.length);
   return {
     keeper: session.keeper,
     pressure: session.pressure,
-    keptGoing: session.keptGoing,
+    keptGoing: session.keptGoing || kicks.length > drill?.shotCount,
     drill,
-    countdown: entry.countdown,
+    countdown,
     isZoneMissing: entry.isZoneMissing,
     kickCount: kicks.length,
-    hasTimedOut,
     failedStep,
     isCorrecting,
-    standingOutcome: standing && !standing.timedOut ? standing.outcome : null,
     isDrillComplete,
-    hint: drill && hintedZone(drill, kicks.length),
-    zone: failedStep ? failedStep.zone : entry.pickedZone,
-    takesOutcome: !entry.isEnding && (entry.hasFailed || isCorrecting || isWaitingForKick),
+    hint: isDrillComplete || failedStep ? null : hintAfter(kicks.length),
+    litZone,
+    // Where an outcome tap puts its kick.
+    namedZone: litZone ?? unlitZone,
+    // No button names a timeout, so only Retry stores one that has kicks waiting behind it.
+    takesOutcome: takesOutcome && !entry.isEnding && !(isBlocked && failedStep.timedOut),
+    // The one outcome that is taken while its kick is unsaved.
+    retryOutcome: isBlocked ? (failedStep.outcome ?? null) : null,
   };
 }
 
 /** The step that storage should take next, if any. */
-export const nextStepOf = ({ queue, hasFailed }) => (hasFailed ? undefined : queue[0]);
+export const nextStepOf = ({ queue, failure }) => (failure ? undefined : queue[0]);
 
-const enqueue = (entry, step) => ({
-  ...entry,
-  isZoneMissing: false,
-  queue: [...entry.queue, step],
+/** For a queue that has stopped. Its failure is over if a later tap has changed the failed step. */
+function withStoppedQueue(entry, steps) {
+  const queue = oneStepPerKick(steps);
+  return { ...entry, queue, failure: queue[0] === steps[0] ? entry.failure : null };
+}
+
+function enqueue(entry, { session, moment }, step) {
+  const queue = withShotIds([...entry.queue, { ...step, moment }], session.shots);
+  const queued = entry.failure ? withStoppedQueue(entry, queue) : { ...entry, queue };
+  return { ...queued, isZoneMissing: false };
+}
+
+const logKick = (entry, event, kick) => ({
+  ...enqueue(entry, event, { type: 'log', timedOut: false, responseMs: null, ...kick }),
+  pickedZone: null,
+  countdown: null,
+  isTimeoutPast: !kick.timedOut,
 });
 
-function logKick(entry, kick) {
-  const step = { type: 'log', timedOut: false, responseMs: null, ...kick };
-  return {
-    ...enqueue(entry, step),
-    pickedZone: null,
-    countdown: null,
-    correctableKick: step.timedOut ? null : 0,
-  };
+function takeOutcome(entry, pad, event) {
+  const { outcome, stopwatchMs } = event;
+  const kick = { zone: pad.namedZone, outcome };
+  if (pad.retryOutcome) return entry;
+  if (pad.isCorrecting) {
+    return { ...enqueue(entry, event, { type: 'correct', ...kick }), pickedZone: null };
+  }
+  const responseMs = pad.countdown && Math.round(stopwatchMs - pad.countdown.startedMs);
+  return logKick(entry, event, { ...kick, responseMs });
 }
-
-function correctKick(entry, { kickCount, drill }, { outcome, moment, session }) {
-  const lastKick = lastKickOf(entry, session);
-  const zone = lastKick.zone ?? entry.pickedZone ?? (drill && hintedZone(drill, kickCount - 1));
-  if (zone === null) return { ...entry, isZoneMissing: true };
-  if (!lastKick.timedOut && lastKick.outcome === outcome) return entry;
-  return {
-    ...enqueue(entry, { type: 'correct', moment, shotId: lastKick.id, zone, outcome }),
-    pickedZone: lastKick.zone === null ? null : entry.pickedZone,
-    correctableKick: kickCount,
-    hasFailed: false,
-  };
-}
-
-const dropLastKick = (queue) =>
-  queue.slice(
-    0,
-    Math.max(
-      0,
-      queue.findLastIndex(({ type }) => type === 'log'),
-    ),
-  );
 
 const TRANSITIONS = {
   zonePicked(entry, { zone, session }) {
-    const { isCorrecting } = describePad(entry, session);
-    const needsZone = isCorrecting && lastKickOf(entry, session).zone === null;
-    const isBlocked = entry.hasFailed && !needsZone;
-    return isBlocked ? entry : { ...entry, pickedZone: zone, isZoneMissing: false };
+    if (entry.failure && !describePad(entry, session).isCorrecting) return entry;
+    return { ...entry, pickedZone: zone, isZoneMissing: false, lastOutcomeTap: null };
   },
 
   outcomeTapped(entry, event) {
-    const { outcome, moment, stopwatchMs, session } = event;
-    const { countdown, pickedZone, lastOutcomeMs } = entry;
-    const pad = describePad(entry, session);
-    if (!pad.takesOutcome) return entry;
-    if (pad.failedStep?.outcome === outcome) return TRANSITIONS.retried(entry);
-    if (pad.isCorrecting) return correctKick(entry, pad, event);
-    if (pad.failedStep) return entry;
-
-    const responseMs = countdown && Math.round(stopwatchMs - countdown.startedMs);
-    if (countdown && responseMs >= countdown.seconds * 1000) {
+    const { outcome, stopwatchMs, session } = event;
+    const { countdown, lastOutcomeTap: last } = entry;
+    if (countdown && stopwatchMs - countdown.startedMs >= countdown.seconds * 1000) {
       return TRANSITIONS.outcomeTapped(TRANSITIONS.timeRanOut(entry, event), event);
     }
-    // Under pressure, Ready separates one kick from the next.
-    const isSoon = lastOutcomeMs !== null && stopwatchMs - lastOutcomeMs < DOUBLED_TAP_MS;
-    if (pickedZone === null && !countdown && isSoon) return entry;
-    const zone = pickedZone ?? pad.hint;
-    if (zone === null) return { ...entry, isZoneMissing: true };
-    return { ...logKick(entry, { moment, zone, outcome, responseMs }), lastOutcomeMs: stopwatchMs };
+    const pad = describePad(entry, session);
+    const isDoubled = last?.outcome === outcome && stopwatchMs - last.stopwatchMs < DOUBLED_TAP_MS;
+    const isTaken = pad.retryOutcome ? pad.retryOutcome === outcome : !isDoubled;
+    if (!pad.takesOutcome || !isTaken) return entry;
+    if (pad.namedZone === null) return { ...entry, isZoneMissing: true };
+    const lastOutcomeTap = { outcome, stopwatchMs };
+    return { ...takeOutcome(entry, pad, event), failure: null, lastOutcomeTap };
   },
 
   readyTapped(entry, { seconds, stopwatchMs, session }) {
-    const isBlocked = entry.countdown || entry.hasFailed || entry.isEnding;
+    const isBlocked = entry.countdown || entry.failure || entry.isEnding;
     if (isBlocked || describePad(entry, session).isDrillComplete) return entry;
     const countdown = { startedMs: stopwatchMs, seconds };
-    return { ...entry, countdown, correctableKick: 0, isZoneMissing: false };
+    return { ...entry, countdown, isTimeoutPast: true, isZoneMissing: false, lastOutcomeTap: null };
   },
 
-  timeRanOut: (entry, { moment }) =>
+  timeRanOut: (entry, event) =>
     entry.countdown
-      ? logKick(entry, { moment, zone: entry.pickedZone, outcome: 'miss', timedOut: true })
+      ? logKick(entry, event, { zone: entry.pickedZone, outcome: 'miss', timedOut: true })
       : entry,
 
-  countdownCancelled: (entry) => (entry.countdown ? { ...entry, countdown: null } : entry),
+  countdownCancelled: (entry) =>
+    entry.countdown ? { ...entry, countdown: null, isZoneMissing: false } : entry,
 
-  undoTapped(entry, { moment, session }) {
-    if (entry.isEnding || describePad(entry, session).kickCount === 0) return entry;
-    const stopped = { ...entry, countdown: null, correctableKick: 0 };
-    if (!entry.hasFailed) return enqueue(stopped, { type: 'undo', moment });
-    const queue = dropLastKick(entry.queue);
-    return { ...stopped, queue, hasFailed: queue.length > 0 };
+  undoTapped(entry, event) {
+    if (entry.countdown) return TRANSITIONS.countdownCancelled(entry);
+    if (entry.isEnding) return entry;
+    if (entry.failure && entry.queue.at(-1).type === 'undo') return TRANSITIONS.retried(entry);
+    if (describePad(entry, event.session).kickCount === 0) return entry;
+    const undone = enqueue(entry, event, { type: 'undo' });
+    return { ...undone, isTimeoutPast: true, lastOutcomeTap: null };
   },
 
-  stepStored: (entry) => ({ ...entry, queue: entry.queue.slice(1) }),
+  stepStored: (entry, { session }) => ({
+    ...entry,
+    queue: withShotIds(entry.queue.slice(1), session.shots),
+  }),
 
-  // An undo that waits behind a failed kick was meant for an unsaved one, not for a stored shot.
-  stepFailed(entry) {
-    const [failed, ...rest] = entry.queue;
-    if (failed.type === 'undo') return { ...entry, queue: rest };
-    const queue = entry.queue.reduce((kept, step) => {
-      const undoesUnsaved = step.type === 'undo' && kept.some(({ type }) => type === 'log');
-      return undoesUnsaved ? dropLastKick(kept) : [...kept, step];
-    }, []);
-    const hasFailed = queue[0] === failed;
-    return { ...entry, queue, hasFailed, countdown: hasFailed ? null : entry.countdown };
+  stepFailed(entry, { cause }) {
+    const stopped = withStoppedQueue({ ...entry, failure: { cause } }, entry.queue);
+    return stopped.failure ? { ...stopped, countdown: null, isZoneMissing: false } : stopped;
   },
 
-  retried: (entry) => ({ ...entry, hasFailed: false }),
+  retried: (entry) => ({ ...entry, failure: null }),
 
-  // The corrections of a discarded kick go with it.
   discarded(entry) {
-    if (!entry.hasFailed) return entry;
-    const next = entry.queue.findIndex(({ type }, index) => index > 0 && type !== 'correct');
-    if (next < 0) return { ...entry, queue: [], hasFailed: false, correctableKick: 0 };
-    return { ...entry, queue: entry.queue.slice(next), hasFailed: false };
+    if (!entry.failure) return entry;
+    const [failed, ...behind] = entry.queue;
+    // Any Undo behind it is for a kick that now won't be the last.
+    const queue = behind.filter(({ type }) => type === 'log');
+    // An earlier timeout may be last again. A discarded correction leaves its own still to answer.
+    const isTimeoutPast = entry.isTimeoutPast || (failed.type === 'log' && queue.length === 0);
+    return { ...entry, queue, failure: null, isTimeoutPast, isZoneMissing: false };
   },
 
-  endingBegan: (entry) => ({ ...entry, isEnding: true, countdown: null, hasFailed: false }),
+  sessionEdited(entry, { session }) {
+    if (!entry.failure) return entry;
+    const queue = stillNeeded(entry.queue, session.shots);
+    return { ...entry, queue, failure: queue.length > 0 ? entry.failure : null };
+  },
+
+  endingBegan: (entry, { discardsUnsaved }) => ({
+    ...entry,
+    isEnding: true,
+    countdown: null,
+    failure: discardsUnsaved ? entry.failure : null,
+  }),
 
   endingStopped: (entry) => ({ ...entry, isEnding: false }),
 };

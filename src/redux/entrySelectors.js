@@ -9,8 +9,21 @@ export const selectOpenSummary = createSelector(
   (session) => session && summarise(splitByDay(session)),
 );
 
-export const selectWaitingKicks = createSelector([(state) => selectEntry(state).queue], (queue) =>
+const selectQueue = (state) => selectEntry(state).queue;
+
+export const selectWaitingKicks = createSelector([selectQueue], (queue) =>
   queue.filter(({ type }) => type === 'log'),
+);
+
+/** How many shots a failure holds up: 0 if only an Undo, and null while nothing has failed. */
+export const selectUnsavedCount = (state) =>
+  selectEntry(state).failure && selectQueue(state).filter(({ type }) => type !== 'undo').length;
+
+/** The toast, as { message, cause }, for as long as a failed kick or Undo is not dealt with. */
+export const selectPadFailure = createSelector(
+  [(state) => selectEntry(state).failure, (state) => selectQueue(state)[0]?.type],
+  (failure, type) =>
+    failure && { message: type === 'undo' ? 'changeFailed' : 'shotFailed', cause: failure.cause },
 );
 
 /**

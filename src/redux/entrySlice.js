@@ -20,7 +20,8 @@ export function entryReducer(entry = emptyEntryFor(null), action) {
   const { openSession } = action.payload;
   if (openSession?.id !== entry.sessionId) return emptyEntryFor(openSession);
   // The same action stores a step and takes it off the queue, so no state counts it twice.
-  return action.meta?.isStep ? nextEntry(entry, { type: 'stepStored' }) : entry;
+  const type = action.meta?.isStep ? 'stepStored' : 'sessionEdited';
+  return nextEntry(entry, { type, session: openSession });
 }
 
 export const selectEntry = (state) => state.entry;

@@ -2,7 +2,7 @@ import { stopwatch } from '../clock';
 import { nextStepOf } from '../coach';
 import * as changes from './changes';
 import { entryEvent, selectEntry } from './entrySlice';
-import { failureShown, trackChange } from './reporting';
+import { trackChange } from './reporting';
 import { noticeShown } from './runtimeSlice';
 import { selectOpenSession, selectProfile } from './storedSlice';
 import { readClock, thunkOf, whileBusy } from './thunks';
@@ -10,9 +10,9 @@ import { readClock, thunkOf, whileBusy } from './thunks';
 // Feeds taps to the shot entry machine, and stores the steps that it queues.
 
 const STEPS = {
-  log: { change: changes.logShot, done: 'shotLogged', failed: 'shotFailed' },
-  correct: { change: changes.correctShot, done: 'shotCorrected', failed: 'shotFailed' },
-  undo: { change: changes.undoShot, done: 'shotUndone', failed: 'changeFailed' },
+  log: { change: changes.logShot, done: 'shotLogged' },
+  correct: { change: changes.correctShot, done: 'shotCorrected' },
+  undo: { change: changes.undoShot, done: 'shotUndone' },
 };
 
 const send = (type, details) => (dispatch, getState) => {
@@ -23,8 +23,9 @@ const send = (type, details) => (dispatch, getState) => {
 };
 
 const storeStep = (step) => async (dispatch, _getState, services) => {
-  const { change, done, failed } = STEPS[step.type];
-  const { zone, outcome, timedOut } = step;
+  const { type, moment, ...input } = step;
+  const { change, done } = STEPS[type];
+  const { zone, outcome, timedOut } = input;
   function onStored(before, after) {
     const kick = { zone, outcome, keeper: after.openSession.keeper };
     dispatch(
@@ -33,10 +34,9 @@ const storeStep = (step) => async (dispatch, _getState, services) => {
     trackChange(services.track, before, after);
   }
   try {
-    await services.write((data) => change(data, step.moment, step), onStored, { isStep: true });
+    await services.write((data) => change(data, moment, input), onStored, { isStep: true });
   } catch (error) {
-    dispatch(send('stepFailed'));
-    dispatch(failureShown(failed, error));
+    dispatch(send('stepFailed', { cause: error?.problem }));
   }
 };
 
@@ -62,13 +62,13 @@ export const startCountdown = () => (dispatch, getState) =>
 
 /**
  * A change that ends the open session, once its unsaved shots are stored. Resolves to 'done' or
- * 'failed', or to 'unsaved' if they cannot be. With `discardsUnsaved` it then goes on without them.
+ * 'failed', or to 'unsaved' if they cannot be. With `discardsUnsaved` they are never tried.
  */
 function afterUnsavedShots(change) {
   const changeThunk = thunkOf(change);
   return (input, { discardsUnsaved } = {}) =>
     whileBusy(async (dispatch, getState) => {
-      await dispatch(sendAndStore('endingBegan'));
+      await dispatch(sendAndStore('endingBegan', { discardsUnsaved }));
       const isBlocked = selectEntry(getState()).queue.length > 0 && !discardsUnsaved;
       if (!isBlocked && (await dispatch(changeThunk(input)))) return 'done';
       dispatch(send('endingStopped'));

@@ -82,9 +82,9 @@ function DrillTarget({ pad: { drill, hint, kickCount, keptGoing }, layout, isAsk
 
 export function Guidance({ pad, layout }) {
   const { t } = useTranslation();
-  const { keeper, pressure, drill, countdown, zone, isZoneMissing } = pad;
+  const { keeper, pressure, drill, countdown, litZone: zone, isZoneMissing } = pad;
   // With room, the question has a line of its own beside Undo.
-  const isAskingAboutTimeout = pad.isCorrecting && pad.hasTimedOut && !layout.isRoomy;
+  const isAskingAboutTimeout = pad.isCorrecting && !layout.isRoomy;
 
   if (pad.failedStep && !isZoneMissing) return <Unsaved pad={pad} isTiny={layout.isTiny} />;
   if (isZoneMissing && !(layout.hasTallActions && pressure)) {
@@ -127,7 +127,7 @@ export function StatusLine({ pad, style }) {
       </AnnouncedText>
     );
   }
-  if (pad.isCorrecting && pad.hasTimedOut) return <TimedOut style={style} />;
+  if (pad.isCorrecting) return <TimedOut style={style} />;
   const tip = pad.kickCount > 0 ? 'tapToChange' : pressure ? 'beforeReady' : 'noShots';
   return (
     <Text variant="detail" color="quiet" numberOfLines={2} tight style={style}>

@@ -9,7 +9,10 @@ import { SPACE } from '../../theme';
 
 const onEveryButton = (note) => Object.fromEntries(OUTCOMES.map((outcome) => [outcome, note]));
 
-function notesFor(t, { keeper, drill, zone, hint, isCorrecting, isDrillComplete, kickCount }) {
+function notesFor(
+  t,
+  { keeper, drill, litZone: zone, hint, isCorrecting, isDrillComplete, kickCount },
+) {
   if (isCorrecting) return onEveryButton(t('session.fixKick', { number: kickCount }));
   if (isDrillComplete && zone === null) return null;
   const target = zone ?? hint;
@@ -32,7 +35,7 @@ export function Outcomes({ pad, layout }) {
     <OutcomeButtons
       keeper={pad.keeper}
       notes={notesFor(t, pad)}
-      solid={logsNewKick ? undefined : pad.standingOutcome}
+      solid={logsNewKick ? undefined : pad.retryOutcome}
       disabled={!pad.takesOutcome}
       compact={!layout.isRoomy}
       onChoose={choose}

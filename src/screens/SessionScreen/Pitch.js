@@ -66,13 +66,13 @@ export function Pitch({ focused, onEnd }) {
       <View style={[styles.goal, isTiny && styles.tinyGoal]}>
         <ScoredZones
           size={isTiny ? 'plain' : 'pitch'}
-          picked={pad.zone}
-          hinted={pad.isDrillComplete ? null : pad.hint}
+          picked={pad.litZone}
+          hinted={pad.hint}
           style={styles.fill}
         />
         {secondsLeft !== null &&
           secondsLeft <= SIGNALLED_SECONDS &&
-          (secondsLeft > 0 || pad.hasTimedOut) && <LastSeconds secondsLeft={secondsLeft} />}
+          (secondsLeft > 0 || pad.isCorrecting) && <LastSeconds secondsLeft={secondsLeft} />}
       </View>
       <Inline gap="xs" style={styles.row}>
         {isRoomy && <StatusLine pad={pad} style={styles.status} />}

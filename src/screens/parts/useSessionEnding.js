@@ -6,10 +6,10 @@ import { useDispatch, useStore } from 'react-redux';
 import { Dialog, Text } from '../../components';
 import {
   endSession,
-  selectEntry,
   selectKnownInsights,
   selectOpenSession,
   selectSession,
+  selectUnsavedCount,
 } from '../../redux';
 import { showOverHome } from './routes';
 
@@ -26,7 +26,7 @@ export function useUnsavedShotsGuard() {
   async function run(thunk, input, onDone, options) {
     const result = await dispatch(thunk(input, options));
     if (result === 'unsaved') {
-      const count = selectEntry(store.getState()).queue.length;
+      const count = selectUnsavedCount(store.getState());
       const goOn = (more) => run(thunk, input, onDone, more);
       setQuestion({ count, goOn });
     } else if (result === 'done') {
