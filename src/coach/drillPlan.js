@@ -7,11 +7,14 @@ export function drillOf({ drillId, targetZones }) {
   return drill?.targetZones ? drill : null;
 }
 
+/** The zone that a one-zone drill is for. Null for any other drill. */
+export const ownZoneOf = ({ cures, targetZones }) => (cures ? targetZones[0] : null);
+
 /** Where the next shot goes. It follows from the count alone, so Undo and Resume stay right. */
 export const hintedZone = ({ targetZones }, shotsSoFar) =>
   targetZones[shotsSoFar % targetZones.length];
 
-/** The part of a drill that the next shot is in, as { from, to, label }, if it has parts. */
+/** The part of a drill that the next shot is in, as { name, from, to }, if it has parts. */
 export const phaseOf = ({ phases = [] }, shotsSoFar) =>
   phases.find(({ from, to }) => shotsSoFar + 1 >= from && shotsSoFar + 1 <= to) ?? null;
 

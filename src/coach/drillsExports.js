@@ -1,2 +1,4 @@
-export { hintedZone, phaseOf, shotsPerZone } from './drillPlan';
-export { bestDrillResults, drillResultOf, goalsForStars } from './stars';
+export { groupDrills } from './drillGroups';
+export { hintedZone, ownZoneOf, phaseOf, shotsPerZone } from './drillPlan';
+export { bestDrillResults, drillResultOf, goalsForStars, shootOutsOf } from './stars';
+export { heightOf } from './zones';

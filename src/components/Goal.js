@@ -48,7 +48,7 @@ export function Goal({ fillOf, renderZone, size = 'plain', style, ...props }) {
             <Cell
               key={zone}
               zone={zone}
-              fill={fillOf(zone) || 'none'}
+              fill={fillOf?.(zone) || 'none'}
               stroke={grid}
               strokeWidth={thumb ? 1 : 1.5}
             />
@@ -69,11 +69,11 @@ export function Goal({ fillOf, renderZone, size = 'plain', style, ...props }) {
 }
 
 /** A small goal with some `zones` filled in a colour role. It is decoration beside words. */
-export function GoalThumb({ zones, color = 'primary', small, ...props }) {
+export function GoalThumb({ zones, color = 'primary', large, ...props }) {
   const styles = useStyles();
   const fill = useRoles()[color];
   const fillOf = (zone) => zones.includes(zone) && fill;
-  const box = small ? styles.smallThumbBox : styles.thumbBox;
+  const box = large ? styles.largeThumbBox : styles.thumbBox;
   return <Goal aria-hidden size="thumb" fillOf={fillOf} style={box} {...props} />;
 }
 
@@ -93,9 +93,9 @@ const useStyles = themedStyles((roles) => ({
     borderColor: roles.frame,
     backgroundColor: roles.surface,
   },
-  thumbFrame: { borderWidth: 3, marginHorizontal: 3 },
-  smallThumbBox: { width: 60, height: 40 },
-  thumbBox: { width: 76, height: 50 },
+  thumbFrame: { borderWidth: 3, marginHorizontal: 2 },
+  thumbBox: { width: 60, height: 40 },
+  largeThumbBox: { width: 76, height: 50 },
   row: { flex: 1, flexDirection: 'row' },
   grass: {
     backgroundColor: roles.grass,

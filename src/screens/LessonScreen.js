@@ -2,18 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Button, Heading, Note, Stack, Text } from '../components';
-import { findLesson, paragraphsOf } from '../content';
+import { findLesson } from '../content';
 import { markLessonRead, selectLessonIsRead } from '../redux';
 import { SPACE } from '../theme';
-import { Screen } from './parts';
+import { Screen, lessonWords } from './parts';
 
 export function LessonScreen({ navigation, route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { id, title, category, body, drillId } = findLesson(route.params.lessonId);
+  const { id, category, drillId } = findLesson(route.params.lessonId);
   const read = useSelector((state) => selectLessonIsRead(state, id));
-  const paragraphs = paragraphsOf(body);
-  const toTry = paragraphs.pop();
+  const { title, paragraphs, tryThis } = lessonWords(t, id);
   const footer = (
     <Button
       testID="mark-read"
@@ -30,7 +29,7 @@ export function LessonScreen({ navigation, route }) {
         {paragraphs.map((paragraph, index) => (
           <Text key={index}>{paragraph}</Text>
         ))}
-        <Note testID="try-this" text={toTry}>
+        <Note testID="try-this" text={tryThis}>
           {drillId && (
             <Button
               testID="lesson-drill"

@@ -4,11 +4,17 @@ export default {
       title: 'Which foot do you kick with?',
       text: 'No account needed. Your log stays on this device.',
     },
-    level: { title: 'How experienced are you?', text: 'Drills are matched to your level.' },
-    goal: { title: 'What do you want to improve?', text: 'This picks your first drill.' },
+    level: {
+      title: 'How experienced are you?',
+      text: 'At any level, use the spot and goal of your own matches.',
+    },
+    goal: {
+      title: 'What do you want to improve?',
+      text: 'This picks your drills. No net? Use a bare wall, with two bags for posts.',
+    },
     dailyTarget: {
       title: 'How many shots a day?',
-      text: 'You can change any answer later in Settings.',
+      text: 'Legs need rest days. Three days a week keep your streak going.',
     },
     step: 'Step {{step}} of {{steps}}',
     previous: 'Previous',
@@ -18,26 +24,49 @@ export default {
 
   drills: {
     title: 'All drills',
-    groups: {
-      predictable: 'Being harder to guess',
-      misses: 'One zone: aim',
-      saves: 'One zone: pace',
-      withFriend: 'With a friend in goal',
+    forGoal: {
+      accuracy: 'For your goal: accuracy',
+      placement: 'For your goal: power placement',
+      composure: 'For your goal: composure',
+      consistency: 'For your goal: consistency',
     },
-    countdown: 'Countdown',
-    lastScore: 'Last time {{goals}} of {{shots}}',
+    oneZone: 'One zone',
+    cures: { misses: 'Aim', saves: 'Pace' },
+    more: 'More',
+    groups: {
+      countdown: 'Under the countdown',
+      withFriend: 'With a friend in goal',
+      predictable: 'Keep a keeper guessing',
+      other: 'Other goals and levels',
+    },
+    best: 'best {{goals}}',
   },
 
   drill: {
     start: 'Start',
-    targets: 'Target zones: {{zones}}',
-    target: '{{zone}}, {{shots}}',
+    lesson: 'Lesson: {{title}}',
+    target_one: 'Zone {{zone}}, {{place}}: {{count}} shot',
+    target_other: 'Zone {{zone}}, {{place}}: {{count}} shots',
     timer: 'Pressure on, {{seconds}} s a shot',
     noTimer: 'No timer',
+    cones_one: '{{count}} cone or shoe',
+    cones_other: '{{count}} cones or shoes',
+    needsKeeper: 'A friend in goal',
+    goalsForStar_one: '{{count}} goal',
+    goalsForStar_other: '{{count}} goals',
+    best: 'Your best: {{goals}} of {{shots}}',
     why: 'Why this drill',
     suitsGoal: 'It fits your training goal: {{goal}}.',
-    parts: { kit: 'Kit', setUp: 'Set-up', cue: 'One cue', good: 'What good looks like' },
-    safety: 'Warm up first. Never climb or hang on a goal. Stop if anything hurts.',
+    parts: { setUp: 'Set-up', cue: 'One cue', good: 'What good looks like' },
+    warmUp: 'Warm up first.',
+    safety: 'Never climb or hang on a goal. Stop if anything hurts.',
+    // The figures are shoot-outs won, not goals.
+    winner: {
+      player: 'You won the shoot-outs {{won}}–{{lost}}',
+      neither: 'You drew the shoot-outs {{won}}–{{lost}}',
+      keeper: 'Your keeper won {{lost}}–{{won}}',
+      otherTeam: 'You lost the shoot-outs {{won}}–{{lost}}',
+    },
   },
 
   lessons: {

@@ -1,82 +1,54 @@
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 
-import { findSubject, lastScoresByDrill } from '../../coach';
-import { Button, Icon, Inline, Text, Tile } from '../../components';
-import { findDrill, findLesson } from '../../content';
-import { selectHistory, selectInsights, selectProfile } from '../../redux';
-import { LessonRow, Screen, useSessionStart } from '../parts';
+import { Button, IconButton, Tile } from '../../components';
+import { WARM_UP_LESSON_ID, findDrill } from '../../content';
+import { Screen, drillWords, lessonWords, useSessionStart } from '../parts';
+import { Facts } from './Facts';
 import { Instructions } from './Instructions';
+import { Safety } from './Safety';
+import { StarGoals } from './StarGoals';
 import { Targets } from './Targets';
 import { Why } from './Why';
+import { useDrillReason } from './useDrillReason';
 
-function Fact({ icon, text }) {
-  return (
-    <Inline gap="xs">
-      <Icon name={icon} size={18} />
-      <Text variant="detail" color="quiet">
-        {text}
-      </Text>
-    </Inline>
-  );
-}
-
-function Facts({ drill }) {
+/** `route.params` has the `drillId`, and whatever useDrillReason() reads of what it is for. */
+export function DrillScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { pressureSeconds: seconds } = useSelector(selectProfile);
-  const lastScore = lastScoresByDrill(useSelector(selectHistory)).get(drill.id);
-  return (
-    <Inline testID="drill-facts" wrap gap="m">
-      <Fact icon="soccer" text={t('common.shots', { count: drill.shotCount })} />
-      {drill.pressure ? (
-        <Fact icon="timer-outline" text={t('drill.timer', { seconds })} />
-      ) : (
-        <Fact icon="timer-off-outline" text={t('drill.noTimer')} />
-      )}
-      {lastScore && <Fact icon="history" text={t('drills.lastScore', lastScore)} />}
-    </Inline>
-  );
-}
-
-/**
- * `route.params` is { drillId, subjectId, barCount }. With no `subjectId`, the drill counts for
- * the live insight whose drill it is, if there is one.
- */
-export function DrillScreen({ route }) {
-  const { t } = useTranslation();
-  const { drillId, subjectId, barCount } = route.params;
-  const drill = findDrill(drillId);
-  const insight = useSelector(selectInsights).find((live) =>
-    subjectId ? live.id === subjectId : live.drillId === drillId,
-  );
-  const subject = findSubject(subjectId ?? insight?.id);
+  const drill = findDrill(route.params.drillId);
+  const { id: drillId, pressure, lessonId } = drill;
+  const reason = useDrillReason(route.params);
   const { start, dialog } = useSessionStart();
-  const fields = {
-    drillId,
-    pressure: drill.pressure,
-    subjectId: subject?.id ?? null,
-    ...(drill.needsKeeper && { keeper: true }),
-  };
-  const footer = (
-    <Button
-      testID="drill-start"
-      icon="play"
-      label={t('drill.start')}
-      onPress={() => start(fields)}
+
+  const lessonButton = (
+    <IconButton
+      testID="drill-lesson"
+      icon="book-open-outline"
+      color="onBar"
+      label={t('drill.lesson', { title: lessonWords(t, lessonId).title })}
+      onPress={() => navigation.navigate('Lesson', { lessonId })}
     />
   );
+  const footer = (
+    <>
+      <Safety onPress={() => navigation.navigate('Lesson', { lessonId: WARM_UP_LESSON_ID })} />
+      <Button
+        testID="drill-start"
+        icon="play"
+        label={t('drill.start')}
+        onPress={() => start({ drillId, pressure, ...reason.sessionFields })}
+      />
+    </>
+  );
 
   return (
-    <Screen title={drill.title} footer={footer}>
+    <Screen title={drillWords(t, drillId).title} action={lessonButton} footer={footer}>
       <Tile>
         <Targets drill={drill} />
         <Facts drill={drill} />
       </Tile>
-      <Why drill={drill} subject={subject} insight={insight} barCount={barCount} />
+      <StarGoals drill={drill} />
+      <Why drill={drill} reason={reason} />
       <Instructions drill={drill} />
-      <Tile flush>
-        <LessonRow testID="drill-lesson" lesson={findLesson(drill.lessonId)} />
-      </Tile>
       {dialog}
     </Screen>
   );

@@ -1,50 +1,55 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { shotsPerZone } from '../../coach';
-import { Goal, Text, zoneBox, zoneTitle } from '../../components';
-import { useRoles } from '../../theme';
+import { directionOf, heightOf, shotsPerZone } from '../../coach';
+import { Goal, Text, zoneBox } from '../../components';
+import { LEFT_TO_RIGHT, useRoles } from '../../theme';
+import { useDrillFill } from '../parts';
+import { Cones } from './Cones';
 
-/** The drill's zones with their shots. A one-zone drill's own zone stands out from the others. */
+/** The drill's zones with their shots, and its cones. */
 export function Targets({ drill }) {
   const { t } = useTranslation();
-  const roles = useRoles();
+  const { primary } = useRoles();
+  const fillOf = useDrillFill(drill);
   const shots = shotsPerZone(drill);
-  const shotsAt = (zone) => t('common.shots', { count: shots[zone] });
-  const isMain = (zone) => !drill.cures || zone === drill.targetZones[0];
-  const names = Object.keys(shots).map((zone) =>
-    t('drill.target', { zone: zoneTitle(t, zone), shots: shotsAt(zone) }),
+  const isLow = (zone) => heightOf(zone) === 'low';
+  const hasConeInTarget = drill.targetZones.some(
+    (zone) => isLow(zone) && drill.cones.includes(directionOf(zone)),
   );
 
   function renderZone(zone) {
-    const color = isMain(zone) ? 'onPrimary' : 'text';
+    const count = shots[zone];
+    if (!count) return <View key={zone} style={zoneBox} />;
+    const color = fillOf(zone) === primary ? 'onPrimary' : 'text';
     return (
-      <View key={zone} style={zoneBox}>
-        {zone in shots && (
-          <>
-            <Text variant="value" color={color} tight>
-              {zone}
-            </Text>
-            <Text variant="small" color={color} tight>
-              {shotsAt(zone)}
-            </Text>
-          </>
-        )}
+      <View
+        key={zone}
+        accessible
+        role="img"
+        aria-label={t('drill.target', { zone, place: t(`zone.place.${zone}`), count })}
+        style={[zoneBox, hasConeInTarget && isLow(zone) && styles.aboveCones]}
+      >
+        <Text variant="value" color={color} maxFontSizeMultiplier={1} style={styles.number}>
+          {zone}
+        </Text>
+        <Text variant="small" color={color} tight>
+          {t('common.shots', { count })}
+        </Text>
       </View>
     );
   }
 
   return (
-    <Goal
-      testID="drill-targets"
-      accessible
-      role="img"
-      aria-label={t('drill.targets', { zones: names.join('; ') })}
-      fillOf={(zone) => zone in shots && (isMain(zone) ? roles.primary : roles.track)}
-      renderZone={renderZone}
-      style={styles.goal}
-    />
+    <View testID="drill-targets" style={LEFT_TO_RIGHT}>
+      <Goal fillOf={fillOf} renderZone={renderZone} style={styles.goal} />
+      <Cones places={drill.cones} />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ goal: { height: 176 } });
+const styles = StyleSheet.create({
+  goal: { height: 182 },
+  number: { lineHeight: 20 },
+  aboveCones: { paddingBottom: 14 },
+});

@@ -1,2 +1,3 @@
+export { DrillThumb, useDrillFill } from './DrillThumb';
 export { LessonRow } from './LessonRow';
-export { drillWords } from './contentWords';
+export { drillInstructions, drillWords, lessonWords, phaseLabel, whoWon } from './contentWords';
