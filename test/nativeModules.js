@@ -1,3 +1,5 @@
+import './missingWords';
+
 // Stand-ins for the native side. Tests hand App its storage, so AsyncStorage itself goes unused.
 
 // The app gets somewhere to post to, so that a request it should not make would really be made.

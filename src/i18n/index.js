@@ -5,9 +5,16 @@ import { getLocales } from 'expo-localization';
 import { use as withPlugin } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import englishContent from '../content/english.json';
 import english from './english';
 
-const resources = { en: { translation: english } };
+const resources = { en: { translation: english, content: englishContent } };
+
+/** An error in the console fails a test, in jest and in the browser. A player sees only a gap. */
+function reportMissing(what) {
+  console.error(`Missing words: ${what}`);
+  return '';
+}
 
 withPlugin(initReactI18next).init({
   resources,
@@ -16,4 +23,7 @@ withPlugin(initReactI18next).init({
   initAsync: false,
   // Strings go into Text, never into markup.
   interpolation: { escapeValue: false },
+  parseMissingKeyHandler: (key) => reportMissing(`there is no string ${key}`),
+  missingInterpolationHandler: (text, [slot]) =>
+    reportMissing(`no ${slot} was given for "${text}"`),
 });
