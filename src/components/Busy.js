@@ -1,10 +1,11 @@
-import { createContext, useContext, useEffect } from 'react';
+import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Portal, ProgressBar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BAR_HEIGHT, useRoles } from '../theme';
+import { useBackPress } from './useBackPress';
 
 const BusyContext = createContext(false);
 
@@ -14,11 +15,7 @@ function Shield() {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const { good } = useRoles();
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
-    return () => subscription.remove();
-  }, []);
+  useBackPress(() => {});
   return (
     <Portal>
       <View testID="busy" collapsable={false} style={StyleSheet.absoluteFill}>

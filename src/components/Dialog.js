@@ -8,6 +8,7 @@ import { Button } from './Button';
 import { Overlay } from './Overlay';
 import { Inline } from './Stack';
 import { Heading } from './Text';
+import { useBackPress } from './useBackPress';
 
 /**
  * Open for as long as it is mounted. `actions` are Button props, shown after Cancel, or over it if
@@ -18,6 +19,7 @@ export function Dialog({ title, actions = [], cancelLabel, onCancel, typing, sta
   const { t } = useTranslation();
   const styles = useStyles();
   const isBusy = useIsBusy();
+  useBackPress(() => isBusy || onCancel());
   return (
     <Overlay>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>

@@ -1,10 +1,11 @@
-import { useEffect, useState } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import { useRoles } from '../theme';
 import { IconButton } from './Button';
 import { useSingleTap } from './DoubleTapGuard';
+import { useBackPress } from './useBackPress';
 
 function Item({ onPress, ...props }) {
   return (
@@ -16,14 +17,7 @@ function Item({ onPress, ...props }) {
 export function MoreMenu({ label, items }) {
   const [open, setOpen] = useState(false);
   // Paper closes the menu on Back but lets the press go on, to leave the screen as well.
-  useEffect(() => {
-    if (!open || Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setOpen(false);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [open]);
+  useBackPress(() => setOpen(false), open);
 
   const button = (
     <IconButton

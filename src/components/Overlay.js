@@ -22,9 +22,12 @@ export function OverlayProvider({ children }) {
   );
 }
 
+/** How many dialogs and sheets are open. */
+export const useOverlayCount = () => useContext(OpenIdsContext).length;
+
 /** A View that screen readers cannot reach while any overlay is open. */
 export function BehindOverlays(props) {
-  const covered = useContext(OpenIdsContext).length > 0;
+  const covered = useOverlayCount() > 0;
   return <View collapsable={false} {...(covered && HIDDEN)} {...props} />;
 }
 

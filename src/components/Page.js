@@ -7,6 +7,8 @@ import { BAR_HEIGHT, SPACE, themedStyles } from '../theme';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
+const TITLE_LINE_HEIGHT = 22;
+
 function Header({ title, onBack, action, covered }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -27,8 +29,8 @@ function Header({ title, onBack, action, covered }) {
         color="onBar"
         role="heading"
         aria-level={1}
-        numberOfLines={1}
-        tight
+        numberOfLines={2}
+        maxFontSizeMultiplier={BAR_HEIGHT / (2 * TITLE_LINE_HEIGHT)}
         style={styles.title}
       >
         {title}
@@ -77,7 +79,7 @@ const useStyles = themedStyles((roles) => ({
   ground: { backgroundColor: roles.background },
   sheet: { backgroundColor: roles.surface },
   bar: { height: BAR_HEIGHT, elevation: 0, backgroundColor: roles.bar },
-  title: { flex: 1, marginLeft: SPACE.m },
+  title: { flex: 1, marginLeft: SPACE.m, lineHeight: TITLE_LINE_HEIGHT },
   body: { flexGrow: 1, paddingBottom: SPACE.l },
   tiles: { padding: SPACE.s, gap: SPACE.s },
   footer: { padding: SPACE.s, paddingBottom: SPACE.m },

@@ -13,6 +13,8 @@ export function Ring({ reached, needed, label, size, children }) {
       accessible
       role="progressbar"
       aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
       aria-valuenow={Math.round(fill)}
     >
       <CircularProgress

@@ -16,6 +16,7 @@ export function Row({
   trailing,
   onPress,
   style,
+  children,
   ...props
 }) {
   const pressOnce = useSingleTap(onPress);
@@ -33,6 +34,7 @@ export function Row({
             {description}
           </Text>
         )}
+        {children}
       </View>
       {end && <View style={styles.side}>{end}</View>}
     </View>
@@ -54,7 +56,12 @@ export function SwitchRow({ value, onChange, ...props }) {
   const { primary } = useRoles();
   const control = (
     <View style={styles.untouchable}>
-      <Switch aria-label={props.title} value={value} color={primary} onValueChange={onChange} />
+      <Switch
+        accessibilityLabel={props.title}
+        value={value}
+        color={primary}
+        onValueChange={onChange}
+      />
     </View>
   );
   return (

@@ -8,6 +8,7 @@ import { IconButton } from './Button';
 import { Overlay } from './Overlay';
 import { Inline } from './Stack';
 import { Heading } from './Text';
+import { useBackPress } from './useBackPress';
 
 /**
  * A panel at the foot of the window, open for as long as it is mounted. Its cross, a tap outside it
@@ -18,6 +19,7 @@ export function Sheet({ title, footer, testID, closeTestID, onClose, children })
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const closeLabel = t('common.close');
+  useBackPress(onClose);
   return (
     <Overlay>
       <View role="dialog" aria-modal aria-label={title} style={styles.fill}>

@@ -20,6 +20,7 @@ export default {
   onError: INK,
   warning: '#F5B964',
   award: '#FFC94D',
+  awardTint: '#3A2F14',
   caution: '#FFC02E',
   onCaution: INK,
   toast: CHALK,

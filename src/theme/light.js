@@ -17,6 +17,7 @@ export default {
   onError: grey(100),
   warning: '#8F4700',
   award: '#B87400',
+  awardTint: '#FBF0D5',
   caution: '#FFC02E',
   onCaution: grey(10),
   toast: slate(15),
