@@ -18,3 +18,15 @@ export const hasConditions = (session, { keeper = session.keeper, pressure = ses
 
 export const inConditions = (history, conditions) =>
   history.filter(({ session }) => hasConditions(session, conditions));
+
+/**
+ * What a session lacks to be in one of `allowed`: 'keeper', 'emptyGoal', 'countdown' or
+ * 'noCountdown'. Null if it lacks nothing.
+ */
+export function missingCondition(session, allowed) {
+  if (allowed.some((conditions) => hasConditions(session, conditions))) return null;
+  if (allowed.some(({ keeper }) => keeper === session.keeper)) {
+    return session.pressure ? 'noCountdown' : 'countdown';
+  }
+  return session.keeper ? 'emptyGoal' : 'keeper';
+}

@@ -30,6 +30,10 @@ export const withoutTimeouts = (count) => ({
   timedOut: 0,
 });
 
+/** The count of a side, or of a part of its history. */
+export const countSide = ({ history, zones, count = countOutcomes }, part = history) =>
+  count(part, zones);
+
 function split(history, keyOf) {
   const parts = {};
   for (const sessionDay of history) (parts[keyOf(sessionDay.session)] ??= []).push(sessionDay);
@@ -42,8 +46,8 @@ function listPairs(sides, by) {
   const rows = by.includes('height') ? HEIGHTS.map(zonesOf) : [null];
   return Object.entries({ ...parts[0], ...parts[1] }).flatMap(([key, [{ session }]]) =>
     rows.map((row, height) => {
-      const [own, other] = sides.map(({ zones }, side) =>
-        countOutcomes(
+      const [own, other] = sides.map(({ zones, count = countOutcomes }, side) =>
+        count(
           parts[side][key] ?? [],
           row?.filter((zone) => (zones ?? ZONES).includes(zone)) ?? zones,
         ),
@@ -105,10 +109,10 @@ function standardErrorsOf(pairs) {
 function dispersionOf(sides) {
   let squares = USUAL_DISPERSION * USUAL_DISPERSION_SESSIONS;
   let freedom = USUAL_DISPERSION_SESSIONS;
-  for (const { history, zones } of sides) {
-    for (const alike of Object.values(split(history, nameOfConditions))) {
+  for (const side of sides) {
+    for (const alike of Object.values(split(side.history, nameOfConditions))) {
       const scores = alike
-        .map((sessionDay) => withoutTimeouts(countOutcomes([sessionDay], zones)))
+        .map((sessionDay) => withoutTimeouts(countSide(side, [sessionDay])))
         .filter(({ shots }) => shots > 0);
       const rate = sum(scores, ({ goals }) => goals) / sum(scores, ({ shots }) => shots);
       if (!(rate > 0 && rate < 1)) continue;
@@ -143,7 +147,8 @@ function quote(pairs, factors, gap) {
 }
 
 /**
- * Sets one side against another. A side is { history, zones }; with no `zones`, all its shots.
+ * Sets one side against another. A side is { history, zones }; with no `zones`, all its shots. To
+ * compare something other than goals, give it a `count` of its own, like countOutcomes().
  *
  * - `by`: what must be the same for two shots to be compared: any of 'keeper', 'pressure' and
  *   'height', or just 'session'.
@@ -184,4 +189,10 @@ export function compareFairly(own, other, options = {}) {
     cause: isMisleading ? findCause(pairs, factors, gapLeftBy, points) : null,
     quoted: quote(pairs, factors, gap),
   };
+}
+
+/** Whether a gap falls short of `points` once each height is compared only with itself. */
+export function isDownToHeight(own, other, points) {
+  const { gap, cause } = compareFairly(own, other, { by: [...BY_CONDITIONS, 'height'], points });
+  return gap !== null && Object.values(CAUSES.height).includes(cause);
 }

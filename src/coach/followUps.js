@@ -1,62 +1,38 @@
-import { ascending, greatest } from 'd3-array';
+import { ascending, group } from 'd3-array';
 
+import { missingCondition } from './conditions';
+import { countOutcomes } from './counts';
 import { SUBJECTS, detectorOf } from './detectors';
+import { drillOf } from './drillPlan';
+import { evidenceFor } from './evidence';
+import { compareFairly, countSide, isDownToHeight, withoutTimeouts } from './fairComparison';
 import { withoutFuture } from './history';
-import { splitByKeeper } from './likeWithLike';
-import { percent } from './numbers';
+import { accuracyOf } from './numbers';
 import { RECENT_DAYS } from './recent';
-import { fisherBelow } from './significance';
 
-// A follow-up is one "Working on" card. Its `before` and `since` are { hits, shots }. A hit is a
-// goal, or for a detector that measures aim, a shot in the direction that the player overuses.
+// A follow-up sets the attempts since a subject's first drill against the evidence before it. Both
+// are counts. For a detector that measures aim, their "goals" are the shots in the overused direction.
 
 const ATTEMPTS_FOR_VERDICT = 18;
-const VERDICT_CHANCE = 0.05;
+// One-sided p = 0.05. A single kick before the drill cannot reach that.
+const VERDICT_TEST = { limit: 1.645, shotsNeeded: 2 };
 
 /**
- * `verdict` is 'tooEarly', 'better', 'worse' or 'unchanged'. `lean` is which way the numbers point,
- * luck or not: 'better', 'worse' or 'same'.
+ * `verdict` is 'tooEarly', 'better', 'worse' or 'unchanged'. `lean` is which way the two numbers
+ * point, luck or not: 'higher', 'lower' or 'same'. `cause` is what else explains that, if anything.
  */
-function judge(before, since, hitsAreBad) {
-  const [earlier, later] = [before, since].map(({ hits, shots }) => ({
-    goals: hitsAreBad ? shots - hits : hits,
-    shots,
-  }));
-  const gain = percent(later.goals, later.shots) - percent(earlier.goals, earlier.shots);
-  const lean = since.shots === 0 || gain === 0 ? 'same' : gain > 0 ? 'better' : 'worse';
-  const shotsNeeded = Math.max(0, ATTEMPTS_FOR_VERDICT - since.shots);
-  if (shotsNeeded > 0) return { verdict: 'tooEarly', lean, shotsNeeded };
-  const chance = lean === 'better' ? fisherBelow(earlier, later) : fisherBelow(later, earlier);
-  const isBeyondLuck = lean !== 'same' && chance <= VERDICT_CHANCE;
-  return { verdict: isBeyondLuck ? lean : 'unchanged', lean, shotsNeeded };
-}
-
-// A drill dictates the aim, and a shot with no zone has none.
-function compareAim(measure, evidence, later) {
-  const counted = later
-    .filter(({ session }) => session.drillId === null)
-    .map((sessionDay) => ({
-      ...sessionDay,
-      shots: sessionDay.shots.filter(({ zone }) => zone !== null),
-    }));
-  return { before: measure(evidence), counted, against: null, leavesShotsOut: false };
-}
-
-// Keeper and empty-goal shots cannot be compared, so both numbers keep to the kind that lost more.
-function compareGoals(measure, evidence, later) {
-  const befores = splitByKeeper(evidence).map(measure);
-  const laters = splitByKeeper(later);
-  const kept =
-    greatest(
-      [0, 1].filter((index) => befores[index].shots > 0),
-      (index) => befores[index].shots - befores[index].hits,
-    ) ?? 0;
-  return {
-    before: befores[kept],
-    counted: laters[kept],
-    against: ['keeper', 'empty'][kept],
-    leavesShotsOut: befores[1 - kept].shots + measure(laters[1 - kept]).shots > 0,
-  };
+function judge(earlier, later, { before, since }, measuresAim) {
+  const shotsNeeded = ATTEMPTS_FOR_VERDICT - since.shots;
+  if (shotsNeeded > 0) return { verdict: 'tooEarly', shotsNeeded };
+  const rise = accuracyOf(since) - accuracyOf(before);
+  const lean = rise === 0 ? 'same' : rise > 0 ? 'higher' : 'lower';
+  const points = Math.abs(rise) / 2;
+  const { finding, cause } = compareFairly(later, earlier, { ...VERDICT_TEST, points });
+  if (finding !== lean) return { verdict: 'unchanged', lean, cause: rise === 0 ? null : cause };
+  if (!measuresAim && isDownToHeight(later, earlier, points)) {
+    return { verdict: 'unchanged', lean, cause: 'targets' };
+  }
+  return { verdict: (lean === 'higher') === measuresAim ? 'worse' : 'better', lean, cause: null };
 }
 
 /** The first drill since the last break that was long enough for a card to lapse. */
@@ -66,51 +42,71 @@ function firstOfLatestRun(drills) {
   return drills[first];
 }
 
-function followUpOf({ id, type, subject }, drills, history) {
-  const detector = detectorOf(type);
-  const measure = (part) => detector.measure(part, subject);
-  const firstDrill = firstOfLatestRun(drills);
-  const start = history.indexOf(firstDrill);
-  const evidence = detector.evidenceIn(history.slice(0, start), firstDrill.day, subject);
-  const compare = detector.measuresAim ? compareAim : compareGoals;
-  const compared = compare(measure, evidence, history.slice(start));
-  const since = measure(compared.counted);
+function followUpOf(subject, drills, history) {
+  const { attemptsIn, measuresAim } = detectorOf(subject.type);
+  const first = firstOfLatestRun(drills);
+  const start = history.lastIndexOf(first);
+  const { statsFilters } = first.session;
+  const evidence = evidenceFor(subject, history.slice(0, start), first.day, statsFilters);
+  const { count: before, conditions } = evidence;
+
+  const daysSince = history.slice(start);
+  const later = attemptsIn(daysSince, subject.subject);
+  const countIn = (part) =>
+    measuresAim ? withoutTimeouts(countSide(later, part)) : countSide(later, part);
+  const lacks = ({ session }) => missingCondition(session, conditions);
+  const counted = later.history.filter((sessionDay) => !lacks(sessionDay));
+  const since = countIn(counted);
+  const latest = later.history.findLast((sessionDay) => countIn([sessionDay]).shots > 0);
+  const needs = latest && lacks(latest);
   return {
-    id,
-    type,
-    subject,
-    startedOn: firstDrill.day,
-    drillId: drills[drills.length - 1].session.drillId,
-    ...compared,
+    ...subject,
+    startedOn: first.day,
+    sessionsSince: [...new Set(daysSince.map(({ session }) => session))],
+    latestSessionId: latest?.session.id ?? null,
+    before,
     since,
-    ...judge(compared.before, since, detector.measuresAim),
+    conditions,
+    setAside: needs ? { ...countOutcomes(later.history.filter(lacks), later.zones), needs } : null,
+    ...judge(evidence.side, { ...later, history: counted }, { before, since }, measuresAim),
   };
 }
 
+const startsFollowUp = (session) =>
+  session.subjectId !== null &&
+  session.endedAt !== null &&
+  session.shots.length * 2 >= drillOf(session)?.shotCount;
+
 /**
- * The follow-ups that are open, newest first. `closedFollowUps` maps a subject's id to the highest
- * session id when the player closed its card.
+ * The follow-ups that are open, newest first. If the latest attempts were in other `conditions`,
+ * `setAside` counts all such attempts, and says what comparing them `needs`. `closedFollowUps` maps
+ * a subject's id to the highest session id when the player closed its card.
  */
 export function listFollowUps(history, today, closedFollowUps) {
   const past = withoutFuture(history, today);
   const drills = past.filter(
     ({ session }) =>
-      session.subjectId !== null &&
-      session.endedAt !== null &&
-      Number(session.id) > (closedFollowUps[session.subjectId] ?? 0),
+      startsFollowUp(session) && Number(session.id) > (closedFollowUps[session.subjectId] ?? 0),
   );
-  return SUBJECTS.flatMap((subject) => {
-    const own = drills.filter(({ session }) => session.subjectId === subject.id);
-    const isOpen = own.length > 0 && today - own[own.length - 1].day < RECENT_DAYS;
-    return isOpen ? followUpOf(subject, own, past) : [];
-  })
+  const bySubject = group(drills, ({ session }) => session.subjectId);
+  return SUBJECTS.filter(({ id }) => today - bySubject.get(id)?.at(-1).day < RECENT_DAYS)
+    .map((subject) => followUpOf(subject, bySubject.get(subject.id), past))
     .filter(({ before }) => before.shots > 0)
     .sort((a, b) => b.startedOn - a.startedOn || ascending(a.id, b.id));
 }
 
-/** What one session added to a follow-up's `since`. */
-export const measureInSession = ({ type, subject, counted }, sessionId) =>
-  detectorOf(type).measure(
-    counted.filter(({ session }) => session.id === sessionId),
-    subject,
-  );
+/** The drill for a follow-up whose insight has gone. */
+export const drillToRepeat = ({ id, type, subject, before }, profile) =>
+  detectorOf(type).planFor({ id, type, subject, detail: { count: before } }, profile, []).ownDrill;
+
+/**
+ * What a session for a subject would need for its kicks to be compared with evidence in some
+ * `conditions`. Null if they can be, or if it calls no kick that the follow-up would count.
+ */
+export function conditionToCount({ type, subject }, conditions, session) {
+  const { history, zones } = detectorOf(type).attemptsIn([{ session }], subject);
+  const called = drillOf(session)?.targetZones;
+  const hasAttempts =
+    history.length > 0 && (!zones || !called || called.some((zone) => zones.includes(zone)));
+  return hasAttempts && conditions.length > 0 ? missingCondition(session, conditions) : null;
+}

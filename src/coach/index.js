@@ -1,9 +1,11 @@
 export { CONDITIONS, hasConditions, nameOfConditions } from './conditions';
 export { againstOf, lostTo, scoreOf, summarise } from './counts';
 export { findSubject } from './detectors';
-export { drillForZone, lastScoresByDrill } from './drills';
-export { listFollowUps, measureInSession } from './followUps';
-export { findPatterns, isOpenInsight, reviewInsights } from './insights';
+export { aimDrillFor, drillForZone, lastScoresByDrill } from './drills';
+export { evidenceFor } from './evidence';
+export { conditionToCount, drillToRepeat, listFollowUps } from './followUps';
+export { findPatterns, isOpenInsight, knownInsights, reviewInsights } from './insights';
+export { GOALS_TO_MOVE_UP, KICKS_A_STEP, stepTestedBy, taskAtStep } from './ladder';
 export { accuracyOf } from './numbers';
 export { recommendDrill } from './recommendation';
 export { directionOf, zonesOf } from './zones';

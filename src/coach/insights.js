@@ -1,7 +1,8 @@
 import { ascending } from 'd3-array';
 
 import { DETECTORS, detectorOf, subjectIdOf } from './detectors';
-import { countByConditions } from './likeWithLike';
+import { chooseDrill, lastUsesIn } from './drills';
+import { listFollowUps } from './followUps';
 
 const STRENGTHS = ['clear', 'early', 'better'];
 
@@ -12,9 +13,8 @@ const inDisplayOrder = (a, b) =>
 
 /** Every pattern that holds on a day, as { id, type, subject, strength, detail }. */
 export function findPatterns(history, day) {
-  const counts = countByConditions(history);
   return DETECTORS.flatMap(({ type, find }) =>
-    find(history, day, counts).map(({ subject, strength, ...detail }) => ({
+    find(history, day).map(({ subject, strength, evidence: _, ...detail }) => ({
       id: subjectIdOf(type, subject),
       type,
       subject,
@@ -25,33 +25,45 @@ export function findPatterns(history, day) {
 }
 
 /**
- * The insights among the `patterns` that hold today. `known` lists those already shown, as
- * { id, createdAt, dismissed }.
- *
- * `shotsChangedOn` is the day the shots last changed, or null if they have not since the last
- * review. Only a pattern that held on that day may be new, so the passing of days never creates one.
+ * The insights that may be shown, as { id, createdAt, dismissed }: those that held on the day when
+ * the shots last changed. So the passing of days may hide one, but neither creates nor forgets one.
+ * `shotsChangedOn` is null if `known` is already that list.
  */
+export function knownInsights({ known, shotsChangedOn }, patternsOn) {
+  if (shotsChangedOn === null) return known;
+  return patternsOn(shotsChangedOn).map(
+    ({ id }) => known.find((one) => one.id === id) ?? { id, createdAt: null, dismissed: false },
+  );
+}
+
+/** A pattern's own drill, unless that was the last one finished and another will do. */
+function withDrill(pattern, profile, uses, followUp) {
+  const plan = detectorOf(pattern.type).planFor(pattern, profile, followUp?.sessionsSince ?? []);
+  const { ownDrill, isAddressedBy, ladder = null } = plan;
+  const another =
+    uses.drills[ownDrill.id] === uses.latest &&
+    chooseDrill(profile, uses, (drill) => drill !== ownDrill && isAddressedBy(drill));
+  return { ...pattern, ladder, ownDrillId: ownDrill.id, drillId: (another || ownDrill).id };
+}
+
+/** The insights among the `patterns` that hold today, each with its drill. */
 export function reviewInsights(
-  { known, shotsChangedOn },
+  stored,
   history,
   profile,
   today,
   patterns = findPatterns(history, today),
+  followUps = listFollowUps(history, today, {}),
 ) {
-  let mayBeNew = [];
-  if (shotsChangedOn === today) mayBeNew = patterns;
-  else if (shotsChangedOn !== null) mayBeNew = findPatterns(history, shotsChangedOn);
-
+  const known = knownInsights(stored, (day) =>
+    day === today ? patterns : findPatterns(history, day),
+  );
+  const uses = lastUsesIn(history);
   return patterns.flatMap((pattern) => {
-    const isThisPattern = ({ id }) => id === pattern.id;
-    const shown = known.find(isThisPattern);
-    if (!shown && !mayBeNew.some(isThisPattern)) return [];
-    return {
-      ...pattern,
-      drillId: detectorOf(pattern.type).drillFor(pattern, profile).id,
-      createdAt: shown?.createdAt ?? null,
-      dismissed: shown?.dismissed ?? false,
-    };
+    const isThisOne = ({ id }) => id === pattern.id;
+    const shown = known.find(isThisOne);
+    if (!shown) return [];
+    return { ...withDrill(pattern, profile, uses, followUps.find(isThisOne)), ...shown };
   });
 }
 

@@ -1,29 +1,17 @@
-import { ascending, least } from 'd3-array';
+import { least } from 'd3-array';
 
 import { findDrill } from '../content';
-import { drillsFor } from './drills';
+import { chooseDrill, lastUsesIn } from './drills';
 import { isOpenInsight } from './insights';
 
 /**
- * The drill to do next, and the insight behind it if there is one. Otherwise: a match for the
- * player's goal, then the least recently used, then id.
+ * The drill to do next, and the insight behind it if there is one. The open insights of the highest
+ * strength take turns.
  */
 export function recommendDrill(profile, insights, history) {
-  const insight = insights.find(isOpenInsight);
-  if (insight) return { drill: findDrill(insight.drillId), insight };
-
-  // Session ids rise with use, whatever the clock said.
-  const lastUses = new Map();
-  const lastUseOf = (drillId) => lastUses.get(drillId) ?? 0;
-  for (const { session } of history) {
-    if (session.drillId === null || session.endedAt === null) continue;
-    lastUses.set(session.drillId, Math.max(lastUseOf(session.drillId), Number(session.id)));
-  }
-  const matchesGoal = ({ goals }) => (goals.includes(profile.goal) ? 1 : 0);
-  const drill = least(
-    drillsFor(profile),
-    (a, b) =>
-      matchesGoal(b) - matchesGoal(a) || lastUseOf(a.id) - lastUseOf(b.id) || ascending(a.id, b.id),
-  );
-  return { drill, insight: null };
+  const uses = lastUsesIn(history);
+  const open = insights.filter(isOpenInsight);
+  const strongest = open.filter(({ strength }) => strength === open[0].strength);
+  const insight = least(strongest, ({ id }) => uses.subjects[id] ?? 0) ?? null;
+  return { drill: insight ? findDrill(insight.drillId) : chooseDrill(profile, uses), insight };
 }

@@ -4,7 +4,9 @@ export const DIRECTIONS = ['left', 'center', 'right'];
 export const HEIGHTS = ['high', 'mid', 'low'];
 
 export const directionOf = (zone) => DIRECTIONS[(zone - 1) % 3];
-export const heightOf = (zone) => HEIGHTS[Math.floor((zone - 1) / 3)];
+const rowOf = (zone) => Math.floor((zone - 1) / 3);
+export const heightOf = (zone) => HEIGHTS[rowOf(zone)];
+export const isHigher = (zone, other) => rowOf(zone) < rowOf(other);
 
 const BAND_ZONES = Object.fromEntries(
   [...DIRECTIONS, ...HEIGHTS].map((band) => [

@@ -1,6 +1,6 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 
-import { findPatterns, historyOf, inHistoryOrder, reviewInsights, splitByDay } from '../coach';
+import { findPatterns, historyOf, inHistoryOrder, listFollowUps, reviewInsights, splitByDay } from '../coach';
 
 // The caches between the stored data and the rules, each of its last answer alone. So a shot does
 // not sort the past again, and showing the insights and recording them works them out once.
@@ -21,11 +21,17 @@ export const historyIn = ({ finishedSessions, openSession }) =>
   withOpenSession(finishedHistory(finishedSessions), openSession);
 
 const lastPatterns = lruMemoize(findPatterns);
+const lastFollowUps = lruMemoize(listFollowUps);
 const lastInsights = lruMemoize(reviewInsights);
 
+export const patternsIn = (data, day) => lastPatterns(historyIn(data), day);
+
+export const followUpsIn = (data, today) =>
+  lastFollowUps(historyIn(data), today, data.closedFollowUps);
+
 export function insightsIn(data, today) {
-  const history = historyIn(data);
-  return lastInsights(data.insights, history, data.profile, today, lastPatterns(history, today));
+  const [patterns, followUps] = [patternsIn(data, today), followUpsIn(data, today)];
+  return lastInsights(data.insights, historyIn(data), data.profile, today, patterns, followUps);
 }
 
 export const findSession = ({ finishedSessions, openSession }, id) =>

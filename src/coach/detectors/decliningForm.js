@@ -1,28 +1,25 @@
-import { zip } from 'd3-array';
-
-import { scoreOf } from '../counts';
-import { drillForLevel } from '../drills';
-import { numberOfShots, inLastDays } from '../history';
-import { shortfallBetweenSessions, splitByConditions } from '../likeWithLike';
+import { planForLevel } from '../drills';
+import { compareFairly, isDownToHeight } from '../fairComparison';
+import { inLastDays } from '../history';
 import { RECENT_DAYS } from '../recent';
-import { compareHistories } from './gap';
+import { gapBetween } from './gap';
 
 const WEEK = 7;
-const SHOTS_NEEDED = 10;
-const GAP = 15;
+const RULE = { points: 15, shotsNeeded: 10 };
 
 // A slump that began just over a week ago shows better in ten days than in seven.
 const CLEAR_DIPS = [
-  { days: WEEK, shortfall: 3.9 },
-  { days: 10, shortfall: 3.35 },
+  { days: WEEK, limit: 3.9 },
+  { days: 10, limit: 3.35 },
 ];
 
+const spellOf = (history, lastDay, days) => ({ history: inLastDays(history, lastDay, days) });
+
 const isBeyondLuck = (history, today) =>
-  CLEAR_DIPS.some(({ days, shortfall }) => {
-    const dip = inLastDays(history, today, days);
-    const earlier = inLastDays(history, today - days, RECENT_DAYS - days);
-    const pairs = zip(splitByConditions(dip), splitByConditions(earlier));
-    return shortfallBetweenSessions(pairs) >= shortfall;
+  CLEAR_DIPS.some(({ days, limit }) => {
+    const dip = spellOf(history, today, days);
+    const earlier = spellOf(history, today - days, RECENT_DAYS - days);
+    return compareFairly(dip, earlier, { limit, allowsForDays: true }).finding === 'lower';
   });
 
 export default {
@@ -31,20 +28,17 @@ export default {
   measuresAim: false,
 
   find(history, today) {
-    const weeks = [today, today - WEEK].map((lastDay) => inLastDays(history, lastDay, WEEK));
-    const gap = compareHistories(...weeks, GAP);
-    if (Math.min(gap.count.shots, gap.usual.shots) < SHOTS_NEEDED || gap.margin < 0) return [];
-    const isClear = gap.cause === null && isBeyondLuck(history, today);
-    const drillShots = numberOfShots(weeks[0].filter(({ session }) => session.drillId !== null));
-    return [{ subject: null, strength: isClear ? 'clear' : 'early', ...gap, drillShots }];
+    const weeks = [today, today - WEEK].map((lastDay) => spellOf(history, lastDay, WEEK));
+    const gap = gapBetween(...weeks, RULE);
+    if (!gap) return [];
+    // A week of harder drills is no loss of form.
+    const halfTheDip = (gap.margin + RULE.points) / 2;
+    const cause = gap.cause ?? (isDownToHeight(...weeks, halfTheDip) ? 'targets' : null);
+    const strength = cause === null && isBeyondLuck(history, today) ? 'clear' : 'early';
+    return [{ subject: null, ...gap, strength, cause }];
   },
 
-  drillFor: (_pattern, profile) => drillForLevel('declining_form', profile),
-
-  evidenceIn: (history, today) => inLastDays(history, today, WEEK),
-
-  measure(history) {
-    const { goals, shots } = scoreOf(history);
-    return { hits: goals, shots };
-  },
+  attemptsIn: (history) => ({ history }),
+  evidenceIn: (history, today) => spellOf(history, today, WEEK),
+  planFor: ({ type }, profile) => planForLevel(type, profile),
 };

@@ -1,28 +1,39 @@
-import { countByZone, countZones } from '../counts';
-import { drillAwayFrom } from '../drills';
-import { numberOfShots, listLastShots } from '../history';
+import { countOutcomes } from '../counts';
+import { drillsFor } from '../drills';
+import { countSide } from '../fairComparison';
+import { freeShotsOf, listLastShots, withoutFuture } from '../history';
 import { KEEPER_MEMORY, keeperView } from '../keeper';
+import { accuracyOf } from '../numbers';
 import { recentPartOf } from '../recent';
-import { binomialAtLeast } from '../significance';
-import { DIRECTIONS, zonesOf } from '../zones';
+import { leanOf } from '../significance';
+import { DIRECTIONS, ZONES, directionOf, zonesOf } from '../zones';
 
 const FREE_SHOTS_TESTED = 120;
-const CLEAR_CHANCE = 0.00005;
+const CLEAR_LIMIT = 3.82;
 
 const lastShotsOf = (history, count) =>
   listLastShots(history, count).map(({ day, session, shot }) => ({ day, session, shots: [shot] }));
 
-const measure = (history, direction) => ({
-  hits: countZones(countByZone(history), zonesOf(direction)).shots,
-  shots: numberOfShots(history),
+/** A side whose "goals" are the shots aimed one way. Those with no zone are its timeouts. */
+const aimIn = (history, direction) => ({
+  history,
+  count(part) {
+    const all = countOutcomes(part);
+    const [zoned, aimed] = [ZONES, zonesOf(direction)].map((zones) => countOutcomes(part, zones));
+    return { ...all, goals: aimed.shots, timedOut: all.shots - zoned.shots };
+  },
 });
 
-// A drill dictates the aim, so only free shots can show a habit. The test is against one half,
-// since a sound taker may use both corners and never the center.
+const attemptsIn = (history, direction) => aimIn(freeShotsOf(history), direction);
+
+const evidenceIn = (history, today, direction) =>
+  aimIn(lastShotsOf(withoutFuture(history, today), KEEPER_MEMORY), direction);
+
+// The test is against one half, since a sound taker may use both corners and never the center.
 function isClear(history, today, direction) {
-  const free = recentPartOf(history, today).filter(({ session }) => session.drillId === null);
-  const { hits, shots } = measure(lastShotsOf(free, FREE_SHOTS_TESTED), direction);
-  return binomialAtLeast(hits, shots) <= CLEAR_CHANCE;
+  const free = lastShotsOf(freeShotsOf(recentPartOf(history, today)), FREE_SHOTS_TESTED);
+  const { goals: aimed, shots } = countSide(aimIn(free, direction));
+  return leanOf(aimed, shots) >= CLEAR_LIMIT;
 }
 
 export default {
@@ -31,17 +42,21 @@ export default {
   measuresAim: true,
 
   find(history, today) {
-    const view = keeperView(history, today);
-    if (!view.isPredictable) return [];
-    const { direction, hits, shots, share, drillShots, pointsOverLimit } = view;
-    const strength = isClear(history, today, direction) ? 'clear' : 'early';
-    const numbers = { hits, shots, share, drillShots };
-    return [{ subject: direction, strength, margin: pointsOverLimit, cause: null, ...numbers }];
+    const { isPredictable, direction, share, pointsOverLimit: margin } = keeperView(history, today);
+    if (!isPredictable) return [];
+    const evidence = evidenceIn(history, today, direction);
+    const pattern = { subject: direction, margin, count: countSide(evidence) };
+    if (isClear(history, today, direction)) return [{ ...pattern, strength: 'clear', cause: null }];
+    const freeShare = accuracyOf(countSide(attemptsIn(evidence.history, direction)));
+    return [{ ...pattern, strength: 'early', cause: freeShare > share - margin ? null : 'drills' }];
   },
 
-  drillFor: ({ subject }, profile) => drillAwayFrom(subject, profile),
+  attemptsIn,
+  evidenceIn,
 
-  evidenceIn: (history) => lastShotsOf(history, KEEPER_MEMORY),
-
-  measure,
+  planFor({ type, subject }, profile) {
+    const isAddressedBy = ({ fixes, targetZones }) =>
+      fixes.includes(type) && targetZones.every((zone) => directionOf(zone) !== subject);
+    return { ownDrill: drillsFor(profile).find(isAddressedBy), isAddressedBy };
+  },
 };

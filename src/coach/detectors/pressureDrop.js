@@ -1,65 +1,35 @@
-import { transpose } from 'd3-array';
-
-import { addCounts, scoreOf } from '../counts';
-import { drillForLevel } from '../drills';
-import {
-  countByConditions,
-  shortfallBetweenSessions,
-  splitByKeeper,
-  splitByPressure,
-} from '../likeWithLike';
+import { inConditions } from '../conditions';
+import { planForLevel } from '../drills';
+import { compareFairly } from '../fairComparison';
 import { recentPartOf } from '../recent';
-import { compareCounts, compareHistories, gradeGap } from './gap';
+import { gapBetween } from './gap';
+import { gradeGap } from './strength';
 
-const SHOTS_NEEDED = 10;
-const GAP = 15;
-const CLEAR_SHORTFALL = 2.9;
+const RULE = { points: 15, shotsNeeded: 10, by: ['keeper'] };
+const CLEAR_TEST = { by: RULE.by, limit: 2.9, allowsForDays: true };
 
-const compareModes = (byConditions) =>
-  compareCounts(...transpose(byConditions.map((byMode) => byMode.map(addCounts))), GAP);
+const attemptsIn = (history) => ({ history: inConditions(history, { pressure: true }) });
+const sidesOf = (history) => [
+  attemptsIn(history),
+  { history: inConditions(history, { pressure: false }) },
+];
 
-const compare = (history) => compareModes(countByConditions(history));
-
-const hasDrop = ({ count, usual, margin }) =>
-  count.shots >= SHOTS_NEEDED && usual.shots >= SHOTS_NEEDED && margin >= 0;
-
-const isClear = (recent) =>
-  hasDrop(compare(recent)) &&
-  shortfallBetweenSessions(splitByKeeper(recent).map(splitByPressure)) >= CLEAR_SHORTFALL;
-
-// A player who has lately trained only under the countdown is set against their older normal shots.
-function compareLately(history, recent) {
-  const lately = compare(recent);
-  if (lately.usual.shots >= SHOTS_NEEDED) return lately;
-  const [underPressure] = splitByPressure(recent);
-  const [, normal] = splitByPressure(history);
-  return compareHistories(underPressure, normal, GAP);
+function find(history, today) {
+  const [attempts, rest] = sidesOf(history);
+  const allTime = gapBetween(attempts, rest, RULE);
+  if (!allTime) return [];
+  const recent = sidesOf(recentPartOf(history, today));
+  const isBeyondLuck = compareFairly(...recent, CLEAR_TEST).finding === 'lower';
+  const clear = isBeyondLuck ? gapBetween(...recent, RULE) : null;
+  return [{ subject: null, ...gradeGap({ attempts, rest, rule: RULE, allTime, clear }, today) }];
 }
 
 export default {
   type: 'pressure_drop',
   subjects: [null],
   measuresAim: false,
-
-  find(history, today, counts) {
-    const allTime = compareModes(counts);
-    if (!hasDrop(allTime)) return [];
-    const recent = recentPartOf(history, today);
-    return [
-      { subject: null, ...gradeGap(allTime, compareLately(history, recent), isClear(recent)) },
-    ];
-  },
-
-  drillFor: (_pattern, profile) => drillForLevel('pressure_drop', profile),
-
-  evidenceIn(history, today) {
-    const recent = recentPartOf(history, today);
-    return isClear(recent) ? recent : history;
-  },
-
-  measure(history) {
-    const [underPressure] = splitByPressure(history);
-    const { goals, shots } = scoreOf(underPressure);
-    return { hits: goals, shots };
-  },
+  find,
+  attemptsIn,
+  evidenceIn: (history, today) => find(history, today)[0]?.evidence ?? attemptsIn(history),
+  planFor: ({ type }, profile) => planForLevel(type, profile),
 };

@@ -1,5 +1,6 @@
 import { dayOfMoment } from '../../clock';
-import { insightsIn } from '../history';
+import { knownInsights } from '../../coach';
+import { patternsIn } from '../history';
 
 export function noteShotsChanged(data, now) {
   const shotsChangedOn = dayOfMoment(now);
@@ -7,18 +8,17 @@ export function noteShotsChanged(data, now) {
   return { ...data, insights: { ...data.insights, shotsChangedOn } };
 }
 
-/** Records which insights hold, so that each keeps its date and its place on or off Home. */
+/**
+ * After a change of shots, records which insights hold, so that each keeps its date and its place on
+ * or off Home.
+ */
 export function review(data, now) {
-  if (!data.profile) return data;
-  const known = insightsIn(data, dayOfMoment(now)).map(({ id, createdAt, dismissed }) => ({
-    id,
-    createdAt: createdAt ?? now.at,
-    dismissed,
+  if (!data.profile || data.insights.shotsChangedOn === null) return data;
+  const known = knownInsights(data.insights, (day) => patternsIn(data, day)).map((one) => ({
+    ...one,
+    createdAt: one.createdAt ?? now.at,
   }));
-  // Showing a screen writes nothing unless there is news.
-  const isSame =
-    data.insights.shotsChangedOn === null && known.length === data.insights.known.length;
-  return isSame ? data : { ...data, insights: { known, shotsChangedOn: null } };
+  return { ...data, insights: { known, shotsChangedOn: null } };
 }
 
 export function setInsightHidden(before, now, { id, hidden }) {

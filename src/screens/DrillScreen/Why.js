@@ -1,50 +1,41 @@
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 
-import { Heading, Inline, Note, Text } from '../../components';
-import { selectProfile } from '../../redux';
+import { stepTestedBy } from '../../coach';
+import { Heading, Inline, Note, Stack, Text } from '../../components';
 import { drillWords } from '../parts';
 import {
   StrengthBadge,
+  describeFollowUp,
   describeInsight,
-  describeLosses,
-  joinSentences,
+  describeStep,
   speakerFor,
 } from '../patterns';
 
-const describeBar = (t, subject, barCount) =>
-  joinSentences([
-    speakerFor(t, subject)('fromStats', { goals: barCount.goals, shots: barCount.shots }),
-    describeLosses(t, barCount),
-  ]);
+function describeNumbers(t, { subject, insight, followUp, evidence }) {
+  if (insight) return describeInsight(t, insight).why;
+  if (followUp) return describeFollowUp(t, followUp).line;
+  return evidence && speakerFor(t, subject)('fromStats', evidence);
+}
 
-/**
- * Why this player should do this drill. `subject` is what it is being done for, if anything, and
- * `insight` that subject's live insight. A bar in Stats may count other shots than the insight does,
- * and then its numbers are the ones that the player has just seen.
- */
-export function Why({ drill, reason, ...props }) {
-  const { subject, insight, barCount } = reason ?? props;
+/** Why this player should do this drill. `reason` is from useDrillReason(). */
+export function Why({ drill, reason }) {
   const { t } = useTranslation();
-  const { goal, level } = useSelector(selectProfile);
-  const { purpose } = drillWords(t, drill.id);
-  const isFromBar = Boolean(barCount) && barCount.shots !== insight?.detail.count.shots;
-
-  function reasons() {
-    if (isFromBar) return [describeBar(t, subject, barCount), purpose];
-    if (insight) return [describeInsight(t, insight).explanation, purpose];
-    if (subject) return [speakerFor(t, subject)('followUp.why'), purpose];
-    const suitsGoal = drill.goals.includes(goal) && drill.levels.includes(level);
-    return [purpose, suitsGoal && t('drill.suitsGoal', { goal: t(`profile.goal.${goal}.title`) })];
-  }
-
+  const { insight, needs } = reason;
+  const numbers = describeNumbers(t, reason);
+  const step = insight?.ladder && stepTestedBy(drill, insight.ladder);
   return (
     <Note testID="drill-why">
       <Inline spread wrap>
         <Heading variant="strong">{t('drill.why')}</Heading>
-        {insight && !isFromBar && <StrengthBadge strength={insight.strength} />}
+        {insight && <StrengthBadge strength={insight.strength} />}
       </Inline>
-      <Text>{joinSentences(reasons())}</Text>
+      <Stack>
+        {numbers && <Text>{numbers}</Text>}
+        <Text>
+          {step ? describeStep(t, 'task', insight.ladder, step) : drillWords(t, drill.id).purpose}
+        </Text>
+        {needs && <Text color="warning">{t(`followUp.warning.${needs}`)}</Text>}
+      </Stack>
     </Note>
   );
 }

@@ -3,28 +3,34 @@ import { useSelector } from 'react-redux';
 
 import { isOpenInsight } from '../../coach';
 import { Caption } from '../../components';
-import { selectPenalty } from '../../redux';
+import { selectPenalty, selectProgress } from '../../redux';
 import { useFreshInsights } from '../parts';
 import { InsightRow } from '../patterns';
 import { PenaltyRow } from './PenaltyRow';
+import { ProgressRow } from './ProgressRow';
 import { Recommendation } from './Recommendation';
 
-const INSIGHTS_SHOWN = 3;
+const MOST_ROWS = 3;
 
-/** What the coach has to say on Home. */
+/** What the coach has to say on Home: good news, then insights, then the penalty if there is room. */
 export function Advice() {
   const { t } = useTranslation();
-  const penalty = useSelector(selectPenalty);
-  const insights = useFreshInsights().filter(isOpenInsight).slice(0, INSIGHTS_SHOWN);
+  const hasPenalty = useSelector(selectPenalty).first !== null;
+  const isImproving = useSelector(selectProgress).verdict === 'up';
+  const room = MOST_ROWS - (isImproving ? 1 : 0);
+  const insights = useFreshInsights().filter(isOpenInsight).slice(0, room);
   return (
     <>
       <Caption>{t('advice.recommended')}</Caption>
       <Recommendation />
-      {(penalty.first || insights.length > 0) && <Caption>{t('insights.title')}</Caption>}
-      {penalty.first && <PenaltyRow penalty={penalty} />}
+      {(isImproving || insights.length > 0 || hasPenalty) && (
+        <Caption>{t('insights.title')}</Caption>
+      )}
+      <ProgressRow />
       {insights.map((insight) => (
         <InsightRow key={insight.id} testID={`home-insight-${insight.id}`} insight={insight} />
       ))}
+      {insights.length < room && <PenaltyRow />}
     </>
   );
 }

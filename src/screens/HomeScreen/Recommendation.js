@@ -4,18 +4,15 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Button, GoalThumb, Inline, Stack, Text, Tile } from '../../components';
-import { selectProfile, selectRecommendation } from '../../redux';
+import { selectRecommendation } from '../../redux';
 import { drillWords, joinFacts } from '../parts';
 import { describeInsight } from '../patterns';
 
 export function Recommendation() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { goal } = useSelector(selectProfile);
   const { drill, insight } = useSelector(selectRecommendation);
-  const reason = insight
-    ? describeInsight(t, insight).because
-    : t('advice.forGoal', { goal: t(`profile.goal.${goal}.title`) });
+  const reason = insight ? describeInsight(t, insight).reason : t('advice.forGoal');
   return (
     <Tile>
       <Inline testID="recommended" accessible>

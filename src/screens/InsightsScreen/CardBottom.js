@@ -3,17 +3,10 @@ import { StyleSheet } from 'react-native';
 import { Inline, Text } from '../../components';
 
 /** A line of text with a card's button beside it, or under it on a narrow screen. */
-export function CardBottom({ text, quiet, testID, children }) {
+export function CardBottom({ text, children }) {
   return (
     <Inline wrap style={styles.row}>
-      <Text
-        testID={testID}
-        variant={quiet ? 'detail' : 'body'}
-        color={quiet ? 'quiet' : 'text'}
-        style={styles.text}
-      >
-        {text}
-      </Text>
+      {text && <Text style={styles.text}>{text}</Text>}
       {children}
     </Inline>
   );
@@ -21,5 +14,6 @@ export function CardBottom({ text, quiet, testID, children }) {
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'flex-end' },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  // Yoga would never wrap the line if the text could shrink as well as grow.
+  text: { flexGrow: 1, flexBasis: 150 },
 });

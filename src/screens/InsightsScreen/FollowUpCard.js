@@ -1,89 +1,52 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
-import { formatDay } from '../../clock';
-import { Button, Icon, Inline, Meters, Text, Tile } from '../../components';
-import { findDrill } from '../../content';
-import { closeFollowUp } from '../../redux';
-import { themedStyles } from '../../theme';
+import { drillToRepeat } from '../../coach';
+import { Badge, Button, Tile } from '../../components';
+import { closeFollowUp, selectProfile } from '../../redux';
 import { showDrillFor } from '../parts';
-import { describeFollowUp } from '../patterns';
+import { FollowUp, describeFollowUp } from '../patterns';
 import { CardBottom } from './CardBottom';
 import { CardTop } from './CardTop';
 
-function Steps({ isChecked }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const last = isChecked ? 'checked' : 'check';
-  return (
-    <Inline accessible role="img" aria-label={t(`followUp.stepsLabel.${last}`)} gap="xs" wrap>
-      {['spotted', 'drilled', last].map((step, index) => {
-        const isDone = step !== 'check';
-        return (
-          <Fragment key={step}>
-            {index > 0 && <View style={[styles.link, isDone && styles.doneLink]} />}
-            <Icon
-              name={isDone ? 'check-circle' : 'circle-half-full'}
-              size={20}
-              color={isDone ? 'good' : 'primary'}
-            />
-            <Text variant={isDone ? 'detail' : 'label'} tight>
-              {t(`followUp.steps.${step}`)}
-            </Text>
-          </Fragment>
-        );
-      })}
-    </Inline>
-  );
-}
-
+/** A subject that was drilled, and has no insight now. */
 export function FollowUpCard({ followUp, onStart }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const { id, startedOn, drillId } = followUp;
-  const { title, meters, verdict, note, checkingSession } = describeFollowUp(t, followUp);
-  const isChecked = followUp.verdict !== 'tooEarly';
+  const profile = useSelector(selectProfile);
+  const { id, verdict, conditions } = followUp;
+  const { title, isCheckedFreely } = describeFollowUp(t, followUp);
   const close = () => dispatch(closeFollowUp(id));
 
   function nextStep() {
-    if (!isChecked && checkingSession) {
-      return { label: t('followUp.check'), onPress: () => onStart(checkingSession) };
+    if (verdict === 'better') return { label: t('common.close'), onPress: close };
+    if (verdict === 'tooEarly' && isCheckedFreely) {
+      const pressure = conditions.every((one) => one.pressure);
+      return { label: t('followUp.check'), onPress: () => onStart({ subjectId: id, pressure }) };
     }
-    if (followUp.verdict !== 'better' && findDrill(drillId)) {
-      return { label: t('followUp.drillAgain'), onPress: () => showDrillFor(navigation, followUp) };
-    }
-    return { label: t('common.close'), onPress: close };
+    const drillId = drillToRepeat(followUp, profile).id;
+    const onPress = () => showDrillFor(navigation, { id, drillId });
+    return { label: t('followUp.drillAgain'), onPress };
   }
 
   return (
-    <Tile testID={`working-${id}`}>
+    <Tile>
       <CardTop
         title={title}
         menuItems={[{ testID: 'close-follow-up', title: t('followUp.close'), onPress: close }]}
       >
-        <Text variant="detail" color="quiet">
-          {t('followUp.started', { date: formatDay(startedOn, 'short') })}
-        </Text>
+        <Badge label={t('followUp.badge')} />
       </CardTop>
-      <Steps isChecked={isChecked} />
-      <Meters rows={meters} />
-      {note && (
-        <Text variant="detail" color="quiet">
-          {note}
-        </Text>
-      )}
-      <CardBottom testID="verdict" text={verdict}>
-        <Button testID="next-step" kind="outlined" {...nextStep()} />
-      </CardBottom>
+      <FollowUp
+        followUp={followUp}
+        renderVerdict={(text) => (
+          <CardBottom text={text}>
+            <Button testID="next-step" kind="outlined" {...nextStep()} />
+          </CardBottom>
+        )}
+      />
     </Tile>
   );
 }
-
-const useStyles = themedStyles((roles) => ({
-  link: { flex: 1, height: 2, backgroundColor: roles.line },
-  doneLink: { backgroundColor: roles.good },
-}));

@@ -3,62 +3,68 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { Button, Inline, Meters, Text, Tile } from '../../components';
-import { findDrill } from '../../content';
+import { Button, Inline, Text, Tile } from '../../components';
 import { setInsightHidden } from '../../redux';
-import { drillWords, joinFacts, showDrillFor } from '../parts';
-import { PatternPicture, StrengthBadge, describeInsight } from '../patterns';
+import { drillWords, showDrillFor } from '../parts';
+import {
+  FollowUp,
+  Ladder,
+  PatternPicture,
+  StrengthBadge,
+  describeInsight,
+  hasSteps,
+} from '../patterns';
 import { CardBottom } from './CardBottom';
 import { CardTop } from './CardTop';
 
-export function InsightCard({ insight }) {
+/** An insight, with its `followUp` if it has been drilled. */
+export function InsightCard({ insight, followUp }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { id, strength, dismissed } = insight;
-  const { title, picture, explanation, meters, note } = describeInsight(t, insight);
-  const drill = findDrill(insight.drillId);
+  const { title, picture, explanation, advice } = describeInsight(t, insight);
   const canBeOnHome = strength !== 'better';
+  const hasLadder = hasSteps(insight);
   const toggle = {
     testID: 'toggle-hidden',
     title: t(dismissed ? 'insights.show' : 'insights.hide'),
     onPress: () => dispatch(setInsightHidden({ id, hidden: !dismissed })),
   };
-  const facts = [
-    drillWords(t, drill.id).title,
-    t('common.shots', { count: drill.shotCount }),
-    canBeOnHome && dismissed && t('insights.hidden'),
-  ];
+  const lastWord = canBeOnHome && dismissed ? t('insights.hidden') : advice;
+  const bottom = (text) => (
+    <CardBottom text={text}>
+      <Button
+        testID="do-drill"
+        kind={canBeOnHome ? 'filled' : 'outlined'}
+        label={t('insights.doDrill')}
+        aria-label={t('insights.doDrillLabel', { title: drillWords(t, insight.drillId).title })}
+        onPress={() => showDrillFor(navigation, insight)}
+      />
+    </CardBottom>
+  );
+  const endsOnVerdict = Boolean(followUp) && !lastWord;
 
   return (
     <Tile testID={`insight-${id}`}>
       <CardTop title={title} menuItems={canBeOnHome && [toggle]}>
         <StrengthBadge strength={strength} />
       </CardTop>
-      <Inline style={styles.story}>
-        <PatternPicture picture={picture} />
+      <Inline>
+        {!hasLadder && !followUp && <PatternPicture picture={picture} />}
         <Text style={styles.explanation}>{explanation}</Text>
       </Inline>
-      <Meters rows={meters} />
-      {note !== '' && (
-        <Text variant="detail" color="quiet">
-          {note}
-        </Text>
-      )}
-      <CardBottom quiet text={joinFacts(t, facts)}>
-        <Button
-          testID="do-drill"
-          kind={canBeOnHome ? 'filled' : 'outlined'}
-          label={t('insights.doDrill')}
-          aria-label={t('insights.doDrillLabel', { title: drillWords(t, drill.id).title })}
-          onPress={() => showDrillFor(navigation, insight)}
+      {hasLadder && <Ladder insight={insight} />}
+      {followUp && (
+        <FollowUp
+          {...{ followUp, insight }}
+          brief={hasLadder}
+          renderVerdict={endsOnVerdict ? bottom : undefined}
         />
-      </CardBottom>
+      )}
+      {!endsOnVerdict && bottom(lastWord)}
     </Tile>
   );
 }
 
-const styles = StyleSheet.create({
-  story: { alignItems: 'flex-start' },
-  explanation: { flex: 1 },
-});
+const styles = StyleSheet.create({ explanation: { flex: 1 } });

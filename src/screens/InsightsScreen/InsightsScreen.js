@@ -1,43 +1,42 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { Caption, HelpButton, Note, Row, Tile } from '../../components';
+import { Caption, HelpButton, Note } from '../../components';
 import { selectFollowUps } from '../../redux';
 import { Screen, useFreshInsights, useSessionStart } from '../parts';
 import { FollowUpCard } from './FollowUpCard';
 import { InsightCard } from './InsightCard';
 import { PenaltyCard } from './PenaltyCard';
+import { ProgressTile } from './ProgressTile';
 
-export function InsightsScreen({ navigation }) {
+const sameSubjectAs = (one) => (other) => one.id === other.id;
+
+export function InsightsScreen() {
   const { t } = useTranslation();
   const insights = useFreshInsights();
   const followUps = useSelector(selectFollowUps);
+  const workingOn = followUps.filter((followUp) => !insights.some(sameSubjectAs(followUp)));
   const { start, dialog } = useSessionStart();
   const help = <HelpButton color="onBar" title={t('insights.title')} text={t('insights.help')} />;
   return (
     <Screen title={t('insights.title')} action={help}>
-      <PenaltyCard insights={insights} onStart={start} />
-      {(insights.length > 0 || followUps.length === 0) && (
-        <Caption>{t('insights.patterns')}</Caption>
-      )}
-      {insights.length === 0 && followUps.length === 0 && (
+      <ProgressTile />
+      <Caption>{t('insights.toWorkOn')}</Caption>
+      {insights.length + workingOn.length === 0 && (
         <Note testID="insights-empty" title={t('insights.emptyTitle')} text={t('insights.empty')} />
       )}
       {insights.map((insight) => (
-        <InsightCard key={insight.id} insight={insight} />
+        <InsightCard
+          key={insight.id}
+          insight={insight}
+          followUp={followUps.find(sameSubjectAs(insight))}
+        />
       ))}
-      {followUps.length > 0 && <Caption>{t('followUp.heading')}</Caption>}
-      {followUps.map((followUp) => (
+      {workingOn.map((followUp) => (
         <FollowUpCard key={followUp.id} followUp={followUp} onStart={start} />
       ))}
-      <Tile flush>
-        <Row
-          testID="insights-drills"
-          icon="bullseye-arrow"
-          title={t('drills.title')}
-          onPress={() => navigation.navigate('Drills')}
-        />
-      </Tile>
+      <Caption>{t('penalty.title')}</Caption>
+      <PenaltyCard onStart={start} />
       {dialog}
     </Screen>
   );

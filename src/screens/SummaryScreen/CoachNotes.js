@@ -1,77 +1,49 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { findSubject, isOpenInsight, measureInSession } from '../../coach';
-import { Caption, Heading, Meters, Row, Text, Tile } from '../../components';
+import { GOALS_TO_MOVE_UP, isOpenInsight } from '../../coach';
+import { Heading, Tile } from '../../components';
 import { selectFollowUps, selectInsights } from '../../redux';
-import { InsightRow, describeFollowUp, speakerFor } from '../patterns';
+import {
+  FollowUp,
+  InsightRow,
+  Ladder,
+  describeFollowUp,
+  hasSteps,
+  namesOfZone,
+} from '../patterns';
 
-function FollowUpNote({ followUp, sessionId }) {
-  const { t } = useTranslation();
-  const { title, meters, verdict, note } = describeFollowUp(t, followUp, sessionId);
-  return (
-    <Tile testID={`working-${followUp.id}`}>
-      <Heading>{title}</Heading>
-      <Meters rows={meters} />
-      {note && (
-        <Text variant="detail" color="quiet">
-          {note}
-        </Text>
-      )}
-      <Text testID="verdict">{verdict}</Text>
-    </Tile>
-  );
-}
+const describeTry = (t, { zone, goals, shots, move }) =>
+  t(`ladder.result.${move}`, { ...namesOfZone(t, zone), goals, shots, needed: GOALS_TO_MOVE_UP });
 
-function GoneRow({ subject }) {
-  const { t } = useTranslation();
-  return (
-    <Tile flush>
-      <Row
-        testID={`gone-${subject.id}`}
-        icon="lightbulb-off-outline"
-        iconColor="quiet"
-        title={speakerFor(t, subject)('title')}
-        description={t('insights.gone')}
-      />
-    </Tile>
-  );
-}
-
-/** The follow-ups that a session had a part in, and the insights that came or went during it. */
+/**
+ * The follow-up that a session was for, or else one that it added to, and at most one insight that
+ * came during it. A move on a ladder is next step enough.
+ */
 export function CoachNotes({ session, insightIdsBefore }) {
   const { t } = useTranslation();
   const insights = useSelector(selectInsights);
-  const allFollowUps = useSelector(selectFollowUps);
-  const followUps = allFollowUps.filter(
-    (followUp) =>
-      followUp.id === session.subjectId || measureInSession(followUp, session.id).shots > 0,
+  const followUps = useSelector(selectFollowUps);
+  const followUp =
+    followUps.find(({ id }) => id === session.subjectId) ??
+    followUps.find(({ latestSessionId }) => latestSessionId === session.id);
+  const insight = insights.find(({ id }) => id === followUp?.id);
+  const lastTry = insight?.ladder?.lastTry;
+  const wasTry = lastTry?.sessionId === session.id;
+  const hasLadder = wasTry && hasSteps(insight);
+  const appeared = insights.find(
+    (one) => one !== insight && isOpenInsight(one) && !insightIdsBefore.includes(one.id),
   );
-  const appeared = insights.filter(
-    (insight) => isOpenInsight(insight) && !insightIdsBefore.includes(insight.id),
-  );
-  // A drill can clear a flag and change nothing, so a subject with a follow-up is left to its card.
-  const gone = insightIdsBefore
-    .filter((id) => ![...insights, ...allFollowUps].some((live) => live.id === id))
-    .map(findSubject)
-    .filter(Boolean);
-
   return (
     <>
-      {followUps.length > 0 && <Caption>{t('followUp.heading')}</Caption>}
-      {followUps.map((followUp) => (
-        <FollowUpNote key={followUp.id} followUp={followUp} sessionId={session.id} />
-      ))}
-      {appeared.length > 0 && (
-        <Caption>{t('insights.appeared', { count: appeared.length })}</Caption>
+      {followUp && (
+        <Tile testID="summary-follow-up">
+          <Heading>{wasTry ? describeTry(t, lastTry) : describeFollowUp(t, followUp).title}</Heading>
+          {hasLadder && <Ladder insight={insight} />}
+          <FollowUp {...{ followUp, insight }} brief={hasLadder} />
+        </Tile>
       )}
-      {appeared.map((insight) => (
-        <InsightRow key={insight.id} testID={`appeared-${insight.id}`} insight={insight} />
-      ))}
-      {gone.length > 0 && <Caption>{t('insights.goneHeading')}</Caption>}
-      {gone.map((subject) => (
-        <GoneRow key={subject.id} subject={subject} />
-      ))}
+      {appeared && !wasTry && <InsightRow testID={`appeared-${appeared.id}`} insight={appeared} />}
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Tile } from '../../components';
 import { showDrillFor } from '../parts';
 import { PictureRow } from './PictureRow';
-import { PatternPicture } from './pictures';
+import { PatternPicture } from './PatternPicture';
 import { describeInsight } from './wording';
 
 export function StrengthBadge({ strength }) {

@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
     gap: SPACE.s,
     padding: SPACE.m,
   },
-  // On a narrow screen the badge drops below the words rather than squeeze them.
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  // On a narrow screen the badge drops below the words rather than squeeze them. Yoga would never
+  // wrap the line if the words could shrink as well as grow.
+  words: { flexGrow: 1, flexBasis: 140 },
 });

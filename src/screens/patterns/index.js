@@ -1,7 +1,9 @@
+export { FollowUp } from './FollowUp';
 export { InsightRow, StrengthBadge } from './InsightRow';
+export { Ladder, hasSteps } from './Ladder';
 export { PenaltyPicture } from './PenaltyPicture';
-export * from './penaltyWording';
 export { PictureRow } from './PictureRow';
-export { PatternPicture } from './pictures';
-export { describeLosses, namesOfZone } from './weakZone';
-export { describeFollowUp, describeInsight, joinSentences, speakerFor } from './wording';
+export { PatternPicture } from './PatternPicture';
+export { useCountWarning } from './useCountWarning';
+export { namesOfZone } from './weakZone';
+export { describeFollowUp, describeInsight, describeStep, speakerFor } from './wording';

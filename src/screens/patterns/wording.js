@@ -1,11 +1,10 @@
-import { measureInSession } from '../../coach';
+import { GOALS_TO_MOVE_UP, KICKS_A_STEP, accuracyOf, taskAtStep } from '../../coach';
 import decliningForm from './decliningForm';
-import { fractionMeter } from './fractionMeter';
 import predictable from './predictable';
 import pressureDrop from './pressureDrop';
-import weakZone from './weakZone';
+import weakZone, { namesOfZone } from './weakZone';
 
-// How each type of insight is put into words and pictures: see docs/insights.md.
+// How each type of insight is put into words and pictures: see docs/extending.md.
 const PATTERNS = {
   predictable,
   weak_zone: weakZone,
@@ -13,72 +12,78 @@ const PATTERNS = {
   declining_form: decliningForm,
 };
 
-export const joinSentences = (sentences) => sentences.filter(Boolean).join(' ');
-
-/** Gives `say(key, values)`, which reads a pattern's strings with its subject's names filled in. */
+/** Gives `say(keys, values)`: the first of a type's strings that exists, with its subject named. */
 export function speakerFor(t, { type, subject }, values) {
   const names = PATTERNS[type].names?.(t, subject);
-  return (key, more) => t([`patterns.${type}.${key}`, key], { ...names, ...values, ...more });
+  return (keys, more) =>
+    t(
+      [keys].flat().flatMap((key) => [`patterns.${type}.${key}`, `patterns.any.${key}`]),
+      { ...values, ...names, ...more },
+    );
 }
 
-/** All that any screen shows of an insight. */
+/** What a ladder asks of the player at a step. `form` is 'advice', or 'task' to name the zone. */
+export const describeStep = (t, form, ladder, zone = ladder.step) =>
+  t(`ladder.${form}.${taskAtStep(ladder, zone)}`, {
+    ...namesOfZone(t, zone),
+    goals: GOALS_TO_MOVE_UP,
+    shots: KICKS_A_STEP,
+  });
+
+/** All that any screen shows of an insight, so that they quote the same numbers. */
 export function describeInsight(t, insight) {
-  const { type, subject, strength, detail } = insight;
-  const { cause, isRecent } = detail;
-  const pattern = PATTERNS[type];
-  const context = isRecent ? 'recent' : undefined;
-  const say = speakerFor(t, insight, { ...pattern.numbers(detail), context });
+  const { type, subject, strength, detail, ladder } = insight;
+  const { count, usual, earlier, cause, isRecent } = detail;
+  const isBetter = strength === 'better';
+  const score = { goals: count.goals, shots: count.shots };
+  const say = speakerFor(t, insight, {
+    ...score,
+    accuracy: accuracyOf(count),
+    usual: usual && accuracyOf(usual),
+    context: isRecent || isBetter ? 'recent' : undefined,
+  });
+  const kind = cause ?? strength;
+  const isBuildingUp = Boolean(ladder) && ladder.step !== subject;
+  const explanation = isBetter
+    ? t('patterns.better', { ...score, earlierGoals: earlier.goals, earlierShots: earlier.shots })
+    : say('explanation');
 
-  // Over a long record the gap may be far beyond luck. It is only the recent shots that are unsure.
-  const hasOlderShots = detail.lately?.shots < detail.allTime?.shots;
-
-  function explain() {
-    if (strength === 'better') return say('better');
-    if (cause) return say(`${cause}.explanation`);
-    return joinSentences([say('explanation'), pattern.diagnosis?.(detail, t)]);
+  function advise() {
+    if (isBetter) return null;
+    if (cause === 'timeouts') return t('patterns.longerTimer');
+    return ladder ? describeStep(t, 'advice', ladder) : PATTERNS[type].diagnosis?.(detail, say);
   }
 
   return {
-    title: say(cause ? `${cause}.headline` : 'title'),
-    headline: say(cause ? `${cause}.headline` : 'headline'),
+    title: say([`title.${kind}`, `headline.${kind}`]),
+    headline: say(`headline.${kind}`),
     evidence: say('evidence'),
-    because: say('because'),
-    explanation: explain(),
-    note: joinSentences([
-      strength === 'early' &&
-        !cause &&
-        t(hasOlderShots ? 'insights.notSureLately' : 'insights.couldBeLuck'),
-      pattern.note(detail, say),
-    ]),
-    picture: { ...pattern.picture(subject), color: strength === 'better' ? 'good' : 'weak' },
-    meters: pattern.meters(insight, say, t),
+    explanation,
+    why: isBetter ? explanation : say(isBuildingUp ? 'whyLower' : ['why', 'explanation']),
+    reason: say(isBuildingUp ? 'reasonLower' : 'reason'),
+    advice: advise() || null,
+    picture: { ...PATTERNS[type].picture(subject), color: isBetter ? 'good' : 'weak' },
   };
 }
 
-/** All that any screen shows of a follow-up. With a `sessionId`, its title says what that added. */
-export function describeFollowUp(t, followUp, sessionId) {
-  const { type, before, since, verdict, lean, shotsNeeded, against, leavesShotsOut } = followUp;
+/** All that any screen shows of a follow-up. */
+export function describeFollowUp(t, followUp) {
+  const { type, before, since, verdict, lean, cause, shotsNeeded, setAside } = followUp;
   const say = speakerFor(t, followUp);
-  const meter = (name, measure, color) =>
-    fractionMeter(t(`followUp.${name}`), measure, color, say('followUp.measure', measure));
-  const inSession = sessionId && measureInSession(followUp, sessionId);
-
-  function judge() {
-    if (verdict === 'unchanged') return say(`followUp.unchanged.${lean}`);
-    if (verdict !== 'tooEarly') return say(`followUp.${verdict}`);
-    return joinSentences([
-      since.shots > 0 && say(`followUp.soFar.${lean}`),
-      say('followUp.needs', { count: shotsNeeded }),
-    ]);
-  }
-
+  const meter = (name, { goals, shots }, color) => ({
+    label: t(`followUp.${name}`),
+    percent: accuracyOf({ goals, shots }),
+    color,
+    text: shots === 0 ? t('followUp.noneYet') : say('measure', { goals, shots }),
+  });
+  const outcome = verdict === 'unchanged' ? (cause ?? lean) : verdict;
   return {
-    title: inSession?.shots > 0 ? say('followUp.inSession', inSession) : say('followUp.title'),
+    title: say('topic'),
     meters: [meter('before', before, 'savedBar'), meter('since', since, 'primary')],
-    verdict: judge(),
-    note: against
-      ? leavesShotsOut && t(`followUp.onlyAgainst.${against}`)
-      : say('followUp.counted'),
-    checkingSession: PATTERNS[type].checkingSession,
+    line: t(since.shots === 0 ? 'followUp.lineBefore' : 'followUp.line', { before, since }),
+    verdict:
+      verdict === 'tooEarly' ? say('tooEarly', { count: shotsNeeded }) : say(`verdict.${outcome}`),
+    setAside: setAside && t(`followUp.setAside.${setAside.needs}`, setAside),
+    isCheckedFreely: PATTERNS[type].isCheckedFreely,
   };
 }

@@ -7,12 +7,12 @@ export function PatternPicture({ picture: { zones, icon, color } }) {
   if (zones) return <GoalThumb zones={zones} color={color} />;
   return (
     <View style={[styles.small, styles.centered]}>
-      <Icon name={icon} size={40} color={color} />
+      <Icon name={icon} size={32} color={color} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  small: { width: 76, height: 50 },
+  small: { width: 60, height: 40 },
   centered: { alignItems: 'center', justifyContent: 'center' },
 });
