@@ -39,7 +39,7 @@ export const reviewHistory = ({ profile, sessions }) =>
     return {
       insights: insights.map(({ id, strength }) => ({ id, strength })),
       penalty: first && { first: first.zone, second: second?.zone ?? null, expected },
-      progress: progressOf(history, today, insights).verdict,
+      progress: progressOf(history, today).verdict,
       next,
     };
   });

@@ -6,7 +6,7 @@ import { ZONES } from './zones';
 
 const emptyCount = () => ({ shots: 0, goals: 0, saved: 0, missed: 0, wrongZone: 0, timedOut: 0 });
 
-const NO_ZONE = 0;
+export const NO_ZONE = 0;
 const ANY_ZONE = 10;
 const EVERYWHERE = [ANY_ZONE];
 

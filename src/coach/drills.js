@@ -1,8 +1,8 @@
 import { ascending, least } from 'd3-array';
 
 import { DRILLS } from '../content';
-import { lostTo, scoreOf } from './counts';
-import { directionOf } from './zones';
+import { lostTo } from './counts';
+import { ownZoneOf } from './drillPlan';
 
 function suits(drill, { level, foot }) {
   const footMatches = foot === 'both' || drill.feet.includes('both') || drill.feet.includes(foot);
@@ -16,7 +16,7 @@ const drillsThatFix = (type, profile) =>
   drillsFor(profile).filter(({ fixes }) => fixes.includes(type));
 
 const zoneDrillFor = (loss, zone, profile) =>
-  drillsFor(profile).find(({ cures, targetZones }) => cures === loss && targetZones[0] === zone);
+  drillsFor(profile).find((drill) => drill.cures === loss && ownZoneOf(drill) === zone);
 
 export const aimDrillFor = (zone, profile) => zoneDrillFor('misses', zone, profile);
 
@@ -55,13 +55,4 @@ export function chooseDrill(profile, uses, qualifies = () => true) {
     (a, b) =>
       matchesGoal(b) - matchesGoal(a) || lastUseOf(a) - lastUseOf(b) || ascending(a.id, b.id),
   );
-}
-
-/** The { goals, shots } of each drill's latest finished session, by the drill's id. */
-export function lastScoresByDrill(history) {
-  const latest = new Map();
-  for (const { session } of history) {
-    if (session.drillId !== null && session.endedAt !== null) latest.set(session.drillId, session);
-  }
-  return new Map(Array.from(latest, ([drillId, session]) => [drillId, scoreOf([session])]));
 }

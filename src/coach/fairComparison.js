@@ -1,15 +1,18 @@
 import { greatest, groups, least, sum } from 'd3-array';
 
 import { nameOfConditions } from './conditions';
-import { addCounts, countOutcomes } from './counts';
+import { NO_ZONE, addCounts, countOutcomes } from './counts';
 import { SHOTS_TO_JUDGE, accuracyOf } from './numbers';
-import { HEIGHTS, ZONES, zonesOf } from './zones';
+import { zonesOf } from './zones';
 
 // The comparison behind every conclusion: a shot is only ever set against shots taken in the same
 // conditions. A pair is both sides' counts in one set of conditions, as
 // { keeper, pressure, height, session, own, other }.
 
 const BY_CONDITIONS = ['keeper', 'pressure'];
+
+// A shot with no zone timed out, so it is in the plain counts alone, whichever row holds it.
+const ROWS = [zonesOf('high'), [NO_ZONE, ...zonesOf('mid')], zonesOf('low')];
 
 /** What a side is said to have, when it has more or less of a factor than the other side. */
 const CAUSES = {
@@ -43,13 +46,13 @@ function split(history, keyOf) {
 function listPairs(sides, by) {
   const keyOf = by.includes('session') ? ({ id }) => id : nameOfConditions;
   const parts = sides.map(({ history }) => split(history, keyOf));
-  const rows = by.includes('height') ? HEIGHTS.map(zonesOf) : [null];
+  const rows = by.includes('height') ? ROWS : [null];
   return Object.entries({ ...parts[0], ...parts[1] }).flatMap(([key, [{ session }]]) =>
     rows.map((row, height) => {
       const [own, other] = sides.map(({ zones, count = countOutcomes }, side) =>
         count(
           parts[side][key] ?? [],
-          row?.filter((zone) => (zones ?? ZONES).includes(zone)) ?? zones,
+          row?.filter((zone) => zones?.includes(zone) ?? true) ?? zones,
         ),
       );
       return {

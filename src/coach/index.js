@@ -1,7 +1,7 @@
 export { CONDITIONS, hasConditions, nameOfConditions } from './conditions';
 export { againstOf, lostTo, scoreOf, summarise } from './counts';
 export { findSubject } from './detectors';
-export { aimDrillFor, drillForZone, lastScoresByDrill } from './drills';
+export { aimDrillFor, drillForZone } from './drills';
 export { evidenceFor } from './evidence';
 export { conditionToCount, drillToRepeat, listFollowUps } from './followUps';
 export { findPatterns, isOpenInsight, knownInsights, reviewInsights } from './insights';

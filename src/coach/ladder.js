@@ -1,4 +1,4 @@
-import { drillOf, shotsPerZone } from './drillPlan';
+import { drillOf, ownZoneOf, shotsPerZone } from './drillPlan';
 import { directionOf, isHigher, zonesOf } from './zones';
 
 // A zone that is out of reach is built up to, through the zones beneath it.
@@ -7,7 +7,7 @@ export const KICKS_A_STEP = 6;
 export const GOALS_TO_MOVE_UP = 4;
 const MISSES_TO_MOVE_DOWN = 5;
 
-const aimZoneOf = ({ cures, targetZones }) => (cures === 'misses' ? targetZones[0] : null);
+const aimZoneOf = (drill) => (drill.cures === 'misses' ? ownZoneOf(drill) : null);
 
 /**
  * The step that a drill for the ladder's zone can pass or fail, if any: its own, which the player

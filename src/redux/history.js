@@ -1,6 +1,13 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 
-import { findPatterns, historyOf, inHistoryOrder, listFollowUps, reviewInsights, splitByDay } from '../coach';
+import {
+  findPatterns,
+  historyOf,
+  inHistoryOrder,
+  listFollowUps,
+  reviewInsights,
+  splitByDay,
+} from '../coach';
 
 // The caches between the stored data and the rules, each of its last answer alone. So a shot does
 // not sort the past again, and showing the insights and recording them works them out once.

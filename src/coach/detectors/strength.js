@@ -29,13 +29,14 @@ function cutBeforeRecent({ history }, today) {
 }
 
 /** The latest attempts, if they no longer show the gap and beat the earlier ones beyond luck. */
-function findRecovery(allAttempts, rest, rule, today) {
+export function findRecovery(allAttempts, rest, rule, today) {
   const attempts = { ...allAttempts, history: withoutFuture(allAttempts.history, today) };
   const recentRest = { ...rest, history: recentPartOf(rest.history, today) };
   for (const parts of [cutBeforeLatest(attempts), cutBeforeRecent(attempts, today)]) {
     const [earlier, lately] = parts.map((history) => ({ ...attempts, history }));
     // A player who has lately taken no other shots is set against their older ones.
-    const gap = compareFairly(lately, recentRest, rule).gap ?? compareFairly(lately, rest, rule).gap;
+    const gap =
+      compareFairly(lately, recentRest, rule).gap ?? compareFairly(lately, rest, rule).gap;
     if (gap === null || -gap >= rule.points) continue;
     const rise = compareFairly(lately, earlier, { limit: BETTER_LIMIT });
     if (rise.finding !== 'higher' || rise.plainGap <= 0) continue;

@@ -73,8 +73,10 @@ export default {
         countdown: 'The countdown may pull down zone {{zone}}, {{place}}',
         noCountdown: 'No-countdown days may pull down zone {{zone}}, {{place}}',
       },
-      explanation: 'You score {{goals}} of {{shots}} there ({{accuracy}}%), and {{usual}}% overall.',
-      explanation_recent: 'Lately {{goals}} of {{shots}} there ({{accuracy}}%), and {{usual}}% overall.',
+      explanation:
+        'You score {{goals}} of {{shots}} there ({{accuracy}}%), and {{usual}}% overall.',
+      explanation_recent:
+        'Lately {{goals}} of {{shots}} there ({{accuracy}}%), and {{usual}}% overall.',
       why: 'You score {{goals}} of {{shots}} at {{place}}.',
       why_recent: 'Lately you score {{goals}} of {{shots}} at {{place}}.',
       whyLower: 'You score {{goals}} of {{shots}} at {{place}}, so build up to it.',
@@ -98,7 +100,8 @@ export default {
         keeper: 'Keeper days may pull down your pressure score',
         emptyGoal: 'Empty-goal days may pull down your pressure score',
       },
-      explanation: '{{goals}} of {{shots}} with the countdown ({{accuracy}}%), and {{usual}}% without.',
+      explanation:
+        '{{goals}} of {{shots}} with the countdown ({{accuracy}}%), and {{usual}}% without.',
       explanation_recent:
         'Lately {{goals}} of {{shots}} with the countdown ({{accuracy}}%), and {{usual}}% without.',
       reason: 'for pressure',
@@ -118,7 +121,8 @@ export default {
         noCountdown: 'No-countdown days may explain your dip',
         targets: 'Harder targets may explain your dip',
       },
-      explanation: '{{goals}} of {{shots}} in the last 7 days ({{accuracy}}%), down from {{usual}}%.',
+      explanation:
+        '{{goals}} of {{shots}} in the last 7 days ({{accuracy}}%), down from {{usual}}%.',
       reason: 'for your form',
       topic: 'Your form',
       tooEarly_one: '{{count}} more shot will tell.',

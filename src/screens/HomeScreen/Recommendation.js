@@ -3,26 +3,32 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { Button, GoalThumb, Inline, Stack, Text, Tile } from '../../components';
-import { selectRecommendation } from '../../redux';
-import { drillWords, joinFacts } from '../parts';
+import { ownZoneOf } from '../../coach';
+import { Button, Inline, Stack, Stars, Text, Tile } from '../../components';
+import { selectBestDrillResult, selectRecommendation } from '../../redux';
+import { DrillThumb, drillWords, joinFacts } from '../parts';
 import { describeInsight } from '../patterns';
 
 export function Recommendation() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { drill, insight } = useSelector(selectRecommendation);
-  const reason = insight ? describeInsight(t, insight).reason : t('advice.forGoal');
+  const best = useSelector((state) => selectBestDrillResult(state, drill.id));
+  // A zone's own drill is named after it, which is reason enough.
+  const reason = insight
+    ? (!drill.cures || ownZoneOf(drill) !== insight.subject) && describeInsight(t, insight).reason
+    : t('advice.forGoal');
   return (
     <Tile>
       <Inline testID="recommended" accessible>
-        <GoalThumb zones={drill.targetZones} />
+        <DrillThumb drill={drill} />
         <Stack fill>
           <Text variant="heading">{drillWords(t, drill.id).title}</Text>
           <Text variant="detail" color="quiet">
             {joinFacts(t, [t('common.shots', { count: drill.shotCount }), reason])}
           </Text>
         </Stack>
+        <Stars earned={best?.stars ?? 0} size={18} />
       </Inline>
       <Inline wrap>
         <Button

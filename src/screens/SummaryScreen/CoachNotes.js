@@ -4,14 +4,7 @@ import { useSelector } from 'react-redux';
 import { GOALS_TO_MOVE_UP, isOpenInsight } from '../../coach';
 import { Heading, Tile } from '../../components';
 import { selectFollowUps, selectInsights } from '../../redux';
-import {
-  FollowUp,
-  InsightRow,
-  Ladder,
-  describeFollowUp,
-  hasSteps,
-  namesOfZone,
-} from '../patterns';
+import { FollowUp, InsightRow, Ladder, describeFollowUp, hasSteps, namesOfZone } from '../patterns';
 
 const describeTry = (t, { zone, goals, shots, move }) =>
   t(`ladder.result.${move}`, { ...namesOfZone(t, zone), goals, shots, needed: GOALS_TO_MOVE_UP });
@@ -38,7 +31,9 @@ export function CoachNotes({ session, insightIdsBefore }) {
     <>
       {followUp && (
         <Tile testID="summary-follow-up">
-          <Heading>{wasTry ? describeTry(t, lastTry) : describeFollowUp(t, followUp).title}</Heading>
+          <Heading>
+            {wasTry ? describeTry(t, lastTry) : describeFollowUp(t, followUp).title}
+          </Heading>
           {hasLadder && <Ladder insight={insight} />}
           <FollowUp {...{ followUp, insight }} brief={hasLadder} />
         </Tile>

@@ -29,7 +29,7 @@ function Step({ insight: { id, subject, ladder }, zone }) {
       <Inline style={styles.name}>
         {isPassed && <Icon name="check-bold" size={16} color="good" />}
         <Text variant={isCurrent ? 'label' : 'detail'} center tight style={styles.words}>
-          {name}
+          {t(`zone.short.${zone}`)}
         </Text>
       </Inline>
     </Tappable>
