@@ -1,24 +1,26 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
 import { createTracker } from './src/analytics';
 import { DoubleTapGuard, ThemeProvider } from './src/components';
-import { deviceClock, followDeviceRegion } from './src/deviceClock';
-import './src/i18n';
+import { deviceClock, followDevice } from './src/device';
 import { Root } from './src/navigation';
 import { createStore } from './src/redux';
 
 preventAutoHideAsync();
-followDeviceRegion();
+followDevice();
 
 const postEvent = createTracker(process.env.EXPO_PUBLIC_ANALYTICS_URL);
 
 export default function App({ storage = AsyncStorage, clock = deviceClock, track = postEvent }) {
-  const [store] = useState(() => createStore({ storage, clock, track }));
+  const [store] = useState(() =>
+    createStore({ storage, clock, track, hidesFailedReads: Platform.OS === 'ios' }),
+  );
   return (
     <Provider store={store}>
       <GestureHandlerRootView>

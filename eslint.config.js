@@ -6,7 +6,7 @@ const { MISSING_GLOBALS, MISSING_METHODS, MISSING_STATICS } = require('./test/he
 
 // What each part of src/ may import. Everything else in src/ is closed to it.
 const LAYERS = {
-  navigation: ['screens', 'redux', 'components', 'theme'],
+  navigation: ['screens', 'redux', 'components', 'theme', 'i18n'],
   screens: ['redux', 'coach', 'content', 'components', 'theme', 'i18n', 'clock.js', 'records.js'],
   components: ['theme', 'i18n', 'clock.js', 'records.js'],
   redux: ['storage', 'coach', 'content', 'clock.js', 'records.js'],
@@ -14,10 +14,10 @@ const LAYERS = {
   coach: ['content', 'clock.js', 'records.js'],
   content: [],
   theme: [],
-  i18n: [],
+  i18n: ['content', 'clock.js'],
   'clock.js': [],
   'records.js': [],
-  'deviceClock.js': ['clock.js'],
+  'device.js': ['clock.js', 'i18n'],
   'analytics.js': [],
 };
 const folders = Object.keys(LAYERS).filter((name) => !name.endsWith('.js'));
@@ -91,7 +91,7 @@ module.exports = [
     },
   },
   {
-    files: ['src/clock.js', 'src/deviceClock.js'],
+    files: ['src/clock.js', 'src/device.js'],
     rules: { 'no-restricted-globals': ['error', ...BROWSER_GLOBALS, ...MISSING_GLOBALS] },
   },
   { files: ['src/clock.js'], rules: { 'no-restricted-imports': 'off' } },

@@ -21,6 +21,8 @@ function readFlags(flags, where) {
   return flags;
 }
 
+// Any field that is not checked here is stored as it is given.
+
 function readProfile(profile = {}) {
   const choices = Object.entries(PROFILE_CHOICES).map(([field, values]) => {
     check(values.includes(profile[field]), `profile.${field}`, `must be ${values.join(', ')}`);
@@ -31,15 +33,15 @@ function readProfile(profile = {}) {
     check(value !== null, `profile.${field}`, `must be a whole number from ${min} to ${max}`);
     return [field, value];
   });
-  return Object.fromEntries([...choices, ...numbers]);
+  return { ...profile, ...Object.fromEntries([...choices, ...numbers]) };
 }
 
-function readShot({ takenAt, zone = null, outcome, timedOut, responseMs = null }, id, where) {
+function readShot({ takenAt, zone = null, outcome, timedOut, ...fields }, id, where) {
   check(zone === null || ZONES.includes(zone), where, 'zone must be 1 to 9, or null');
   check(OUTCOMES.includes(outcome), where, `outcome must be ${OUTCOMES.join(', ')}`);
   const { at, utcOffset } = readTime(takenAt, where);
   const kick = { zone, outcome, ...readFlags({ timedOut: timedOut ?? false }, where) };
-  return { ...createShot(id, at, utcOffset, kick), responseMs };
+  return createShot(id, at, utcOffset, { ...fields, ...kick, id });
 }
 
 /** { profile, sessions }: the answers of onboarding, and session records, oldest first. */
@@ -51,11 +53,11 @@ export function readHistory({ profile, sessions = [] }) {
     check(Array.isArray(shots), where, 'needs a list of shots');
     const { at, utcOffset } = readTime(startedAt, where);
     return {
-      ...createSession(String(index + 1), at, utcOffset),
+      ...createSession(null, at, utcOffset),
+      ...fields,
+      id: String(index + 1),
       ...readFlags({ pressure: fields.pressure ?? false, keeper: fields.keeper ?? true }, where),
       endedAt: endedAt && readTime(endedAt, where).at,
-      drillId: fields.drillId ?? null,
-      subjectId: fields.subjectId ?? null,
       shots: shots.map((shot, number) =>
         readShot(shot, (shotsRead += 1), `${where}.shots[${number}]`),
       ),

@@ -11,7 +11,7 @@ function momentOf(dateTime) {
   return { at: dateTime.toUnixInteger() * 1000, utcOffset: Math.round(dateTime.offset) };
 }
 
-// With this locale luxon uses its own month names and Monday weeks, whatever the phone's region.
+// With a locale given, luxon does not ask the phone's Intl for one.
 function localTime(at, utcOffset = 0) {
   return DateTime.fromMillis(at, { zone: FixedOffsetZone.instance(utcOffset), locale: 'en-US' });
 }
@@ -71,8 +71,7 @@ export const dayOf = (at, utcOffset) => Math.floor((at + utcOffset * MINUTE_MS) 
 
 export const dayOfMoment = ({ at, utcOffset }) => dayOf(at, utcOffset);
 
-/** The same local time of day as `at`, on another day. */
-export const onDay = (day, at, utcOffset) => at + (day - dayOf(at, utcOffset)) * DAY_MS;
+export const addDays = (at, days) => at + days * DAY_MS;
 
 /** When a day begins. */
 export const midnightOf = (day, utcOffset) => day * DAY_MS - utcOffset * MINUTE_MS;
@@ -80,7 +79,8 @@ export const midnightOf = (day, utcOffset) => day * DAY_MS - utcOffset * MINUTE_
 export const msUntilMidnight = (moment) =>
   midnightOf(dayOfMoment(moment) + 1, moment.utcOffset) - moment.at;
 
-const FIRST_MONDAY = localTime(0).startOf('week').toMillis() / DAY_MS;
+// 1 January 1970 was a Thursday.
+const FIRST_MONDAY = -3;
 
 export const weekOf = (day) => Math.floor((day - FIRST_MONDAY) / 7);
 
@@ -95,40 +95,13 @@ export const addMonths = (firstDay, count) =>
 
 export const isoDate = (day) => dateOfDay(day).toISODate();
 
-// Patterns, because each phone's Intl words a date in its own way, and slowly.
-const DAY_FIRST_PATTERNS = {
-  short: 'd LLL',
-  full: 'd LLL yyyy',
-  weekday: 'ccc d LLL',
-  heading: 'ccc d LLLL',
-  headingWithYear: 'ccc d LLLL yyyy',
-  month: 'LLLL yyyy',
-  monthShort: 'LLL yyyy',
-};
-const MONTH_FIRST_PATTERNS = {
-  ...DAY_FIRST_PATTERNS,
-  short: 'LLL d',
-  full: 'LLL d, yyyy',
-  weekday: 'ccc, LLL d',
-  heading: 'ccc, LLLL d',
-  headingWithYear: 'ccc, LLLL d, yyyy',
-};
-const MONTH_FIRST_REGIONS = 'US AS GU MP PR UM VI CA PH FM MH PW CN TW JP KR KP MN HU LT'.split(
-  ' ',
-);
-
-let dayPatterns = DAY_FIRST_PATTERNS;
-let timePattern = 'HH:mm';
-
-/** Sets the order and the clock that formatDay and formatTime use. They start as Britain's. */
-export function setRegion({ regionCode, uses24hourClock }) {
-  dayPatterns = MONTH_FIRST_REGIONS.includes(regionCode)
-    ? MONTH_FIRST_PATTERNS
-    : DAY_FIRST_PATTERNS;
-  timePattern = uses24hourClock ? 'HH:mm' : 'h:mm a';
+/** Months run from 1 to 12, and weekdays from 1, Monday, to 7. */
+export function dateOf(day) {
+  const { year, month, day: dayOfMonth, weekday } = dateOfDay(day);
+  return { year, month, dayOfMonth, weekday };
 }
 
-/** `style` is a key of DAY_FIRST_PATTERNS. */
-export const formatDay = (day, style) => dateOfDay(day).toFormat(dayPatterns[style]);
-
-export const formatTime = (at, utcOffset) => localTime(at, utcOffset).toFormat(timePattern);
+export function timeOfDay(at, utcOffset) {
+  const { hour, minute } = localTime(at, utcOffset);
+  return { hour, minute };
+}

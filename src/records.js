@@ -6,10 +6,10 @@
 export const OUTCOMES = ['goal', 'saved', 'miss'];
 
 /**
- * The spec's Shot. Its session owns it, and so says whether it was under pressure. Its id is a
- * number, because making text of every id slows the start of a long history by an eighth.
+ * The spec's Shot. Its session owns it, and so says whether it was under pressure. The start makes
+ * one for every shot, so it copies no other field, and its id is a number and not text.
  */
-export const createShot = (id, takenAt, utcOffset, { zone, outcome, timedOut }) => ({
+export const plainShot = (id, takenAt, utcOffset, { zone, outcome, timedOut = false }) => ({
   id,
   takenAt,
   utcOffset,
@@ -17,6 +17,12 @@ export const createShot = (id, takenAt, utcOffset, { zone, outcome, timedOut }) 
   outcome,
   timedOut,
   responseMs: null,
+});
+
+/** A shot with any of its `fields`. */
+export const createShot = (id, takenAt, utcOffset, fields) => ({
+  ...plainShot(id, takenAt, utcOffset, fields),
+  ...fields,
 });
 
 /** The spec's Session. It is open while `endedAt` is null. */
@@ -44,6 +50,15 @@ export const createSession = (id, startedAt, utcOffset) => ({
   shots: [],
 });
 
+/** How a session is played, without what happened in it: all that another like it needs. */
+export function setUpOf(session) {
+  const { id, startedAt, utcOffset, endedAt, keptGoing, loggedAfterwards, note, shots, ...setUp } =
+    session;
+  return setUp;
+}
+
+export const LONGEST_NOTE = 200;
+
 /** The fields of the spec's Profile that onboarding does not ask for. */
 export const PROFILE_DEFAULTS = {
   id: '1',
@@ -52,9 +67,6 @@ export const PROFILE_DEFAULTS = {
   // Null follows the phone.
   language: null,
 };
-
-/** Stands for a drill whose id was lost with damaged data. */
-export const UNKNOWN_DRILL_ID = 'unknown';
 
 /** All that is stored. */
 export const EMPTY_DATA = {
@@ -67,10 +79,13 @@ export const EMPTY_DATA = {
   closedFollowUps: {},
   // { key, unlockedAt, utcOffset, sessionId }. The session, if any, shows it on its summary.
   milestones: [],
+  // The first shot that the pad has set since milestones were last judged.
+  firstUnjudgedShotId: null,
   // { lessonId, readAt }
   lessonReads: [],
   // What a new session starts with.
   lastKeeperChoice: true,
+  hasChosenKeeper: false,
   // An id is never used twice, so nothing that refers to a deleted record finds another.
   lastIds: { session: 0, shot: 0 },
   openSession: null,

@@ -11,8 +11,8 @@ export function testClock(iso = NOW) {
 }
 
 /** The real store over `storage`, once it has tried to read it and to store any migration. */
-export async function openStore(storage, { clock = testClock(), track = () => {} } = {}) {
-  const store = createStore({ storage, clock, track });
+export async function openStore(storage, { clock = testClock(), track = () => {}, ...more } = {}) {
+  const store = createStore({ storage, clock, track, ...more });
   await new Promise((resolve) => {
     const stop = store.subscribe(() => {
       if (selectStatus(store.getState()) !== 'loading') resolve(stop());
@@ -24,7 +24,9 @@ export async function openStore(storage, { clock = testClock(), track = () => {}
 
 // These go straight to storage, past shot entry, and resolve to whether they were stored.
 export const storeShot = thunkOf(changes.logShot);
-export const storeUndo = thunkOf(changes.undoShot);
+export const storeUndo = thunkOf((data, now) =>
+  changes.undoShot(data, now, { shotId: data.openSession.shots.at(-1)?.id }),
+);
 export const storeStart = thunkOf(changes.startSession);
 export const storeEnd = thunkOf(changes.endSession);
 

@@ -1,6 +1,6 @@
 import { dayOf } from '../src/clock';
 import { historyOf } from '../src/coach/history';
-import { createSession, createShot } from '../src/records';
+import { createSession, plainShot } from '../src/records';
 import { DAY_MS, NOW, kicks } from './histories';
 
 export const TODAY = dayOf(Date.parse(NOW), 0);
@@ -37,7 +37,7 @@ export function sessionsFrom(shots) {
       const session = createSession(String(sessions.length + 1), takenAt, utcOffset);
       sessions.push({ ...session, ...fields, endedAt: takenAt });
     }
-    sessions.at(-1).shots.push(createShot(id, takenAt, utcOffset, record));
+    sessions.at(-1).shots.push(plainShot(id, takenAt, utcOffset, record));
   }
   return sessions;
 }

@@ -1,6 +1,9 @@
+import { isFree } from './history';
+
 /**
  * The filters on Stats. Each lists its `options` as they are shown, and says whether a session day
- * `matches` one. The option 'all' matches everything, and is where each filter starts.
+ * `matches` one. The option 'all' matches everything, and is where each filter starts. Stats draws
+ * a selector for each, unless it `hasOwnControl`.
  */
 export const FILTERS = {
   period: {
@@ -14,7 +17,10 @@ export const FILTERS = {
   against: {
     options: ['all', 'keeper', 'empty'],
     matches: ({ session }, against) => session.keeper === (against === 'keeper'),
+    hasOwnControl: true,
   },
+  // For the direction and height chart alone.
+  aim: { options: ['all', 'free'], matches: isFree, hasOwnControl: true },
 };
 
 export const UNFILTERED = Object.fromEntries(Object.keys(FILTERS).map((name) => [name, 'all']));

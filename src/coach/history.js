@@ -31,11 +31,15 @@ export function splitByDay(session) {
     .sort(inHistoryOrder);
 }
 
+/** The day of a session's earliest shot, or with none, of its start. */
+export const dayOfSession = (session) =>
+  splitByDay(session)[0]?.day ?? dayOf(session.startedAt, session.utcOffset);
+
 export const inHistoryOrder = (a, b) => a.day - b.day || byId(a.session, b.session);
 
 export const historyOf = (sessions) => sessions.flatMap(splitByDay).sort(inHistoryOrder);
 
-const byDay = bisector(({ day }) => day);
+export const byDay = bisector(({ day }) => day);
 
 /** The part of a history from `firstDay` to `lastDay`, both included. */
 export const between = (history, firstDay, lastDay) =>
@@ -52,7 +56,9 @@ export const withoutFuture = (history, today) =>
   between(history, -Infinity, lastBelievableDay(today));
 
 /** A drill dictates the aim, so only the other shots can show a habit. */
-export const freeShotsOf = (history) => history.filter(({ session }) => session.drillId === null);
+export const isFree = ({ session }) => session.drillId === null;
+
+export const freeShotsOf = (history) => history.filter(isFree);
 
 export const numberOfShots = (history) => history.reduce((sum, { shots }) => sum + shots.length, 0);
 
@@ -67,8 +73,29 @@ export function groupByDay(history) {
   return days;
 }
 
+/** When a session day began: at the session's start, unless that was on another day. */
+export function startOf({ day, session, shots }) {
+  const { startedAt, utcOffset } = session;
+  return dayOf(startedAt, utcOffset) === day
+    ? { at: startedAt, utcOffset }
+    : { at: shots[0].takenAt, utcOffset: shots[0].utcOffset };
+}
+
+function msIntoDay(sessionDay) {
+  const { at, utcOffset } = startOf(sessionDay);
+  return at - midnightOf(sessionDay.day, utcOffset);
+}
+
+/** A history from its latest day back, and each day from its latest time of day. */
+export const latestFirst = (history) =>
+  groupByDay(history)
+    .flatMap(({ sessionDays }) =>
+      sessionDays.sort((a, b) => msIntoDay(a) - msIntoDay(b) || inHistoryOrder(a, b)),
+    )
+    .reverse();
+
 /** Every shot as { day, session, shot }, by day and then in logging order. */
-export const listShots = (history) =>
+const listShots = (history) =>
   groupByDay(history).flatMap(({ day, sessionDays }) => {
     const listed = sessionDays.flatMap(({ session, shots }) =>
       shots.map((shot) => ({ day, session, shot })),

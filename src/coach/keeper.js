@@ -24,7 +24,6 @@ export function keeperView(history, today) {
     shots,
     share,
     pointsOverLimit: share - PREDICTABLE_SHARE,
-    drillShots: lastShots.filter(({ session }) => session.drillId !== null).length,
     shotsNeeded: Math.max(0, SHOTS_NEEDED - shots),
     isPredictable: shots >= SHOTS_NEEDED && share > PREDICTABLE_SHARE,
   };

@@ -2,7 +2,8 @@ import { range } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { addMonths, firstDayOfWeek, formatDay, isoDate } from '../clock';
+import { addMonths, firstDayOfWeek, isoDate } from '../clock';
+import { formatDay } from '../i18n';
 import { SPACE, themedStyles } from '../theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
@@ -12,11 +13,14 @@ import { Text } from './Text';
 
 export const WEEKDAYS = range(7);
 
+/** Wherever days are shown, a light one was 'trained' and a solid one was 'onTarget'. */
+export const shadeOfDay = (training) => training && (training.isOnTarget ? 'onTarget' : 'trained');
+
 function Day({ day, number, training, isCurrentDay, isChosen, disabled, onChoose }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const shade = training && (training.isOnTarget ? 'onTarget' : 'trained');
-  const values = { date: formatDay(day, 'heading'), count: training?.shots };
+  const shade = shadeOfDay(training);
+  const values = { date: formatDay(t, day, 'heading'), count: training?.shots };
   return (
     <Tappable
       rapid
@@ -59,8 +63,8 @@ export function Calendar(props) {
   const styles = useStyles();
   const nextMonth = addMonths(month, 1);
   const title = (
-    <Text variant="heading" center tight>
-      {formatDay(month, 'month')}
+    <Text variant="heading" center tight style={styles.shrinks}>
+      {formatDay(t, month, 'month')}
     </Text>
   );
   const renderDay = (day) =>
@@ -80,7 +84,7 @@ export function Calendar(props) {
     );
   return (
     <View>
-      <Inline spread>
+      <Inline spread style={styles.top}>
         <IconButton
           rapid
           testID="month-previous"
@@ -93,7 +97,7 @@ export function Calendar(props) {
           <Tappable
             testID="month-choose"
             accessibilityHint={t('calendar.choose')}
-            style={styles.title}
+            style={[styles.title, styles.shrinks]}
             onPress={onTitle}
           >
             {title}
@@ -128,7 +132,9 @@ export function Calendar(props) {
 }
 
 const useStyles = themedStyles((roles) => ({
-  title: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.xl },
+  top: { gap: 0 },
+  title: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.s },
+  shrinks: { flexShrink: 1 },
   week: { flexDirection: 'row' },
   weekday: { flex: 1 },
   // Seven full targets need 336, so on a narrower screen they share what there is.

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog as PaperDialog } from 'react-native-paper';
 
 import { RADIUS, SPACE, themedStyles } from '../theme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { useIsBusy } from './Busy';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
@@ -13,22 +14,25 @@ import { useBackPress } from './useBackPress';
 /**
  * Open for as long as it is mounted. `actions` are Button props, shown after Cancel, or over it if
  * they are too long for a row and so `stacked`. With `typing`, a stray tap outside does not close it
- * and lose the text. While a change is being stored it takes no input.
+ * and lose the text. `cancel` holds other props for Cancel, and `onBack` is for when Back is to do
+ * something else. While a change is being stored it takes no input.
  */
-export function Dialog({ title, actions = [], cancelLabel, onCancel, typing, stacked, children }) {
+export function Dialog(props) {
+  const { title, actions = [], cancel, typing, stacked, children } = props;
+  const { onCancel, onBack = onCancel } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const isBusy = useIsBusy();
-  useBackPress(() => isBusy || onCancel());
+  useBackPress(() => isBusy || onBack());
   return (
     <Overlay>
-      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+      <AboveKeyboard style={StyleSheet.absoluteFill}>
         <View role="dialog" aria-modal aria-busy={isBusy} aria-label={title} style={styles.fill}>
           <PaperDialog
             visible
             dismissable={!typing && !isBusy}
             dismissableBackButton={!isBusy}
-            onDismiss={onCancel}
+            onDismiss={onBack}
             style={styles.dialog}
           >
             <ScrollView
@@ -43,9 +47,10 @@ export function Dialog({ title, actions = [], cancelLabel, onCancel, typing, sta
               <Button
                 kind="plain"
                 testID="cancel"
-                label={cancelLabel ?? t('common.cancel')}
+                label={t('common.cancel')}
                 disabled={isBusy}
                 onPress={onCancel}
+                {...cancel}
               />
               {actions.map((action) => (
                 <Button
@@ -58,7 +63,7 @@ export function Dialog({ title, actions = [], cancelLabel, onCancel, typing, sta
             </Inline>
           </PaperDialog>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Overlay>
   );
 }

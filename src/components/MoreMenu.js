@@ -2,26 +2,36 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
-import { useRoles } from '../theme';
+import { TIGHT_TEXT, useRoles } from '../theme';
 import { IconButton } from './Button';
 import { useSingleTap } from './DoubleTapGuard';
 import { useBackPress } from './useBackPress';
 
-function Item({ onPress, ...props }) {
+function Item({ isOn, onPress, ...props }) {
+  const option = isOn !== undefined && {
+    leadingIcon: isOn ? 'checkbox-marked' : 'checkbox-blank-outline',
+    accessibilityState: { checked: isOn },
+  };
   return (
-    <Menu.Item onPress={useSingleTap(onPress)} titleStyle={{ color: useRoles().text }} {...props} />
+    <Menu.Item
+      onPress={useSingleTap(onPress)}
+      titleStyle={{ color: useRoles().text }}
+      titleMaxFontSizeMultiplier={TIGHT_TEXT}
+      {...option}
+      {...props}
+    />
   );
 }
 
-/** Three dots that hold rare actions: { title, onPress, testID }. */
-export function MoreMenu({ label, items }) {
+/** Three dots that hold rare actions: { title, onPress, testID }, and `isOn` for one that switches. */
+export function MoreMenu({ label, items, testID = 'more' }) {
   const [open, setOpen] = useState(false);
   // Paper closes the menu on Back but lets the press go on, to leave the screen as well.
   useBackPress(() => setOpen(false), open);
 
   const button = (
     <IconButton
-      testID="more"
+      testID={testID}
       icon="dots-vertical"
       color="quiet"
       label={label}

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Appbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BAR_HEIGHT, SPACE, themedStyles } from '../theme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
@@ -49,11 +50,7 @@ export function Page({ title, onBack, action, top, footer, sheet, fixed, covered
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    // Edge to edge, Android no longer shrinks the window for the keyboard, so both platforms pad.
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.fill, sheet ? styles.sheet : styles.ground]}
-    >
+    <AboveKeyboard style={[styles.fill, sheet ? styles.sheet : styles.ground]}>
       <Header title={title} onBack={onBack} action={action} covered={covered} />
       <View testID="page-body" style={[styles.fill, { paddingBottom: bottom }]}>
         {top}
@@ -70,7 +67,7 @@ export function Page({ title, onBack, action, top, footer, sheet, fixed, covered
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

@@ -24,7 +24,7 @@ export function HelpButton({ title, text, color }) {
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Dialog title={title} cancelLabel={t('common.close')} onCancel={() => setOpen(false)}>
+        <Dialog title={title} cancel={{ label: t('common.close') }} onCancel={() => setOpen(false)}>
           <Text>{text}</Text>
         </Dialog>
       )}
@@ -32,13 +32,14 @@ export function HelpButton({ title, text, color }) {
   );
 }
 
-/** A tile with a title, and a "?" if it has `help`. */
-export function Section({ title, help, children }) {
+/** A tile with a title, a "?" if it has `help`, and then any `menu`. */
+export function Section({ title, help, menu, children }) {
   return (
     <Tile style={styles.section}>
       <Inline style={styles.heading}>
         <Heading style={styles.title}>{title}</Heading>
         {help && <HelpButton title={title} text={help} />}
+        {menu}
       </Inline>
       {children}
     </Tile>
@@ -47,6 +48,6 @@ export function Section({ title, help, children }) {
 
 const styles = StyleSheet.create({
   section: { paddingTop: 0 },
-  heading: { minHeight: TOUCH, marginRight: -SPACE.m, marginBottom: -SPACE.m },
+  heading: { gap: 0, minHeight: TOUCH, marginRight: -SPACE.m, marginBottom: -SPACE.m },
   title: { flex: 1 },
 });

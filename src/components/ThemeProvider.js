@@ -3,6 +3,7 @@ import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +16,7 @@ export function ThemeProvider({ children }) {
   const theme = THEMES[useColorScheme()] ?? THEMES.light;
   const { background, bar } = theme.roles;
   const { top } = useSafeAreaInsets();
+  const { language } = useTranslation().i18n;
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const ready = fontsLoaded || Boolean(fontError);
 
@@ -26,7 +28,8 @@ export function ThemeProvider({ children }) {
   }, [ready]);
 
   return (
-    <View style={[styles.window, { backgroundColor: background }]}>
+    // A browser's screen reader takes its voice from `lang`.
+    <View lang={language} style={[styles.window, { backgroundColor: background }]}>
       <StatusBar style="light" />
       {/* The bar runs on past the column, or the status bar would be white on near-white there. */}
       <View style={[styles.bar, { height: top + BAR_HEIGHT, backgroundColor: bar }]} />

@@ -21,7 +21,9 @@ export const Caption = (props) => (
  */
 export function Note({ title, text, style, children, ...props }) {
   const styles = useStyles();
-  useAnnouncement(props.role === 'alert' && [title, text].filter(Boolean).join('. '));
+  const isAlert = props.role === 'alert';
+  useAnnouncement(isAlert && title);
+  useAnnouncement(isAlert && text);
   return (
     <View style={[styles.note, styles.padded, style]} {...props}>
       {title && <Text variant="strong">{title}</Text>}

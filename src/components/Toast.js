@@ -6,7 +6,6 @@ import { RADIUS, SPACE, themedStyles } from '../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
 
 const TONES = {
   success: { icon: 'check-circle', iconColor: 'toastIcon', ink: 'onToast' },
@@ -16,7 +15,7 @@ const TONES = {
 
 /**
  * A passing message that takes no touches, except on its `action`, which holds Button props. A new
- * `id` shows and announces it afresh.
+ * `id` shows it afresh.
  */
 export function Toast({ id, message, cause, tone = 'success', action }) {
   const styles = useStyles();
@@ -27,12 +26,11 @@ export function Toast({ id, message, cause, tone = 'success', action }) {
     arrived.set(0);
     arrived.set(withTiming(1, { duration: 150 }));
   }, [id, arrived]);
-  useAnnouncement([message, cause].filter(Boolean).join('. '), id);
 
   const { icon, iconColor, ink } = TONES[tone];
   return (
     <Animated.View style={[styles.toast, styles[tone], action && styles.withAction, motion]}>
-      <Icon name={icon} size={20} color={iconColor} />
+      {!action && <Icon name={icon} size={20} color={iconColor} />}
       <View key={id} role="alert" style={styles.words}>
         <Text testID="toast" variant="label" color={ink} tight>
           {message}
@@ -43,7 +41,7 @@ export function Toast({ id, message, cause, tone = 'success', action }) {
           </Text>
         )}
       </View>
-      {action && <Button kind="plain" color="toastIcon" tight {...action} />}
+      {action && <Button kind="plain" color={iconColor} tight {...action} />}
     </Animated.View>
   );
 }
@@ -63,6 +61,6 @@ const useStyles = themedStyles((roles) => ({
     backgroundColor: roles.toast,
   },
   failure: { backgroundColor: roles.error },
-  withAction: { pointerEvents: 'box-none', paddingVertical: 0, paddingRight: 0 },
+  withAction: { pointerEvents: 'box-none', gap: 0, paddingVertical: 0, paddingRight: 0 },
   words: { flexShrink: 1 },
 }));

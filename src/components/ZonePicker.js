@@ -13,7 +13,7 @@ const ZoneButton = memo(function ZoneButton({ zone, picked, hinted, goals, shots
   const color = picked ? 'onPrimary' : 'text';
   const label = [
     zoneTitle(t, zone),
-    hinted && t('session.nextTarget'),
+    hinted && t('session.isNextTarget'),
     shots > 0 && t('common.scored', { goals, shots }),
   ];
   return (
@@ -22,7 +22,7 @@ const ZoneButton = memo(function ZoneButton({ zone, picked, hinted, goals, shots
       testID={`zone-${zone}`}
       role="radio"
       aria-checked={picked}
-      aria-label={label.filter(Boolean).join(', ')}
+      aria-label={label.filter(Boolean).join(t('common.betweenItems'))}
       style={zoneBox}
       onPress={() => onPick(zone)}
     >

@@ -1,9 +1,14 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { OnboardingScreen, SCREENS } from '../screens';
+import { ONBOARDING_SCREENS, SCREENS } from '../screens';
 import { useRoles } from '../theme';
+import { useBrowserHistory } from './useBrowserHistory';
 import { WhileShown } from './WhileShown';
 
 const Stack = createStackNavigator();
@@ -19,7 +24,9 @@ export function AppStack({ onboarded }) {
   const { background } = useRoles();
   const still = useReducedMotion();
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } };
-  const screens = onboarded ? SCREENS : { Onboarding: OnboardingScreen };
+  const screens = onboarded ? SCREENS : ONBOARDING_SCREENS;
+  const navigation = useNavigationContainerRef();
+  useBrowserHistory(navigation);
   const options = ({ route }) => ({
     headerShown: false,
     cardStyle: { flex: 1 },
@@ -27,10 +34,10 @@ export function AppStack({ onboarded }) {
     ...(NO_BACK_SWIPE.includes(route.name) && { gestureEnabled: false }),
   });
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer ref={navigation} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={options} screenLayout={whileShown}>
-        {Object.entries(screens).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        {Object.entries(screens).map(([name, getComponent]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -5,8 +5,9 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { BusyProvider, usePlots } from '../components';
 import { checkDay, selectIsBusy, selectProfile, selectStatus } from '../redux';
-import { CrashScreen, LoadErrorScreen, LoadingScreen } from '../screens';
+import { CrashScreen, LoadErrorScreen, LoadingScreen, NoticeKeeper } from '../screens';
 import { AppStack } from './AppStack';
+import { useChosenLanguage } from './useChosenLanguage';
 
 // The clock or the time zone can change under a running timer, so it never waits longer than this.
 const LONGEST_WAIT_MS = 60_000;
@@ -39,6 +40,7 @@ function OpenedApp() {
   const status = useSelector(selectStatus);
   const onboarded = useSelector((state) => selectProfile(state) !== null);
   useDayTicker();
+  useChosenLanguage();
   if (status === 'loading') return <LoadingScreen />;
   if (status !== 'ready') return <LoadErrorScreen problem={status} />;
   return (
@@ -56,6 +58,7 @@ export const Root = () => (
   <ErrorBoundary FallbackComponent={CrashScreen}>
     <Busy>
       <OpenedApp />
+      <NoticeKeeper />
     </Busy>
   </ErrorBoundary>
 );

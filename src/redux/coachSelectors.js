@@ -1,6 +1,15 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { conditionToCount, evidenceFor, findSubject, recommendDrill } from '../coach';
+import {
+  bestDrillResults,
+  choosePenalty,
+  conditionToCount,
+  evidenceFor,
+  findSubject,
+  progressOf,
+  recommendDrill,
+  recordsOf,
+} from '../coach';
 import { followUpsIn, historyIn, insightsIn } from './history';
 import { selectToday } from './runtimeSlice';
 import { selectHistory } from './selectors';
@@ -15,7 +24,26 @@ export const selectRecommendation = createSelector(
   recommendDrill,
 );
 
-export const selectNextKeeper = (state) => state.stored.lastKeeperChoice;
+export const selectPenalty = createSelector(
+  [selectHistory, selectToday, selectInsights],
+  choosePenalty,
+);
+
+export const selectProgress = createSelector([selectHistory, selectToday], progressOf);
+
+export const selectRecords = createSelector([selectHistory, selectToday], recordsOf);
+
+export const selectHasDipInForm = (state) =>
+  selectInsights(state).some(({ type }) => type === 'declining_form');
+
+export const selectBestDrillResults = createSelector([selectHistory], bestDrillResults);
+
+/** One drill's best, or undefined. It reads no shot of any other drill. */
+export const selectBestDrillResult = createSelector(
+  [selectHistory, (_state, drillId) => drillId],
+  (history, drillId) =>
+    bestDrillResults(history.filter(({ session }) => session.drillId === drillId)).get(drillId),
+);
 
 /** What the open session needs for its subject to be followed up. Null once it has a kick. */
 export const selectConditionToCount = createSelector(

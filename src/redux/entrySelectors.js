@@ -19,11 +19,16 @@ export const selectWaitingKicks = createSelector([selectQueue], (queue) =>
 export const selectUnsavedCount = (state) =>
   selectEntry(state).failure && selectQueue(state).filter(({ type }) => type !== 'undo').length;
 
-/** The toast, as { message, cause }, for as long as a failed kick or Undo is not dealt with. */
+/** The notice for as long as a failed kick or Undo is not dealt with. */
 export const selectPadFailure = createSelector(
   [(state) => selectEntry(state).failure, (state) => selectQueue(state)[0]?.type],
   (failure, type) =>
-    failure && { message: type === 'undo' ? 'changeFailed' : 'shotFailed', cause: failure.cause },
+    failure && {
+      id: 'pad',
+      message: type === 'undo' ? 'undoFailed' : 'shotFailed',
+      tone: 'failure',
+      cause: failure.cause,
+    },
 );
 
 /**

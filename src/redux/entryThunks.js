@@ -3,7 +3,7 @@ import { nextStepOf } from '../coach';
 import * as changes from './changes';
 import { entryEvent, selectEntry } from './entrySlice';
 import { trackChange } from './reporting';
-import { noticeShown } from './runtimeSlice';
+import { noticeOvertaken, noticeShown } from './runtimeSlice';
 import { selectOpenSession, selectProfile } from './storedSlice';
 import { readClock, thunkOf, whileBusy } from './thunks';
 
@@ -22,9 +22,17 @@ const send = (type, details) => (dispatch, getState) => {
     dispatch(entryEvent({ type, session, moment, stopwatchMs: stopwatch(), ...details }));
 };
 
-const storeStep = (step) => async (dispatch, _getState, services) => {
+/** A change to the session on the player's screen, whatever another browser tab has done to it. */
+const inSession = (shown, change) => (data, now, input) =>
+  change(changes.keepSessionOpen(data, now, shown), now, input);
+
+const sessionThunkOf = (change) => (input) => (dispatch, getState) =>
+  dispatch(thunkOf(inSession(selectOpenSession(getState()), change))(input));
+
+const storeStep = (step) => async (dispatch, getState, services) => {
   const { type, moment, ...input } = step;
-  const { change, done } = STEPS[type];
+  const { done } = STEPS[type];
+  const change = inSession(selectOpenSession(getState()), STEPS[type].change);
   const { zone, outcome, timedOut } = input;
   function onStored(before, after) {
     const kick = { zone, outcome, keeper: after.openSession.keeper };
@@ -36,6 +44,7 @@ const storeStep = (step) => async (dispatch, _getState, services) => {
   try {
     await services.write((data) => change(data, moment, input), onStored, { isStep: true });
   } catch (error) {
+    dispatch(noticeOvertaken());
     dispatch(send('stepFailed', { cause: error?.problem }));
   }
 };
@@ -64,8 +73,7 @@ export const startCountdown = () => (dispatch, getState) =>
  * A change that ends the open session, once its unsaved shots are stored. Resolves to 'done' or
  * 'failed', or to 'unsaved' if they cannot be. With `discardsUnsaved` they are never tried.
  */
-function afterUnsavedShots(change) {
-  const changeThunk = thunkOf(change);
+function afterUnsavedShots(changeThunk) {
   return (input, { discardsUnsaved } = {}) =>
     whileBusy(async (dispatch, getState) => {
       await dispatch(sendAndStore('endingBegan', { discardsUnsaved }));
@@ -76,5 +84,6 @@ function afterUnsavedShots(change) {
     });
 }
 
-export const startSession = afterUnsavedShots(changes.startSession);
-export const endSession = afterUnsavedShots(changes.endSession);
+export const startSession = afterUnsavedShots(thunkOf(changes.startSession));
+export const endSession = afterUnsavedShots(sessionThunkOf(changes.endSession));
+export const keepGoing = sessionThunkOf(changes.keepGoing);

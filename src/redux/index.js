@@ -1,6 +1,9 @@
+export * from './coachSelectors';
+export * from './entrySelectors';
+export * from './entryThunks';
 export {
   noticeExpired,
-  noticeScreenLeft,
+  offersSomething,
   selectIsBusy,
   selectIsStalled,
   selectLoss,
@@ -9,11 +12,12 @@ export {
   selectToday,
 } from './runtimeSlice';
 export * from './selectors';
-export { selectLessonIsRead, selectOpenSession, selectProfile } from './storedSlice';
+export { createStore } from './store';
+export {
+  selectKnownInsights,
+  selectLessonIsRead,
+  selectNextKeeper,
+  selectOpenSession,
+  selectProfile,
+} from './storedSlice';
 export * from './thunks';
-export * from './padExports';
-export * from './coachExports';
-export * from './statsExports';
-export * from './drillsExports';
-export * from './summaryExports';
-export * from './storageExports';

@@ -1,6 +1,5 @@
 import { scoreOf, splitByDay } from '../coach';
 import { findSession } from './history';
-import { noticeShown } from './runtimeSlice';
 
 const newUnlocks = (before, after) => after.milestones.slice(before.milestones.length);
 
@@ -20,15 +19,9 @@ export function trackChange(track, before, after) {
   );
 }
 
-/** Keys of the unlocks that no summary will show, and that a toast must therefore announce. */
-export function unlocksToAnnounce(before, after) {
-  // A session that is ended by starting the next has no summary.
-  const skippedId = after.openSession && sessionFinishedBy(before, after)?.id;
-  return [
-    ...(before.profile ? newUnlocks(before, after) : []).filter(({ sessionId }) => !sessionId),
-    ...(skippedId ? after.milestones.filter(({ sessionId }) => sessionId === skippedId) : []),
-  ].map(({ key }) => key);
+/** The notice of a change's unlocks, unless a summary is about to show them or they are old news. */
+export function unlockNoticeOf(before, after) {
+  const leadsToSummary = !after.openSession && sessionFinishedBy(before, after);
+  const unlocked = newUnlocks(before, after).map(({ key }) => key);
+  return unlocked.length > 0 && before.profile && !leadsToSummary ? { unlocked } : null;
 }
-
-export const failureShown = (message, error) =>
-  noticeShown({ message, tone: 'failure', cause: error?.problem });

@@ -1,6 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { REHYDRATE } from 'redux-persist';
 
+/** Whether a notice has more than news of a change: an Undo to tap, or a milestone to read. */
+export const offersSomething = (notice) => Boolean(notice?.deleted || notice?.unlocked);
+
 // What lasts only while the app runs.
 const slice = createSlice({
   name: 'runtime',
@@ -10,7 +13,8 @@ const slice = createSlice({
     // What damaged data held.
     loss: null,
     today: null,
-    // The toast: { id, message, ... }. src/screens/parts/Notice.js puts it into words.
+    // The toast: { id, message, tone, cause, kick, unlocked, deleted }. It lasts its time whatever
+    // screen shows, unless a later one takes its place.
     notice: null,
     noticesShown: 0,
     // A write has been waiting on storage for a long time.
@@ -36,10 +40,9 @@ const slice = createSlice({
     noticeExpired(runtime, { payload: id }) {
       if (runtime.notice?.id === id) runtime.notice = null;
     },
-    // A toast goes with its screen, unless it is about a change that closes that screen.
-    noticeScreenLeft(runtime) {
-      if (runtime.notice?.outlivesScreen) runtime.notice.outlivesScreen = false;
-      else runtime.notice = null;
+    // What it said of the last change is out of date. An Undo or an unlock still has its time.
+    noticeOvertaken(runtime) {
+      if (!offersSomething(runtime.notice)) runtime.notice = null;
     },
     changeBegan(runtime) {
       runtime.changesUnderWay += 1;
@@ -65,7 +68,7 @@ export const {
   daySeen,
   loadingBegan,
   noticeExpired,
-  noticeScreenLeft,
+  noticeOvertaken,
   noticeShown,
   resetFinished,
   stallSeen,

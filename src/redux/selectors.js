@@ -1,6 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { between, numberOfShots, describeMilestones, streakOf } from '../coach';
+import {
+  againstOf,
+  between,
+  countOutcomes,
+  describeMilestones,
+  numberOfShots,
+  streakOf,
+} from '../coach';
+import { findDrill } from '../content';
 import { findSession, historyIn } from './history';
 import { selectToday } from './runtimeSlice';
 import { selectProfile } from './storedSlice';
@@ -22,6 +30,13 @@ export const selectMilestones = createSelector(
   (history, profile, today, lessonReads, unlocks) =>
     describeMilestones({ history, profile, today, lessonReads }, unlocks),
 );
+
+/** Whether a session may be down as Keeper only because that is how the switch starts. */
+export function selectIsKeeperInDoubt(state, session) {
+  if (state.stored.hasChosenKeeper || findDrill(session.drillId)?.needsKeeper) return false;
+  const history = selectHistory(state);
+  return againstOf(history) === 'keeper' && countOutcomes(history).saved === 0;
+}
 
 /** How many more shots meet today's goal: 0 once it is met. */
 export function selectShotsLeftToday(state) {

@@ -14,10 +14,11 @@ const STALL_MS = 4000;
 
 /**
  * `storage` has getItem, setItem and removeItem; `clock` has now(); `track` takes an analytics
- * event. Thunks get { clock, track, inTurn, write, wipe, reopen }.
+ * event. `hidesFailedReads` is for createEngine(). Thunks get
+ * { clock, track, inTurn, write, wipe, reopen }.
  */
-export function createStore({ storage, clock, track }) {
-  const engine = createEngine(storage);
+export function createStore({ storage, clock, track, hidesFailedReads }) {
+  const engine = createEngine(storage, { hidesFailedReads });
   let writeFailure = null;
   const persistence = {
     key: PERSIST_KEY,
@@ -48,25 +49,40 @@ export function createStore({ storage, clock, track }) {
     return done;
   }
 
+  /** Runs `task(data)`, and again on what another browser tab has stored if that got there first. */
+  async function onLatestData(task) {
+    try {
+      await task(store.getState().stored);
+    } catch (error) {
+      if (error?.problem !== 'conflict') throw error;
+      const { data } = await engine.getItem();
+      const wasReset = !data.profile && store.getState().stored.profile;
+      await (wasReset ? Promise.reject(error) : task(data)).catch((failure) => {
+        store.dispatch(draftStored(data));
+        throw failure;
+      });
+    }
+  }
+
   /**
    * Within a turn. `onStored(before, after)` runs as the change shows, so the two paint as one.
    * `meta` goes with the action that shows it.
    */
-  async function write(change, onStored, meta) {
-    const before = store.getState().stored;
-    const after = change(before);
-    if (after !== before) {
-      writeFailure = null;
-      store.dispatch(draftStaged(after));
-      await persistor.flush();
-      if (writeFailure) throw writeFailure.error;
-    }
-    store.dispatch({ ...draftStored(after), meta });
-    onStored(before, after);
-  }
+  const write = (change, onStored, meta) =>
+    onLatestData(async (before) => {
+      const after = change(before);
+      if (after !== before) {
+        writeFailure = null;
+        store.dispatch(draftStaged(after));
+        await persistor.flush();
+        if (writeFailure) throw writeFailure.error;
+      }
+      store.dispatch({ ...draftStored(after), meta });
+      onStored(before, after);
+    });
 
   async function wipe() {
-    await persistor.purge();
+    await onLatestData(() => persistor.purge());
     store.dispatch(draftStored(EMPTY_DATA));
     store.dispatch(resetFinished());
   }

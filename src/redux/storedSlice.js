@@ -22,6 +22,7 @@ export function storedReducer(stored = EMPTY_DATA, action) {
 
 export const selectProfile = (state) => state.stored.profile;
 export const selectOpenSession = (state) => state.stored.openSession;
+export const selectNextKeeper = (state) => state.stored.lastKeeperChoice;
 export const selectKnownInsights = (state) => state.stored.insights.known;
 export const selectLessonIsRead = (state, id) =>
   state.stored.lessonReads.some(({ lessonId }) => lessonId === id);

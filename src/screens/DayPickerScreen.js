@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { firstDayOfMonth, formatDay } from '../clock';
+import { firstDayOfMonth } from '../clock';
 import { Button, Text } from '../components';
+import { formatDay } from '../i18n';
 import { moveSession, selectToday } from '../redux';
 import { SPACE } from '../theme';
 import { Screen, TrainingCalendar, useGoBack, useSessionStart } from './parts';
@@ -28,7 +29,7 @@ export function DayPickerScreen({ route }) {
       label={
         day === null
           ? t('dayPicker.pick')
-          : t(`${words}.confirm`, { date: formatDay(day, 'weekday') })
+          : t(`${words}.confirm`, { date: formatDay(t, day, 'weekday') })
       }
       disabled={day === null}
       onPress={sessionId ? move : () => start({ day })}

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { dayOf, firstDayOfMonth, formatDay } from '../clock';
-import { splitByDay, summarise } from '../coach';
+import { dayOf, firstDayOfMonth } from '../clock';
+import { dayOfSession, splitByDay, summarise } from '../coach';
 import {
   Button,
   Dialog,
@@ -20,14 +20,15 @@ import {
   describeResult,
   kickInWords,
 } from '../components';
+import { formatDay, joinFacts } from '../i18n';
 import { deleteSession, selectSession, selectToday, setKeeper } from '../redux';
 import { SPACE } from '../theme';
 import {
   LongList,
   Screen,
+  SessionNote,
   TotalsTile,
   dayInWords,
-  joinFacts,
   sessionTitle,
   timeInWords,
   useGoBack,
@@ -43,8 +44,8 @@ function ShotRow({ session, shot, number, showsDay, onPress }) {
   const { takenAt, utcOffset } = shot;
   const facts = [
     t('history.kickNumber', { number }),
-    showsDay && formatDay(dayOf(takenAt, utcOffset), 'weekday'),
-    timeInWords(session, takenAt, utcOffset),
+    showsDay && formatDay(t, dayOf(takenAt, utcOffset), 'weekday'),
+    timeInWords(t, session, takenAt, utcOffset),
     shot.timedOut && t('history.countsAsMiss'),
   ];
   return (
@@ -66,25 +67,28 @@ function Overview({ session, days, navigation }) {
   const dispatch = useDispatch();
   const today = useSelector(selectToday);
   const sessionId = session.id;
-  const firstDay = days[0]?.day ?? today;
-  const [first, last] = [firstDay, days.at(-1)?.day ?? today].map((day) => dayInWords(day, today));
+  const firstDay = dayOfSession(session);
+  const [first, last] = [firstDay, days.at(-1)?.day ?? firstDay].map((day) =>
+    dayInWords(t, day, today),
+  );
   const when = (
     <Text testID="past-when" variant="detail" color="quiet" center>
       {days.length > 1
         ? t('history.between', { first, last })
-        : joinFacts(t, [first, timeInWords(session, session.startedAt, session.utcOffset)])}
+        : joinFacts(t, [first, timeInWords(t, session, session.startedAt, session.utcOffset)])}
     </Text>
   );
   // A date far from today came from a wrong clock, and the right one is more likely near.
   const month = firstDayOfMonth(today - firstDay < 365 ? firstDay : today);
   return (
-    <Stack>
+    <Stack gap="xs">
       <TotalsTile name="past" summary={summarise(days)} header={when} style={styles.totals}>
         <KeeperSwitch
           keeper={session.keeper}
           onChange={(keeper) => dispatch(setKeeper({ sessionId, keeper }))}
         />
       </TotalsTile>
+      <SessionNote session={session} />
       <Inline spread wrap gap="xs">
         <Button
           kind="plain"
@@ -98,7 +102,7 @@ function Overview({ session, days, navigation }) {
           testID="session-move"
           icon="calendar-arrow-right"
           label={t('history.move')}
-          onPress={() => navigation.navigate('DayPicker', { sessionId, month, day: null })}
+          onPress={() => navigation.navigate('DayPicker', { sessionId, month, day: firstDay })}
         />
       </Inline>
     </Stack>

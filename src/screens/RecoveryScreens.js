@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { formatDay } from '../clock';
 import { Button, Dialog, Note, Page, Stack, Text } from '../components';
+import { formatDay, joinSentences } from '../i18n';
 import { reopenStorage, selectLoss } from '../redux';
 import { SPACE, useRoles } from '../theme';
 import { Notice, ResetDialog } from './parts';
@@ -35,15 +35,15 @@ export function LoadingScreen() {
 }
 
 function lossInWords(t, { shots, isUpperLimit, firstDay, lastDay, hasLostRecords }) {
-  const [first, last] = [firstDay, lastDay].map((day) => day !== null && formatDay(day, 'full'));
+  const [first, last] = [firstDay, lastDay].map((day) => day !== null && formatDay(t, day, 'full'));
   const number = shots === null ? 'some' : isUpperLimit ? 'upTo' : 'exactly';
   const dates = first && last ? (first === last ? 'on' : 'between') : first ? 'from' : 'until';
   const sentences = [
-    shots !== 0 && t(`loadError.shots.${number}`, { count: shots }),
+    shots !== 0 && t(`loadError.shots.${number}`, { count: shots ?? undefined }),
     (first || last) && t(`loadError.dates.${dates}`, { first, last }),
     hasLostRecords && t('loadError.records'),
   ];
-  return sentences.filter(Boolean).join(' ') || t('loadError.details');
+  return joinSentences(t, sentences) || t('loadError.details');
 }
 
 export function LoadErrorScreen({ problem }) {
@@ -53,15 +53,16 @@ export function LoadErrorScreen({ problem }) {
   const [asking, setAsking] = useState(null);
   const close = () => setAsking(null);
   const reopen = (carryOn) => () => dispatch(reopenStorage({ carryOn }));
-  const paragraphs = [loss && lossInWords(t, loss), t(`loadError.${problem}.text`)];
   return (
     <Page title={t('appName')}>
       <Note
         testID="load-error"
         role="alert"
         title={t(`loadError.${problem}.title`)}
-        text={paragraphs.filter(Boolean).join('\n\n')}
-      />
+        text={loss && lossInWords(t, loss)}
+      >
+        <Text>{t(`loadError.${problem}.text`)}</Text>
+      </Note>
       <Button testID="retry" label={t('common.retry')} onPress={reopen(false)} />
       {loss && (
         <Button

@@ -5,9 +5,10 @@ import { useDispatch, useSelector, useStore } from 'react-redux';
 
 import { dayOf } from '../clock';
 import { Button, Dialog, IconButton, OutcomeButtons, Text, ZonePicker } from '../components';
+import { joinFacts } from '../i18n';
 import { addForgottenShot, deleteShot, editShot, selectSession, selectToday } from '../redux';
 import { SPACE, useCompact } from '../theme';
-import { Screen, dayInWords, joinFacts, sessionTitle, timeInWords } from './parts';
+import { Screen, dayInWords, sessionTitle, timeInWords } from './parts';
 
 /** Asks before Back drops what was changed. `leave(screens)` goes without asking. */
 function useLeaving(navigation, hasChanges) {
@@ -81,8 +82,8 @@ export function ShotScreen({ navigation, route }) {
   const { takenAt, utcOffset } = shot ?? session.shots.at(-1);
   const facts = [
     sessionTitle(t, session),
-    dayInWords(dayOf(takenAt, utcOffset), today),
-    shot && timeInWords(session, takenAt, utcOffset),
+    dayInWords(t, dayOf(takenAt, utcOffset), today),
+    shot && timeInWords(t, session, takenAt, utcOffset),
   ];
   const place = { number: session.shots.indexOf(shot) + 1, count: session.shots.length };
 

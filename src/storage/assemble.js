@@ -1,6 +1,8 @@
-import { EMPTY_DATA, UNKNOWN_DRILL_ID, byId } from '../records';
+import { EMPTY_DATA, PROFILE_DEFAULTS, byId } from '../records';
 
-// A fragment is what one stored value held: { sessions, records, openSession }, each optional.
+// A fragment is what one stored value held: { sessions, records, openSession }, each optional. Where
+// two hold parts of one session, the first gives its fields, but for those that the second's
+// `amend(first, second)` gives.
 
 // With the counters lost, new ids start far past those that were read, so that they cannot meet
 // the ids of a value that reads again later.
@@ -9,22 +11,48 @@ const ID_GAP = 1_000_000;
 const uniqueBy = (field, items) =>
   items.filter((item, index) => items.findIndex((other) => other[field] === item[field]) === index);
 
-function joinSession(first, second) {
+function joinSession(first, second, amend) {
   const ids = new Set(first.shots.map(({ id }) => id));
   const shots = [...first.shots, ...second.shots.filter(({ id }) => !ids.has(id))].sort(byId);
+  return { ...first, shots, ...amend?.(first, second) };
+}
+
+/** The player has answered onboarding again since the `earlier` profile, and those answers stand. */
+function joinProfiles(current, earlier) {
+  if (!current || !earlier) return current ?? earlier;
+  const { fromDay } = current.targetChanges[0];
+  const pastTargets = earlier.targetChanges.filter((change) => change.fromDay < fromDay);
+  const untouched = ['pressureSeconds', 'language']
+    .filter((field) => field in earlier && current[field] === PROFILE_DEFAULTS[field])
+    .map((field) => [field, earlier[field]]);
   return {
-    ...first,
-    shots,
-    ...(first.drillId === UNKNOWN_DRILL_ID && { drillId: second.drillId }),
+    ...current,
+    ...Object.fromEntries(untouched),
+    targetChanges: [...pastTargets, ...current.targetChanges],
   };
+}
+
+function joinInsights(current, earlier) {
+  const known = uniqueBy('id', [...earlier.known, ...current.known]).map((one) => ({
+    ...one,
+    dismissed:
+      one.dismissed || current.known.some(({ id, dismissed }) => id === one.id && dismissed),
+  }));
+  return { known, shotsChangedOn: current.shotsChangedOn ?? earlier.shotsChangedOn };
 }
 
 /** The records in use, with what an earlier set that has come back can add to them. */
 const joinRecords = (current, earlier) => ({
   ...current,
-  profile: current.profile ?? earlier.profile,
+  profile: joinProfiles(current.profile, earlier.profile),
+  insights: joinInsights(current.insights, earlier.insights),
+  closedFollowUps: { ...earlier.closedFollowUps, ...current.closedFollowUps },
   milestones: uniqueBy('key', [...earlier.milestones, ...current.milestones]),
   lessonReads: uniqueBy('lessonId', [...earlier.lessonReads, ...current.lessonReads]),
+  ...(!current.hasChosenKeeper && {
+    lastKeeperChoice: earlier.lastKeeperChoice,
+    hasChosenKeeper: earlier.hasChosenKeeper,
+  }),
 });
 
 function lastIdsPast(sessions) {
@@ -45,11 +73,10 @@ export function assemble(root, others) {
   const fragments = root ? [root, ...others] : others;
   // An object lists whole-number keys in order, which spares the start a sort.
   const sessions = {};
-  const add = (part) =>
-    (sessions[part.id] = part.id in sessions ? joinSession(sessions[part.id], part) : part);
-  for (const fragment of fragments) {
-    if (fragment.openSession) add(fragment.openSession);
-    fragment.sessions?.forEach(add);
+  for (const { openSession, sessions: parts = [], amend } of fragments) {
+    for (const part of openSession ? [openSession, ...parts] : parts) {
+      sessions[part.id] = part.id in sessions ? joinSession(sessions[part.id], part, amend) : part;
+    }
   }
   const openSession = sessions[root?.openSession?.id] ?? null;
   const all = Object.values(sessions);
@@ -61,6 +88,7 @@ export function assemble(root, others) {
     });
   return {
     ...records,
+    profile: records.profile && { ...PROFILE_DEFAULTS, ...records.profile },
     lastIds: root?.records?.lastIds ?? lastIdsPast(all),
     openSession,
     finishedSessions: all.filter((session) => session !== openSession).map(finished),

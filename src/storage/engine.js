@@ -7,7 +7,8 @@ import { createWriter } from './writer';
 
 /** What the player is told before carrying on. `shots` is null if they cannot be counted. */
 function describeLoss({ newlyUnread, hasLostRecords }) {
-  const pages = newlyUnread.filter(({ isRoot }) => !isRoot || !hasLostRecords);
+  // A root that names no contents held the records, and no shots but the open session's.
+  const pages = newlyUnread.filter(({ isRoot, contents }) => !isRoot || contents.length > 0);
   const isCounted = pages.every(({ contents }) => contents.length > 0);
   return {
     hasLostRecords,
@@ -20,9 +21,10 @@ function describeLoss({ newlyUnread, hasLostRecords }) {
 
 /**
  * The `storage` that redux-persist uses, over an adapter with getItem, setItem and removeItem.
- * It passes { data } as an object and ignores redux-persist's key.
+ * It passes { data } as an object and ignores redux-persist's key. An adapter that
+ * `hidesFailedReads`, as iOS's does, answers null for the rest of the run once a read has failed.
  */
-export function createEngine(adapter) {
+export function createEngine(adapter, { hidesFailedReads } = {}) {
   let writer = null;
   // Nothing but a reset is written until the data has opened, so nothing unread is overwritten.
   let isOpen = false;
@@ -36,10 +38,10 @@ export function createEngine(adapter) {
 
   async function open(repair) {
     [writer, isOpen] = [null, false];
+    if (!hidesFailedReads) hasAnyReadFailed = false;
     const loaded = await load(read);
     const data = repair && loaded.hasLostRecords ? repair(loaded.data) : loaded.data;
     writer = createWriter(adapter, { ...loaded, data });
-    // Once a read has failed, iOS answers null for the rest of the run, like a fresh install.
     if (loaded.isCutShort || (loaded.isEmpty && hasAnyReadFailed)) {
       throw new StorageProblem('unreadable');
     }

@@ -16,6 +16,11 @@ export const SLOTS = ['a', 'b'];
 export const pageKey = (number, slot) => `penalties:page:${number}:${slot}`;
 export const pageKeys = (number) => SLOTS.map((slot) => pageKey(number, slot));
 
+/** While pages are being changed, this lists the keys that no root has committed yet. */
+export const PENDING_KEY = 'penalties:pending';
+export const encodePending = (keys) => sign('pending', JSON.stringify(keys));
+export const decodePending = (value) => readSigned('pending', value, JSON.parse);
+
 /** Blank space that is given up when storage is full, so that a deletion can still be written. */
 export const RESERVE = { key: 'penalties:reserve', value: ' '.repeat(12_000) };
 
@@ -39,16 +44,18 @@ const indexLine = (index) => sign('index', JSON.stringify({ version: VERSION, ..
 // It lists every page, and a shot does not change it.
 const pageIndexLine = lruMemoize((pages, oldKeyCount, hasLeftovers) =>
   indexLine({
+    listsPending: true,
     pages: pages.map(({ slot, contents }) => [slot, ...contents]),
     oldKeyCount,
     hasLeftovers,
   }),
 );
 
-/** The records are written twice, since nothing else could rebuild them. */
+/** Each part is written twice, so that damage in one place costs nothing. */
 export function encodeRoot({ pages, oldKeyCount, hasLeftovers, leftOut }, records, openLine) {
   const recordsLine = sign('records:2', JSON.stringify({ records, openLine, leftOut }));
-  return padRoot([pageIndexLine(pages, oldKeyCount, hasLeftovers), recordsLine, recordsLine]);
+  const index = pageIndexLine(pages, oldKeyCount, hasLeftovers);
+  return padRoot([index, recordsLine, recordsLine, index]);
 }
 
 /** The root while a reset is under way. Keys are numbered up to `keyCount`, at least. */

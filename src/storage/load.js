@@ -1,13 +1,15 @@
-import { greatest } from 'd3-array';
+import { greatest, range } from 'd3-array';
 
 import { EMPTY_DATA } from '../records';
 import { assemble } from './assemble';
 import {
+  PENDING_KEY,
   RESERVE,
   ROOT_KEYS,
   VERSION,
   decodeIndex,
   decodePage,
+  decodePending,
   decodeRecords,
   pageKey,
   pageKeys,
@@ -40,8 +42,9 @@ const readListedPages = (read, listed) =>
     }),
   );
 
-async function searchPages(read) {
-  const { found, isCutShort } = await searchKeys(read, pageKeys);
+async function searchPages(read, pendingKeys) {
+  const committedKeys = (number) => pageKeys(number).filter((key) => !pendingKeys.includes(key));
+  const { found, isCutShort } = await searchKeys(read, committedKeys);
   return { pages: found.map((pairs, number) => newestPage(number, pairs)), isCutShort };
 }
 
@@ -62,16 +65,25 @@ async function retry(read, { keys }) {
 async function readEarlierFormat(read, root) {
   for (const migration of MIGRATIONS) {
     const found = await migration.readAll(read, root);
-    if (found) return found;
+    if (found) return { ...found, migration };
   }
   return null;
 }
 
 /** The pages that the root lists, or failing that those that a search finds. */
-async function readPages(read, index) {
+async function readPages(read, index, pendingKeys) {
   if (index?.version === VERSION) return { pages: await readListedPages(read, index.pages) };
   // Under an earlier format's index, any page is what an interrupted migration left.
-  return index ? { pages: [] } : searchPages(read);
+  return index ? { pages: [] } : searchPages(read, pendingKeys);
+}
+
+/** The keys that may hold pages which were never committed, or null if none can. */
+function pendingKeysOf(pending, index) {
+  const isKnown = pending === null && (index?.listsPending || !index?.pages);
+  if (isKnown) return null;
+  // With no sound list, any slot that the index does not name is suspect, and so is the next page.
+  const slotsOfIndex = index?.pages ? range(index.pages.length + 1).flatMap(pageKeys) : [];
+  return decodePending(pending) ?? slotsOfIndex;
 }
 
 const isSameValue = (a) => (b) => a.keys[0] === b.keys[0];
@@ -81,7 +93,9 @@ const isSameValue = (a) => (b) => a.keys[0] === b.keys[0];
  * in, and the `newlyUnread` values that the player has not been told about.
  */
 export async function load(read) {
-  const [reserve, ...roots] = await Promise.all([RESERVE.key, ...ROOT_KEYS].map(read));
+  const [reserve, pending, ...roots] = await Promise.all(
+    [RESERVE.key, PENDING_KEY, ...ROOT_KEYS].map(read),
+  );
   const position = Math.max(
     0,
     roots.findLastIndex((value) => value !== null),
@@ -92,6 +106,7 @@ export async function load(read) {
     rootKey: ROOT_KEYS[position],
     root: root === READ_FAILED ? null : root,
     hasReserve: reserve === RESERVE.value,
+    pendingKeys: pendingKeysOf(pending, index),
   };
   if (index?.wipe) {
     const wipe = { keyCount: Math.max(...Object.values(index.wipe)) };
@@ -99,7 +114,7 @@ export async function load(read) {
   }
 
   const own = decodeRecords(root);
-  const { pages, isCutShort } = await readPages(read, index);
+  const { pages, isCutShort } = await readPages(read, index, layout.pendingKeys ?? []);
   const earlier = own ? null : await readEarlierFormat(read, root);
   if (root === null && pages.length === 0 && !earlier) {
     return { data: EMPTY_DATA, layout, newlyUnread: [], isEmpty: true };
@@ -115,7 +130,9 @@ export async function load(read) {
     ...pageValues.filter((_, number) => !pages[number].lines),
     ...retried.filter((_, at) => !returned[at]),
     ...(earlier?.unread ?? []),
-    ...(isRootUnread ? [{ keys: [layout.rootKey], contents: [], isRoot: true }] : []),
+    ...(isRootUnread
+      ? [{ keys: [layout.rootKey], contents: [], isRoot: true, ...earlier?.lostFromRoot }]
+      : []),
   ];
   const takenIn = [...(earlier?.fragments ?? []), ...returned.filter(Boolean)];
   const nextRootKey = isRootUnread && ROOT_KEYS[position + 1];
@@ -124,6 +141,7 @@ export async function load(read) {
     newlyUnread: unread.filter((value) => !value.wasLeftOut && !leftOut.some(isSameValue(value))),
     hasLostRecords: !own && !earlier?.root.records,
     isCutShort: isCutShort || earlier?.isCutShort,
+    migration: earlier?.migration,
     needsSaving: takenIn.length > 0 || unread.length !== leftOut.length || !index,
     layout: {
       ...layout,

@@ -5,6 +5,7 @@
  * - 'newer': a later release wrote the data
  * - 'conflict': another copy of the app has written since this one read
  * - 'full': there is no room
+ * - 'fullForUpgrade': there is no room to store an earlier format's data in this one
  */
 export class StorageProblem extends Error {
   constructor(problem, { cause, loss } = {}) {

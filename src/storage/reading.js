@@ -9,7 +9,7 @@ export const readFrom = (adapter) => async (key) => {
   }
 };
 
-// Storage cannot list its keys, so this many numbers in a row with nothing to read end a search.
+// An adapter need not be able to list its keys, so this many empty numbers in a row end a search.
 const LONGEST_GAP = 8;
 
 /**

@@ -15,12 +15,9 @@ export function createRootCommitter(adapter, rootKey, confirmed) {
     confirmed = root;
   }
 
-  // A value that stays behind is harmless: nothing refers to it, and a reset removes it.
-  const tryToRemove = (keys) =>
-    Promise.allSettled(keys.map(async (key) => adapter.removeItem(key)));
-
   return {
-    tryToRemove,
+    /** False while a root whose write failed may be the stored one. Its values have to stay. */
+    isRootCertain: () => unconfirmed.size === 0,
 
     /** Refuses if another copy of the app has written, and undoes any unconfirmed root. */
     async claim() {
@@ -37,8 +34,6 @@ export function createRootCommitter(adapter, rootKey, confirmed) {
         await putRoot(root);
       } catch (error) {
         if (unconfirmed.size > 0) await putRoot(confirmed).catch(() => {});
-        // While an unconfirmed root may be the stored one, its values have to stay.
-        if (unconfirmed.size === 0) await tryToRemove(values.map(({ key }) => key));
         throw error;
       }
     },

@@ -1,4 +1,4 @@
-import { OUTCOMES, createSession, createShot } from '../records';
+import { OUTCOMES, createSession, plainShot } from '../records';
 
 // A session as lines of JSON. What every session and shot has is packed; any field that the packing
 // would not give back is written out by name. So no field can be dropped, whatever is added later.
@@ -34,7 +34,7 @@ function unpack([id, startSecond, utcOffset, secondsLong, firstShotId, kicks, se
   for (let index = 0, second = startSecond; index < length; index += 1) {
     const kick = KICKS[kicks.charCodeAt(index) - FIRST_KICK_CODE];
     second += secondsApart[index];
-    shots[index] = createShot(firstShotId + index, second * 1000, utcOffset, kick);
+    shots[index] = plainShot(firstShotId + index, second * 1000, utcOffset, kick);
   }
   return session;
 }

@@ -1,11 +1,12 @@
 import { EMPTY_DATA } from '../records';
 import {
+  PENDING_KEY,
   RESERVE,
   ROOT_KEYS,
   encodePage,
+  encodePending,
   encodeRoot,
   encodeWipeMarker,
-  padRoot,
   pageKey,
   pageKeys,
 } from './format';
@@ -18,20 +19,24 @@ import { encodeSession } from './sessionLines';
 
 const EMPTY_LAYOUT = { pages: [], leftOut: [], oldKeyCount: 0, hasLeftovers: false, wipe: null };
 
-const countShots = ({ finishedSessions, openSession }) =>
+const shotsIn = ({ finishedSessions, openSession }) =>
   finishedSessions.reduce((sum, { shots }) => sum + shots.length, openSession?.shots.length ?? 0);
 
 /** Only what frees room, or lets the player get to where they can, may use the reserve. */
 const mayUseReserve = (before, after) =>
-  countShots(after) < countShots(before) ||
+  shotsIn(after) < shotsIn(before) ||
   (before.openSession && !after.openSession) ||
-  (!before.profile && countShots(before) > 0);
+  (!before.profile && shotsIn(before) > 0);
 
 /** Every write to storage, for one caller at a time. `loaded` is what load() found there. */
 export function createWriter(adapter, loaded) {
-  let { data, needsSaving } = loaded;
+  let { data, needsSaving, migration } = loaded;
   let layout = { ...EMPTY_LAYOUT, ...loaded.layout };
-  const { claim, commit, tryToRemove } = createRootCommitter(adapter, layout.rootKey, layout.root);
+  const { claim, commit, isRootCertain } = createRootCommitter(
+    adapter,
+    layout.rootKey,
+    layout.root,
+  );
 
   async function findKeys(keysOf, atLeast) {
     const { found, isCutShort } = await searchKeys(readFrom(adapter), keysOf, atLeast);
@@ -44,6 +49,29 @@ export function createWriter(adapter, loaded) {
   // Last to first, so that a search after an interruption finds what is left.
   async function removeAll(keys) {
     for (const key of [...keys].reverse()) await adapter.removeItem(key);
+  }
+
+  // A page with no slot could not be read, and may be in either.
+  const withoutPagesInUse = (keys) =>
+    keys.filter((key) =>
+      layout.pages.every(({ slot }, number) =>
+        slot ? key !== pageKey(number, slot) : !pageKeys(number).includes(key),
+      ),
+    );
+
+  /**
+   * Removes the pages that were never committed, then their list, then the `replaced` pages. In that
+   * order, a search with no index finds the old pages for as long as it passes over the new.
+   */
+  async function settlePages(replaced = []) {
+    if (!layout.pendingKeys || !isRootCertain()) return;
+    try {
+      await removeAll([PENDING_KEY, ...withoutPagesInUse(layout.pendingKeys)]);
+      layout = { ...layout, pendingKeys: null };
+      await removeAll(replaced);
+    } catch {
+      // What stays behind is never read, and the next change or start tries again.
+    }
   }
 
   /** Removes the values that a migration or a late read has taken in. */
@@ -60,9 +88,9 @@ export function createWriter(adapter, loaded) {
       ...MIGRATIONS.flatMap((migration) => migration.allKeys(number)),
     ];
     const keys = await findKeys(keysOf, layout.wipe.keyCount);
-    await removeAll([RESERVE.key, ...otherRootKeys, ...keys]);
+    await removeAll([RESERVE.key, PENDING_KEY, ...otherRootKeys, ...keys]);
     await commit(null);
-    layout = { ...layout, wipe: null, hasReserve: false };
+    layout = { ...layout, wipe: null, hasReserve: false, pendingKeys: null };
   }
 
   async function write(next, { withReserve }) {
@@ -87,21 +115,33 @@ export function createWriter(adapter, loaded) {
       value: encodePage(number, pages[number]),
     }));
     const root = encodeRoot({ ...layout, pages }, records, openLines.at(-1) ?? null);
-    await commit(root, withReserve && !layout.hasReserve ? [RESERVE, ...values] : values);
+    if (values.length > 0) {
+      const strays = withoutPagesInUse(layout.pendingKeys ?? []);
+      layout = {
+        ...layout,
+        pendingKeys: [...new Set([...strays, ...values.map(({ key }) => key)])],
+      };
+      values.unshift({ key: PENDING_KEY, value: encodePending(layout.pendingKeys) });
+    }
+    if (withReserve && !layout.hasReserve) values.unshift(RESERVE);
+    await commit(root, values).catch(async (error) => {
+      await settlePages();
+      if (values[0] === RESERVE) await adapter.removeItem(RESERVE.key).catch(() => {});
+      throw error;
+    });
 
     const replaced = numbers.filter((number) => layout.pages[number]);
     const oldKeys = replaced.map((number) => pageKey(number, layout.pages[number].slot));
     layout = { ...layout, pages, root, hasReserve: withReserve };
-    [data, needsSaving] = [next, false];
-    if (oldKeys.length > 0) await tryToRemove(oldKeys);
+    [data, needsSaving, migration] = [next, false, null];
+    await settlePages(oldKeys);
   }
 
   async function giveUpReserve() {
     layout = { ...layout, hasReserve: false };
     await adapter.removeItem(RESERVE.key);
-    // Format 1 kept its reserve as padding in the root.
-    const unpadded = layout.root?.endsWith(' .') && padRoot([layout.root.slice(0, -1).trimEnd()]);
-    if (unpadded && unpadded.length < layout.root.length) await commit(unpadded);
+    const shorterRoot = layout.root && migration?.withoutReserve(layout.root);
+    if (shorterRoot) await commit(shorterRoot);
   }
 
   async function withRoom(task, canUseReserve) {
@@ -112,7 +152,8 @@ export function createWriter(adapter, loaded) {
         await task({ withReserve: false });
       });
     } catch (error) {
-      throw isFull(error) ? new StorageProblem('full', { cause: error }) : error;
+      if (!isFull(error)) throw error;
+      throw new StorageProblem(migration ? 'fullForUpgrade' : 'full', { cause: error });
     }
   }
 
@@ -131,7 +172,11 @@ export function createWriter(adapter, loaded) {
     async catchUp() {
       if (layout.wipe) await finishWipe();
       else if (needsSaving) await save(data);
-      else if (layout.hasLeftovers) await removeLeftovers();
+      else if (layout.hasLeftovers || layout.pendingKeys) {
+        await claim();
+        await settlePages();
+        if (layout.hasLeftovers) await removeLeftovers();
+      }
     },
 
     /** The marker is the commit point. If the removals then fail, the next save or start ends them. */
@@ -144,7 +189,7 @@ export function createWriter(adapter, loaded) {
         () => true,
       );
       layout = { ...layout, ...EMPTY_LAYOUT, root: null, wipe: { keyCount } };
-      [data, needsSaving] = [EMPTY_DATA, false];
+      [data, needsSaving, migration] = [EMPTY_DATA, false, null];
       await finishWipe().catch(() => {});
     },
   };

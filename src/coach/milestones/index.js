@@ -1,5 +1,7 @@
 import { bisector, range } from 'd3-array';
 
+import { dayOf } from '../../clock';
+import { lastBelievableDay, withoutFuture } from '../history';
 import allLessons from './allLessons';
 import allZones from './allZones';
 import dailyGoal from './dailyGoal';
@@ -9,7 +11,8 @@ import shotCount from './shotCount';
 import weeklyStreak from './weeklyStreak';
 
 // What each milestone provides is set out in docs/extending.md. A `player` is
-// { history, profile, lessonReads, today }.
+// { history, profile, lessonReads, today }, and may say of a shot whether it `isEarning`: whether
+// it has been logged or edited since milestones were last judged.
 export const MILESTONES = [
   ...shotCount,
   goalRun,
@@ -20,34 +23,46 @@ export const MILESTONES = [
   allLessons,
 ];
 
-const lockedOf = (unlocks) =>
-  MILESTONES.filter(({ key }) => !unlocks.some((unlock) => unlock.key === key));
+const asOfToday = (player) => ({ ...player, history: withoutFuture(player.history, player.today) });
 
-/** Keys of the locked milestones that are now met. `change` is the { shot, day } just set, if any. */
-export const findNewMilestones = (player, unlocks, change) =>
-  lockedOf(unlocks)
-    .filter(
-      ({ canBeUnlockedBy }) => !canBeUnlockedBy || (change && canBeUnlockedBy(change, player)),
-    )
-    .filter(({ needed, progress }) => progress(player) >= needed)
-    .map(({ key }) => key);
+const isMet = ({ needed, progress }, player) => progress(player) >= needed;
 
-/** For unlocks that were lost: each locked milestone that is met, and the session day that did it. */
-export function findPastMilestones(player, unlocks) {
+/** The session day that met a milestone. Undefined if it is not met, or takes no shots. */
+function findEarningDay({ needed, progress }, player) {
   const { history } = player;
-  return lockedOf(unlocks)
-    .filter(({ needed, progress }) => progress(player) >= needed)
-    .map(({ key, needed, progress }) => {
-      const progressBy = (index) => progress({ ...player, history: history.slice(0, index + 1) });
-      const index = bisector(progressBy).left(range(history.length), needed);
-      return { key, sessionDay: history[index] };
-    });
+  const progressAfter = (count) => progress({ ...player, history: history.slice(0, count) });
+  return history[bisector(progressAfter).left(range(history.length + 1), needed) - 1];
 }
 
-/** Every milestone, with its `unlock` or null, and how far it has been `reached`. */
-export const describeMilestones = (player, unlocks) =>
-  MILESTONES.map(({ key, icon, needed, progress, shownProgress = progress }) => {
-    const unlock = unlocks.find((candidate) => candidate.key === key) ?? null;
-    const reached = unlock ? needed : Math.min(shownProgress(player), needed - 1);
-    return { key, icon, needed, unlock, reached };
+/** Each locked milestone that is now met, as { key, sessionDay }. */
+export function findNewMilestones(player, unlocks) {
+  const soFar = asOfToday(player);
+  return MILESTONES.filter(({ key }) => !unlocks.some((unlock) => unlock.key === key))
+    .filter((milestone) => isMet(milestone, soFar))
+    .map((milestone) => ({ key: milestone.key, sessionDay: findEarningDay(milestone, soFar) }));
+}
+
+export const hasEarnedRun = (player) => isMet(goalRun, asOfToday(player));
+
+// The stored date is left alone, since it may be the clock that is wrong now.
+function dayOfUnlock(milestone, { unlockedAt, utcOffset }, player) {
+  const day = dayOf(unlockedAt, utcOffset);
+  if (day <= lastBelievableDay(player.today)) return day;
+  return findEarningDay(milestone, player)?.day ?? player.today;
+}
+
+/** Every milestone, with the day that it was `unlockedOn` or null, and how far it is `reached`. */
+export function describeMilestones(player, unlocks) {
+  const soFar = asOfToday(player);
+  return MILESTONES.map((milestone) => {
+    const { key, icon, needed, progress, shownProgress = progress } = milestone;
+    const unlock = unlocks.find((candidate) => candidate.key === key);
+    return {
+      key,
+      icon,
+      needed,
+      unlockedOn: unlock ? dayOfUnlock(milestone, unlock, soFar) : null,
+      reached: unlock ? needed : Math.min(shownProgress(soFar), needed - 1),
+    };
   });
+}

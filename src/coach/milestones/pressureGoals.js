@@ -1,8 +1,9 @@
-import { scoreOf } from '../counts';
+import { inConditions } from '../conditions';
+import { countOutcomes } from '../counts';
 
 export default {
   key: 'pressure_goals_10',
   icon: 'timer-outline',
   needed: 10,
-  progress: ({ history }) => scoreOf(history.filter(({ session }) => session.pressure)).goals,
+  progress: ({ history }) => countOutcomes(inConditions(history, { pressure: true })).goals,
 };

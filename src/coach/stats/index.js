@@ -1,7 +1,7 @@
 export { findBarDrillReason } from './barDrill';
 export { COMPARISONS, SHOTS_TO_COMPARE } from './comparisons';
 export { countFiltered } from './filtered';
-export { SHOTS_TO_JUDGE, rankZones } from './judgedZones';
+export { isMended, rankZones } from './judgedZones';
 export { spreadOf } from './spread';
 export { keeperVerdictOf, takeawayOf } from './takeaway';
 export { trendOf } from './trend';

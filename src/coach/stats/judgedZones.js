@@ -1,26 +1,48 @@
+import { greatest, least } from 'd3-array';
+
+import { compareFairly } from '../fairComparison';
 import { canBeJudged } from '../numbers';
+import { ZONES } from '../zones';
 
-export { SHOTS_TO_JUDGE } from '../numbers';
+// `shown` is a countFiltered(), and `insights` are those on Insights, which ignore the filters.
 
-const goalsLost = ({ shots, goals }) => shots - goals;
+export const insightAt = (insights, zone) =>
+  insights.find(({ type, subject }) => type === 'weak_zone' && subject === zone);
+
+export const isMended = (insights, zone) => insightAt(insights, zone)?.strength === 'better';
+
+export const zonesOutside = (zones) => ZONES.filter((zone) => !zones.includes(zone));
+
+/** Some `zones` of a history against its `others`. */
+export const compareZones = (history, zones, others, options) =>
+  compareFairly({ history, zones }, { history, zones: others }, options);
 
 /**
- * The best and weakest of a summary's `zones`, among those with enough shots. Its `kind` is
- * 'ranked', or else why not: 'noneJudged', 'oneJudged' or 'allEqual'. More shots break a tie.
+ * The zones that score most and least, among those with enough shots. Its `kind` is 'ranked', or
+ * 'tooFew', or 'unclear' if conditions explain their gap. More shots break a tie. A zone whose card
+ * says otherwise is not named.
  */
-export function rankZones(zones) {
+export function rankZones({ history, zones }, insights) {
   const judged = zones.filter(canBeJudged);
-  if (judged.length === 0) return { kind: 'noneJudged' };
-  if (judged.length === 1) return { kind: 'oneJudged', only: judged[0].zone };
-  const [best] = [...judged].sort((a, b) => b.accuracy - a.accuracy || b.shots - a.shots);
-  const [weakest] = [...judged].sort((a, b) => a.accuracy - b.accuracy || b.shots - a.shots);
-  return best.accuracy === weakest.accuracy
-    ? { kind: 'allEqual' }
+  if (judged.length < 2) return { kind: 'tooFew' };
+  const best = greatest(judged, (a, b) => a.accuracy - b.accuracy || a.shots - b.shots);
+  const weakest = least(judged, (a, b) => a.accuracy - b.accuracy || b.shots - a.shots);
+  const { gap, plainGap } = compareZones(history, [best.zone], [weakest.zone]);
+  const isBestInDoubt = insightAt(insights, best.zone) && !isMended(insights, best.zone);
+  if (!(plainGap > 0 && gap * 2 > plainGap) || isBestInDoubt) return { kind: 'unclear' };
+  return isMended(insights, weakest.zone)
+    ? { kind: 'bestOnly', best: best.zone }
     : { kind: 'ranked', best: best.zone, weakest: weakest.zone };
 }
 
-/** Of the zones with enough shots, the one that loses most goals. Null if they lose none. */
-export function zoneLosingMost(zones) {
-  const losing = zones.filter((zone) => canBeJudged(zone) && goalsLost(zone) > 0);
-  return losing.sort((a, b) => goalsLost(b) - goalsLost(a) || a.shots - b.shots)[0] ?? null;
+/**
+ * Of some `zones` of a summary, the one that is most goals short of the rate of the `usual` history
+ * in the same conditions, with those `goalsShort`. Null if none with enough shots is short.
+ */
+export function zoneMostShort(history, zones, usual = history) {
+  const shortZones = zones.filter(canBeJudged).flatMap((zone) => {
+    const { gap, plainGap } = compareFairly({ history, zones: [zone.zone] }, { history: usual });
+    return gap < 0 && plainGap < 0 ? { ...zone, goalsShort: (-gap * zone.shots) / 100 } : [];
+  });
+  return greatest(shortZones, ({ goalsShort }) => goalsShort) ?? null;
 }

@@ -1,12 +1,9 @@
 import { withAccuracy } from '../counts';
-import { shares } from '../numbers';
+import { canBeJudged, shares } from '../numbers';
 import { likelyRange } from '../significance';
 import { DIRECTIONS, HEIGHTS, sideOf, zonesOf } from '../zones';
 import { compare, countByBand } from './comparisons';
 import { countFiltered } from './filtered';
-import { SHOTS_TO_JUDGE } from './judgedZones';
-
-const withoutDrills = (history) => history.filter(({ session }) => session.drillId === null);
 
 function withShares(counts) {
   const percents = shares(counts.map(({ shots }) => shots));
@@ -16,12 +13,13 @@ function withShares(counts) {
 /**
  * How shots spread over directions and heights, and what came of them. `filtered` is countFiltered()
  * of `history`; shots are counted again only for `freeOnly` or a `comparison`. A comparison that
- * cannot be made leaves the bars as they were, and gives its `obstacle`.
+ * cannot be made leaves the bars as they were, and gives its `obstacle`. `shown` is the
+ * countFiltered() of the bars.
  */
 export function spreadOf(history, today, filtered, { freeOnly, comparison, foot }) {
-  const source = freeOnly ? withoutDrills(history) : history;
+  const filters = { ...filtered.filters, aim: freeOnly ? 'free' : 'all' };
   const count = (changedFilters, lastDay = today) =>
-    countFiltered(source, { ...filtered.filters, ...changedFilters }, lastDay);
+    countFiltered(history, { ...filters, ...changedFilters }, lastDay);
   const shown = freeOnly ? count({}) : filtered;
   const sides = comparison ? compare(comparison, { shown, count, today, foot }) : {};
   const { own = shown, other, otherName = null, obstacle = null } = sides;
@@ -34,7 +32,7 @@ export function spreadOf(history, today, filtered, { freeOnly, comparison, foot 
       band: bands[index],
       side: sideOf(bands[index], foot),
       zones: zonesOf(bands[index]).map((zone) => own.zones[zone - 1]),
-      range: bar.shots < SHOTS_TO_JUDGE ? null : likelyRange(bar),
+      range: canBeJudged(bar) ? likelyRange(bar) : null,
       other: others?.[index] ?? null,
     }));
   }
@@ -43,9 +41,7 @@ export function spreadOf(history, today, filtered, { freeOnly, comparison, foot 
     directions: barsOf('directions', DIRECTIONS),
     heights: barsOf('heights', HEIGHTS),
     zonedShots: own.shots - own.unzonedShots,
-    unzonedShots: own.unzonedShots,
-    against: own.against,
-    mode: own.filters.mode,
+    shown: own,
     otherName,
     obstacle,
   };

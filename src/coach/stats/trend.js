@@ -1,19 +1,20 @@
 import { weekOf } from '../../clock';
 import { scoreOf } from '../counts';
-import { groupByDay, lastBelievableDay } from '../history';
+import { applyFilters } from '../filters';
+import { between, byDay, groupByDay, lastBelievableDay } from '../history';
 import { accuracyOf } from '../numbers';
 
 const MOST_POINTS = 60;
-const POINTS_IN_AVERAGE = 5;
+const DAYS_IN_AVERAGE = 5;
 const MOST_TICKS = 4;
 
 const FEW_DAYS = 3;
-const GAP_AFTER_FEW_DAYS = 180;
+const GAP_AFTER_FEW_DAYS = 730;
 const GAP_AFTER_MANY_DAYS = 3650;
 
 /**
  * How many of the first `days` lie so long before the rest that they would flatten it. A real break
- * from training must stay in the chart, so more than a few days need a gap of many years.
+ * from training must stay in the chart, so even a few days need a gap of years.
  */
 function countEarlyStrays(days) {
   const lastDay = days[days.length - 1].day;
@@ -26,7 +27,7 @@ function countEarlyStrays(days) {
   return 0;
 }
 
-function addDays(days) {
+function addUp(days) {
   const sum = { firstDay: days[0].day, day: days[days.length - 1].day, shots: 0, goals: 0 };
   for (const { shots, goals } of days) {
     sum.shots += shots;
@@ -48,10 +49,14 @@ function groupByWeeks(days) {
   return { weeksPerPoint, groups: [...groups.values()] };
 }
 
-const withAverage = (point, index, points) => ({
-  ...point,
-  average: addDays(points.slice(Math.max(0, index + 1 - POINTS_IN_AVERAGE), index + 1)).accuracy,
-});
+const scoreDays = (days) => days.map(({ day, sessionDays }) => ({ day, ...scoreOf(sessionDays) }));
+
+/** The training days just before a period, which its first averages reach back to. */
+function daysBefore(wholeHistory, filters, today, firstDay) {
+  const earlier = between(wholeHistory, -Infinity, firstDay - 1);
+  const alike = applyFilters(earlier, { ...filters, period: 'all' }, today);
+  return scoreDays(groupByDay(alike).slice(1 - DAYS_IN_AVERAGE));
+}
 
 /** Evenly spaced days that end on `lastDay`, and reach back to `firstDay` or just before it. */
 function ticksBetween(firstDay, lastDay) {
@@ -62,22 +67,27 @@ function ticksBetween(firstDay, lastDay) {
 }
 
 /**
- * Accuracy over time, for a countFiltered() that has shots. A point is a day with shots or, when
- * `weeksPerPoint` is not null, the days from `firstDay` to `day`. Days far from the rest are no part
- * of the line: they are in `before` and `after`. The time axis runs from end to end of `ticks`.
+ * Accuracy over time, for a countFiltered() of `wholeHistory` that has shots. A point is a day with
+ * shots or, when `weeksPerPoint` is not null, the days from `firstDay` to `day`. Its `average` is
+ * that of the five training days up to `day`, whatever the period. Days far from the rest are no
+ * part of the line: they are in `before` and `after`. The time axis runs from end to end of `ticks`.
  */
-export function trendOf({ history, filters: { period } }, today) {
-  const days = groupByDay(history).map(({ day, sessionDays }) => ({
-    day,
-    ...scoreOf(sessionDays),
-  }));
+export function trendOf({ history, filters }, wholeHistory, today) {
+  const { period } = filters;
+  const days = scoreDays(groupByDay(history));
+  const allDays = [...daysBefore(wholeHistory, filters, today, days[0].day), ...days];
+  function pointOf(someDays) {
+    const end = byDay.right(allDays, someDays.at(-1).day);
+    const averaged = allDays.slice(Math.max(0, end - DAYS_IN_AVERAGE), end);
+    return { ...addUp(someDays), average: addUp(averaged).accuracy };
+  }
   const end = days.filter(({ day }) => day <= lastBelievableDay(today)).length || days.length;
   const start = countEarlyStrays(days.slice(0, end));
   const drawn = days.slice(start, end);
   const { groups, weeksPerPoint = null } =
     drawn.length > MOST_POINTS ? groupByWeeks(drawn) : { groups: drawn.map((day) => [day]) };
-  const points = groups.map(addDays).map(withAverage);
-  const pointOfDay = (day) => addDays([day]);
+  const points = groups.map(pointOf);
+  const pointOfDay = (day) => pointOf([day]);
   return {
     points,
     weeksPerPoint,

@@ -7,11 +7,10 @@ import { Goal, GoalThumb, zoneBox, zoneTitle } from '../Goal';
 import { Inline } from '../Stack';
 import { Text } from '../Text';
 
-const PALE_UNDER = 5;
 const LEGEND_STEPS = [0, 25, 60, 75, 95, 100];
 
 /** A component of its own, with plain props, so that only the words that change are rendered again. */
-function ZoneWords({ t, name, zone, shots, accuracy, color }) {
+function ZoneWords({ t, name, zone, shots, accuracy, isPale, color }) {
   const ink = { color };
   const title = zoneTitle(t, zone);
   const label = t(shots === 0 ? 'heatmap.empty' : 'heatmap.cell', {
@@ -21,7 +20,7 @@ function ZoneWords({ t, name, zone, shots, accuracy, color }) {
   });
   return (
     <View testID={`${name}-${zone}`} accessible role="img" aria-label={label} style={zoneBox}>
-      <Text variant={shots < PALE_UNDER ? 'faintValue' : 'value'} tight style={ink}>
+      <Text variant={isPale ? 'faintValue' : 'value'} tight style={ink}>
         {shots === 0 ? t('common.none') : t('common.percent', { value: accuracy })}
       </Text>
       {shots > 0 && (
@@ -36,17 +35,25 @@ function ZoneWords({ t, name, zone, shots, accuracy, color }) {
   );
 }
 
-/** Accuracy for each of `zones`, { accuracy, shots } in zone order. Test ids are `${name}-${zone}`. */
-export function Heatmap({ zones, name, mini }) {
+/**
+ * Accuracy for each of `zones`, { accuracy, shots } in zone order. One with under `fewestShots` is
+ * pale. Test ids are `${name}-${zone}`.
+ */
+export function Heatmap({ zones, fewestShots, name, mini }) {
   const { t } = useTranslation();
   const roles = useRoles();
   const heats = zones.map(({ shots, accuracy }) =>
-    shots === 0 ? { fill: roles.noHeat, ink: roles.quiet } : heatOf(accuracy, shots < PALE_UNDER),
+    shots === 0 ? { fill: roles.noHeat, ink: roles.quiet } : heatOf(accuracy, shots < fewestShots),
   );
   function renderZone(zone) {
     const { shots, accuracy } = zones[zone - 1];
     return (
-      <ZoneWords key={zone} color={heats[zone - 1].ink} {...{ t, name, zone, shots, accuracy }} />
+      <ZoneWords
+        key={zone}
+        isPale={shots < fewestShots}
+        color={heats[zone - 1].ink}
+        {...{ t, name, zone, shots, accuracy }}
+      />
     );
   }
   const fillOf = (zone) => heats[zone - 1].fill;
@@ -56,12 +63,11 @@ export function Heatmap({ zones, name, mini }) {
 /** One session has few shots at any zone, so here none is pale. */
 export const HeatThumb = ({ zones }) => (
   <GoalThumb
-    small
     fillOf={(zone) => zones[zone - 1].shots > 0 && heatOf(zones[zone - 1].accuracy).fill}
   />
 );
 
-export function HeatLegend() {
+export function HeatLegend({ fewestShots }) {
   const { t } = useTranslation();
   const words = (text) => (
     <Text variant="small" color="quiet">
@@ -70,7 +76,7 @@ export function HeatLegend() {
   );
   return (
     <Inline spread wrap gap="xs">
-      {words(t('heatmap.legend', { shots: PALE_UNDER }))}
+      {words(t('heatmap.legend', { shots: fewestShots }))}
       <Inline gap="xs" aria-hidden style={LEFT_TO_RIGHT}>
         {words(t('common.percent', { value: 0 }))}
         <Svg width={72} height={10}>
@@ -91,6 +97,6 @@ export function HeatLegend() {
 
 const styles = StyleSheet.create({
   full: { height: 224 },
-  mini: { height: 180, width: '100%', maxWidth: 310, alignSelf: 'center' },
+  mini: { height: 160, width: '100%', maxWidth: 280, alignSelf: 'center' },
   number: { position: 'absolute', top: 2, left: 6 },
 });

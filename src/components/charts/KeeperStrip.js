@@ -13,7 +13,9 @@ export function KeeperStrip({ directions, solidDirection, slots }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const names = LANES.map((band) => t(`band.${band}`));
-  const order = directions.map((band) => names[LANES.indexOf(band)] ?? t('zone.none')).join(', ');
+  const order = directions
+    .map((band) => names[LANES.indexOf(band)] ?? t('zone.none'))
+    .join(t('common.betweenItems'));
   return (
     <View
       testID="keeper-strip"

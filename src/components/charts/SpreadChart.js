@@ -56,7 +56,7 @@ function Column({ words, size, layout, plainColors, styles }) {
         {words.name}
       </Text>
       {words.scored && (
-        <Text color="good" center style={styles.scored} {...fit}>
+        <Text center style={styles.scored} {...fit}>
           {words.scored}
         </Text>
       )}
@@ -78,7 +78,7 @@ function Row({ words, size, layout, plainColors, styles }) {
           {words.name}
         </Text>
         {words.scored && (
-          <Text color="good" style={styles.scored} {...fit}>
+          <Text style={styles.scored} {...fit}>
             {words.scored}
           </Text>
         )}

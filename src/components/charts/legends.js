@@ -6,12 +6,12 @@ import { Text } from '../Text';
 import { BAR_PARTS } from './barLayout';
 
 /** What a chart's marks mean. `names` has the words for each mark, by the name of its style. */
-function Legend({ names }) {
+function Legend({ names, testIDs }) {
   const styles = useStyles();
   return (
     <View style={styles.legend}>
       {Object.entries(names).map(([mark, name]) => (
-        <View key={mark} style={styles.entry}>
+        <View key={mark} testID={testIDs?.[mark]} style={styles.entry}>
           <View style={[styles.mark, styles[mark]]} />
           <Text variant="small" color="quiet" style={styles.name}>
             {name}
@@ -33,12 +33,19 @@ export function BarLegend({ against, outlineName }) {
   return <Legend names={outlineName ? { ...parts, outline: outlineName } : parts} />;
 }
 
-export function TrendLegend({ weeksPerPoint }) {
+/** `average` is the chosen point's. Where the points are weeks, no line draws it. */
+export function TrendLegend({ weeksPerPoint, average }) {
   const { t } = useTranslation();
-  const names = weeksPerPoint
-    ? { dot: t('trend.groupedDot', { count: weeksPerPoint }), average: t('trend.groupedAverage') }
-    : { dot: t('trend.dot'), average: t('trend.average') };
-  return <Legend names={names} />;
+  const names = {
+    dot: weeksPerPoint ? t('trend.groupedDot', { count: weeksPerPoint }) : t('trend.dot'),
+    [weeksPerPoint ? 'none' : 'average']: t('trend.average', { average }),
+  };
+  return (
+    <Legend
+      names={names}
+      testIDs={{ dot: 'trend-dot', average: 'trend-average', none: 'trend-average' }}
+    />
+  );
 }
 
 const useStyles = themedStyles((roles) => ({
@@ -51,5 +58,6 @@ const useStyles = themedStyles((roles) => ({
   ),
   outline: { borderWidth: 1.5, borderColor: roles.quiet },
   dot: { width: SPACE.s, height: SPACE.s, borderRadius: SPACE.xs, backgroundColor: roles.trend },
+  none: { display: 'none' },
   average: { height: 3, backgroundColor: roles.primary },
 }));

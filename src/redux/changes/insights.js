@@ -21,6 +21,8 @@ export function review(data, now) {
   return { ...data, insights: { known, shotsChangedOn: null } };
 }
 
+export const reviewChangedShots = (data, now) => review(noteShotsChanged(data, now), now);
+
 export function setInsightHidden(before, now, { id, hidden }) {
   const data = review(before, now);
   const known = data.insights.known.map((one) =>

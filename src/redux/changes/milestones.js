@@ -1,45 +1,55 @@
 import { dayOfMoment } from '../../clock';
-import { findNewMilestones, findPastMilestones } from '../../coach';
+import { findNewMilestones, hasEarnedRun } from '../../coach';
 import { historyIn } from '../history';
 
-const playerIn = (data, now) => ({
-  history: historyIn(data),
-  profile: data.profile,
-  lessonReads: data.lessonReads,
-  today: dayOfMoment(now),
+function playerIn(data, now, editedId) {
+  const firstId = data.firstUnjudgedShotId ?? Infinity;
+  return {
+    history: historyIn(data),
+    profile: data.profile,
+    lessonReads: data.lessonReads,
+    today: dayOfMoment(now),
+    isEarning: ({ id }) => id >= firstId || id === editedId,
+  };
+}
+
+function unlock(data, now, player, sessionId) {
+  const unlocks = findNewMilestones(player, data.milestones).map(({ key, sessionDay }) => {
+    const { takenAt = now.at, utcOffset } = sessionDay?.shots.at(-1) ?? now;
+    return { key, unlockedAt: takenAt, utcOffset, sessionId };
+  });
+  if (unlocks.length === 0 && data.firstUnjudgedShotId === null) return data;
+  return { ...data, milestones: [...data.milestones, ...unlocks], firstUnjudgedShotId: null };
+}
+
+/** The pad unlocks nothing, so that a slip can be undone. It only notes what is left to judge. */
+export const leaveToJudge = (data, shotId) => ({
+  ...data,
+  firstUnjudgedShotId: Math.min(data.firstUnjudgedShotId ?? shotId, shotId),
 });
 
-/** Only the open session has a summary still to come. */
-const summaryIdOf = (session) => (session?.endedAt === null ? session.id : null);
+/** Goes before shots are deleted or moved, so that a run which that joins up earns nothing. */
+export const settleRuns = (data, now) =>
+  data.firstUnjudgedShotId === null || hasEarnedRun(playerIn(data, now))
+    ? data
+    : { ...data, firstUnjudgedShotId: null };
 
-const withUnlocks = (data, unlocks) =>
-  unlocks.length > 0 ? { ...data, milestones: [...data.milestones, ...unlocks] } : data;
-
-/** `change` is the { shot, day, session } that was just logged or edited, if one was. */
-export function unlockMilestones(data, now, change) {
-  const sessionId = summaryIdOf(change?.session);
-  const keys = findNewMilestones(playerIn(data, now), data.milestones, change);
-  const when = { unlockedAt: now.at, utcOffset: now.utcOffset, sessionId };
-  return withUnlocks(
-    data,
-    keys.map((key) => ({ key, ...when })),
-  );
+/**
+ * Unlocks what is met. `editedId` is the shot just edited, if any. The unlocks go on the summary of
+ * the open session if it `isEnding`, or has kicks that were not judged yet.
+ */
+export function judgeMilestones(data, now, { editedId, isEnding } = {}) {
+  const isForSummary = isEnding || data.firstUnjudgedShotId !== null;
+  const sessionId = (isForSummary && data.openSession?.id) || null;
+  return unlock(data, now, playerIn(data, now, editedId), sessionId);
 }
 
-/** Works lost unlocks out again from the shots, with their dates. */
-export function rebuildMilestones(data, now) {
-  if (!data.profile) return data;
-  const unlocks = findPastMilestones(playerIn(data, now), data.milestones).map(
-    ({ key, sessionDay }) => {
-      const { takenAt = now.at, utcOffset } = sessionDay?.shots.at(-1) ?? now;
-      return { key, unlockedAt: takenAt, utcOffset, sessionId: summaryIdOf(sessionDay?.session) };
-    },
-  );
-  return withUnlocks(data, unlocks);
-}
+/** Works lost unlocks out again from all the shots. */
+export const rebuildMilestones = (data, now) =>
+  data.profile ? unlock(data, now, { ...playerIn(data, now), isEarning: null }, null) : data;
 
 export function markLessonRead(data, now, lessonId) {
   if (data.lessonReads.some((read) => read.lessonId === lessonId)) return data;
   const lessonReads = [...data.lessonReads, { lessonId, readAt: now.at }];
-  return unlockMilestones({ ...data, lessonReads }, now);
+  return judgeMilestones({ ...data, lessonReads }, now);
 }

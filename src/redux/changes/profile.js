@@ -2,8 +2,8 @@ import { dayOfMoment } from '../../clock';
 import { targetChangesAsOf } from '../../coach';
 import { PROFILE_DEFAULTS } from '../../records';
 import { historyIn } from '../history';
-import { noteShotsChanged, review } from './insights';
-import { rebuildMilestones, unlockMilestones } from './milestones';
+import { reviewChangedShots } from './insights';
+import { rebuildMilestones } from './milestones';
 
 /** There are shots already if the profile was lost with damaged data. */
 export function createProfile(data, now, answers) {
@@ -13,7 +13,7 @@ export function createProfile(data, now, answers) {
     createdAt: now.at,
     targetChanges: [{ fromDay: dayOfMoment(now), target: answers.dailyTarget }],
   };
-  return review(noteShotsChanged(rebuildMilestones({ ...data, profile }, now), now), now);
+  return reviewChangedShots(rebuildMilestones({ ...data, profile }, now), now);
 }
 
 export function recordTodaysTarget(data, now) {
@@ -23,7 +23,4 @@ export function recordTodaysTarget(data, now) {
 }
 
 export const editProfile = (data, now, edits) =>
-  unlockMilestones(
-    recordTodaysTarget({ ...data, profile: { ...data.profile, ...edits } }, now),
-    now,
-  );
+  recordTodaysTarget({ ...data, profile: { ...data.profile, ...edits } }, now);

@@ -1,84 +1,73 @@
-import { dayOf } from '../../clock';
 import { byId, createShot } from '../../records';
 import { findSession } from '../history';
 import { noteShotsChanged, review } from './insights';
-import { unlockMilestones } from './milestones';
+import { judgeMilestones, leaveToJudge, settleRuns } from './milestones';
 import { recordTodaysTarget } from './profile';
 import { putSession } from './sessions';
 
-/** Adds a shot to a session, or replaces the one with its id. */
-function putShot(data, now, before, shot) {
-  const isNewest = before.shots.length === 0 || byId(before.shots.at(-1), shot) < 0;
-  const shots = isNewest
-    ? [...before.shots, shot]
-    : [...before.shots.filter(({ id }) => id !== shot.id), shot].sort(byId);
-  const session = { ...before, shots };
-  const changed = recordTodaysTarget(noteShotsChanged(putSession(data, session), now), now);
-  return unlockMilestones(changed, now, {
-    shot,
-    session,
-    day: dayOf(shot.takenAt, shot.utcOffset),
-  });
-}
+const putShots = (data, now, session, shots) =>
+  recordTodaysTarget(noteShotsChanged(putSession(data, { ...session, shots }), now), now);
 
-function addShot(data, now, session, { at, utcOffset }, { responseMs = null, ...kick }) {
+function addShot(data, now, session, { at, utcOffset }, kick) {
   const id = data.lastIds.shot + 1;
-  const shot = {
-    ...createShot(id, at, utcOffset, { timedOut: false, ...kick }),
-    responseMs,
-  };
-  return putShot({ ...data, lastIds: { ...data.lastIds, shot: id } }, now, session, shot);
+  const shots = [...session.shots, createShot(id, at, utcOffset, kick)];
+  return putShots({ ...data, lastIds: { ...data.lastIds, shot: id } }, now, session, shots);
 }
 
-const withoutShot = (data, now, session, shotId) =>
-  noteShotsChanged(
-    putSession(data, { ...session, shots: session.shots.filter(({ id }) => id !== shotId) }),
-    now,
-  );
+/** For a kick whose own time is not known: that of the session's last shot, and so its day. */
+function latestMomentOf(session) {
+  const { takenAt = session.startedAt, utcOffset } = session.shots.at(-1) ?? session;
+  return { at: takenAt, utcOffset };
+}
 
 /** Setting the outcome says that the player did kick, so the shot no longer counts as timed out. */
-const edited = (shot, { zone, outcome }) => ({
-  ...shot,
-  ...(zone && { zone }),
-  ...(outcome && { outcome, timedOut: false }),
-});
+function changeShot(data, now, session, { shotId, zone, outcome }) {
+  const edits = { ...(zone && { zone }), ...(outcome && { outcome, timedOut: false }) };
+  const shots = session.shots.map((shot) => (shot.id === shotId ? { ...shot, ...edits } : shot));
+  return putShots(data, now, session, shots);
+}
 
-// These three are the steps of shot entry. Insights are never reviewed during logging.
+function removeShot(data, now, session, shotId) {
+  const shots = session.shots.filter(({ id }) => id !== shotId);
+  return putShots(data, now, session, shots);
+}
+
+// These three are the steps of shot entry. Logging reviews no insight and judges no milestone.
 
 export function logShot(data, now, kick) {
-  const { loggedAfterwards, startedAt, utcOffset } = data.openSession;
-  const moment = loggedAfterwards ? { at: startedAt, utcOffset } : now;
-  return addShot(data, now, data.openSession, moment, kick);
+  const session = data.openSession;
+  const moment = session.loggedAfterwards ? latestMomentOf(session) : now;
+  return leaveToJudge(addShot(data, now, session, moment, kick), data.lastIds.shot + 1);
 }
 
-/** With no `shotId`, it is for the kick that was waiting to be stored just ahead of it. */
-export function correctShot(data, now, { shotId, ...edit }) {
-  const { shots } = data.openSession;
-  const shot = shotId ? shots.findLast(({ id }) => id === shotId) : shots.at(-1);
-  return shot ? putShot(data, now, data.openSession, edited(shot, edit)) : data;
-}
+export const correctShot = (data, now, edit) =>
+  leaveToJudge(changeShot(data, now, data.openSession, edit), edit.shotId);
 
-export const undoShot = (data, now) =>
-  withoutShot(data, now, data.openSession, data.openSession.shots.at(-1)?.id);
+export const undoShot = (data, now, { shotId }) => removeShot(data, now, data.openSession, shotId);
 
-export function editShot(data, now, { sessionId, shotId, ...edit }) {
-  const session = findSession(data, sessionId);
-  const shot = session.shots.find(({ id }) => id === shotId);
-  return review(putShot(data, now, session, edited(shot, edit)), now);
-}
+// The rest come from the editor.
 
-/** It takes the time of the session's last shot, and so its day. */
+const afterEdit = (data, now, editedId) => review(judgeMilestones(data, now, { editedId }), now);
+
+export const editShot = (data, now, { sessionId, ...edit }) =>
+  afterEdit(changeShot(data, now, findSession(data, sessionId), edit), now, edit.shotId);
+
 export function addForgottenShot(data, now, { sessionId, ...kick }) {
   const session = findSession(data, sessionId);
-  const { takenAt = session.startedAt, utcOffset } = session.shots.at(-1) ?? session;
-  return review(addShot(data, now, session, { at: takenAt, utcOffset }, kick), now);
+  const added = addShot(data, now, session, latestMomentOf(session), kick);
+  return afterEdit(added, now, added.lastIds.shot);
 }
 
 export const deleteShot = (data, now, { sessionId, shotId }) =>
-  review(withoutShot(data, now, findSession(data, sessionId), shotId), now);
+  review(removeShot(settleRuns(data, now), now, findSession(data, sessionId), shotId), now);
 
-/** `session` is as it was before the deletion, and comes back if it went with that shot. */
-export function restoreShot(data, now, { session, shot }) {
-  const gone = { ...session, endedAt: session.endedAt ?? shot.takenAt, shots: [] };
-  return review(putShot(data, now, findSession(data, session.id) ?? gone, shot), now);
+/**
+ * Undoes the deletion of some `shots` of a `session`, which comes back too if it went with them.
+ * It is open again only if it was, and no other has been started.
+ */
+export function restoreDeleted(data, now, { session, shots }) {
+  const endedAt = session.endedAt ?? (data.openSession && latestMomentOf(session).at);
+  const kept = findSession(data, session.id) ?? { ...session, endedAt, shots: [] };
+  const missing = shots.filter(({ id }) => !kept.shots.some((shot) => shot.id === id));
+  return review(putShots(data, now, kept, [...kept.shots, ...missing].sort(byId)), now);
 }

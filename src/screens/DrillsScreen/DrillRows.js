@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Row, Stars } from '../../components';
+import { joinFacts } from '../../i18n';
 import { selectBestDrillResults, selectProfile } from '../../redux';
 import { SPACE } from '../../theme';
-import { DrillThumb, drillWords, joinFacts } from '../parts';
+import { DrillThumb, drillWords } from '../parts';
 
 export function DrillRows({ drills, onOpen }) {
   const { t } = useTranslation();

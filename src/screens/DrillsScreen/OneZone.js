@@ -26,7 +26,7 @@ export function OneZone({ drills, onOpen }) {
         onPress={() => onOpen(drill)}
       >
         <Text variant="small" center tight>
-          {t(`zone.name.${zone}`)}
+          {t(`zone.short.${zone}`)}
         </Text>
         <Stars earned={bestResults.get(drill.id)?.stars ?? 0} size={18} />
       </Tappable>

@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { addMonths, firstDayOfMonth } from '../../clock';
-import { between, numberOfShots, lastBelievableDay } from '../../coach';
+import { between, lastBelievableDay, latestFirst, numberOfShots } from '../../coach';
 import { Caption, IconButton, Note, Stack, Text } from '../../components';
+import { joinFacts } from '../../i18n';
 import { selectHistory, selectToday } from '../../redux';
 import { SPACE } from '../../theme';
 import { LongList, Screen, TrainingCalendar, dayInWords } from '../parts';
@@ -42,7 +43,7 @@ export function HistoryScreen({ navigation, route }) {
     day: openingDay,
   });
   const [isChoosingMonth, setIsChoosingMonth] = useState(false);
-  const listed = listedPart(history, view, today).toReversed();
+  const listed = latestFirst(listedPart(history, view, today));
   const futureShots = numberOfShots(between(history, lastBelievableDay(today) + 1, Infinity));
 
   function showMonth(month) {
@@ -85,9 +86,10 @@ export function HistoryScreen({ navigation, route }) {
     <>
       {item.day !== listed[index - 1]?.day && (
         <Caption testID="history-day">
-          {t(item.day > lastBelievableDay(today) ? 'history.futureDay' : 'history.day', {
-            date: dayInWords(item.day, today),
-          })}
+          {joinFacts(t, [
+            dayInWords(t, item.day, today),
+            item.day > lastBelievableDay(today) && t('history.inFuture'),
+          ])}
         </Caption>
       )}
       <SessionRow sessionDay={item} />

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { addMonths, firstDayOfMonth, formatDay } from '../../clock';
+import { addMonths, firstDayOfMonth } from '../../clock';
 import { between } from '../../coach';
 import { Chip, Dialog, Inline } from '../../components';
+import { formatDay } from '../../i18n';
 
 /** The months that have shots, and this one, newest first. */
 function listMonths(history, today) {
@@ -25,7 +26,7 @@ export function MonthDialog({ history, today, chosen, onChoose, onCancel }) {
             key={month}
             role="radio"
             testID="month-option"
-            label={formatDay(month, 'monthShort')}
+            label={formatDay(t, month, 'monthShort')}
             on={month === chosen}
             onPress={() => onChoose(month)}
           />

@@ -1,24 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { summarise } from '../../coach';
+import { startOf, summarise } from '../../coach';
 import { HeatThumb, Row, Text, Tile } from '../../components';
+import { joinFacts } from '../../i18n';
 import { SPACE } from '../../theme';
-import { joinFacts, sessionTitle, timeInWords } from '../parts';
+import { sessionTitle, timeInWords } from '../parts';
 
 /** A session as it went on one day. */
 export function SessionRow({ sessionDay }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { session, shots: shotsThatDay } = sessionDay;
+  const { session } = sessionDay;
   const { goals, shots, accuracy, zones } = summarise([sessionDay]);
-  const [{ takenAt, utcOffset }] = shotsThatDay;
-  const isWhole = shots === session.shots.length;
+  const { at, utcOffset } = startOf(sessionDay);
   const facts = [
-    isWhole
-      ? timeInWords(session, session.startedAt, session.utcOffset)
-      : timeInWords(session, takenAt, utcOffset),
-    t('history.score', { goals, shots }),
+    timeInWords(t, session, at, utcOffset),
+    t('common.score', { goals, shots }),
     t(session.keeper ? 'history.keeper' : 'history.emptyGoal'),
     session.endedAt === null && t('history.open'),
   ];
@@ -35,7 +33,13 @@ export function SessionRow({ sessionDay }) {
           </Text>
         }
         onPress={() => navigation.navigate('PastSession', { sessionId: session.id })}
-      />
+      >
+        {session.note && (
+          <Text testID="session-note" variant="detail" color="quiet">
+            {session.note}
+          </Text>
+        )}
+      </Row>
     </Tile>
   );
 }

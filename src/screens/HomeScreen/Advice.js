@@ -3,8 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { isOpenInsight } from '../../coach';
 import { Caption } from '../../components';
-import { selectPenalty, selectProgress } from '../../redux';
-import { useFreshInsights } from '../parts';
+import { selectInsights, selectPenalty, selectProgress } from '../../redux';
 import { InsightRow } from '../patterns';
 import { PenaltyRow } from './PenaltyRow';
 import { ProgressRow } from './ProgressRow';
@@ -18,7 +17,7 @@ export function Advice() {
   const hasPenalty = useSelector(selectPenalty).first !== null;
   const isImproving = useSelector(selectProgress).verdict === 'up';
   const room = MOST_ROWS - (isImproving ? 1 : 0);
-  const insights = useFreshInsights().filter(isOpenInsight).slice(0, room);
+  const insights = useSelector(selectInsights).filter(isOpenInsight).slice(0, room);
   return (
     <>
       <Caption>{t('advice.recommended')}</Caption>

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { Button, IconButton, Inline, Note } from '../../components';
 import { selectHistory } from '../../redux';
 import { SPACE } from '../../theme';
-import { Screen, useSessionStart } from '../parts';
+import { Screen, useFindings, useSessionStart } from '../parts';
 import { Advice } from './Advice';
 import { Dock } from './Dock';
 import { OpenSession } from './OpenSession';
@@ -15,6 +15,7 @@ export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const hasNoShots = useSelector((state) => selectHistory(state).length === 0);
   const { start, resume, dialog } = useSessionStart();
+  useFindings();
   const settings = (
     <IconButton
       testID="go-settings"

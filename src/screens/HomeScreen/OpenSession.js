@@ -1,24 +1,26 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { dayOf, formatDay } from '../../clock';
+import { dayOfSession } from '../../coach';
 import { Button, Inline, Stack, Text, Tile } from '../../components';
-import { selectEntry, selectOpenSession, selectToday } from '../../redux';
-import { joinFacts, sessionTitle, useSessionEnd } from '../parts';
+import { formatDay, joinFacts } from '../../i18n';
+import { selectOpenSession, selectToday, selectUnsavedCount } from '../../redux';
+import { sessionTitle, useSessionEnd } from '../parts';
 
 /** The card that resumes or ends the open session, if there is one. */
 export function OpenSession({ onResume }) {
   const { t } = useTranslation();
   const session = useSelector(selectOpenSession);
-  const entry = useSelector(selectEntry);
+  const unsavedCount = useSelector(selectUnsavedCount);
   const today = useSelector(selectToday);
   const { end, dialog } = useSessionEnd();
   if (!session) return null;
 
-  const { takenAt = session.startedAt, utcOffset } = session.shots[0] ?? session;
-  const day = dayOf(takenAt, utcOffset);
+  const day = dayOfSession(session);
   const facts = [
-    day === today ? t('home.stillOpen') : t('home.openSince', { date: formatDay(day, 'weekday') }),
+    day === today
+      ? t('home.stillOpen')
+      : t('home.openSince', { date: formatDay(t, day, 'weekday') }),
     t('common.shots', { count: session.shots.length }),
   ];
   return (
@@ -29,9 +31,9 @@ export function OpenSession({ onResume }) {
           <Text variant="detail" color="quiet">
             {joinFacts(t, facts)}
           </Text>
-          {entry.hasFailed && (
+          {unsavedCount !== null && (
             <Text variant="label" color="error">
-              {t('unsaved.title', { count: entry.queue.length })}
+              {t('unsaved.title', { count: unsavedCount })}
             </Text>
           )}
         </Stack>

@@ -4,14 +4,14 @@ import { useSelector } from 'react-redux';
 
 import { Tile } from '../../components';
 import { selectPenalty } from '../../redux';
-import { PenaltyPicture, PictureRow } from '../patterns';
+import { PenaltyPicture, PictureRow, namesOfZone } from '../patterns';
 
 export function PenaltyRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const penalty = useSelector(selectPenalty);
   if (!penalty.first) return null;
-  const say = (key, choice) => choice && t(key, { place: t(`zone.place.${choice.zone}`) });
+  const say = (key, choice) => choice && t(key, namesOfZone(t, choice.zone));
   return (
     <Tile flush>
       <PictureRow

@@ -5,8 +5,9 @@ import { useSelector } from 'react-redux';
 
 import { ownZoneOf } from '../../coach';
 import { Button, Inline, Stack, Stars, Text, Tile } from '../../components';
+import { joinFacts } from '../../i18n';
 import { selectBestDrillResult, selectRecommendation } from '../../redux';
-import { DrillThumb, drillWords, joinFacts } from '../parts';
+import { DrillThumb, drillWords } from '../parts';
 import { describeInsight } from '../patterns';
 
 export function Recommendation() {

@@ -8,9 +8,10 @@ import {
   accuracyOf,
   between,
   lastBelievableDay,
+  listTrainingDays,
   scoreOf,
 } from '../../coach';
-import { Icon, Inline, Ring, Stack, Text, Tile, WEEKDAYS } from '../../components';
+import { Icon, Inline, Ring, Stack, Text, Tile, WEEKDAYS, shadeOfDay } from '../../components';
 import { selectHistory, selectProfile, selectStreak, selectToday } from '../../redux';
 import { themedStyles, useCompact } from '../../theme';
 
@@ -18,22 +19,24 @@ import { themedStyles, useCompact } from '../../theme';
 function outlookOf({ weeks, daysThisWeek }, daysStillFree) {
   const count = TRAINING_DAYS_NEEDED_A_WEEK - daysThisWeek;
   if (count <= 0) return { key: 'counted', count: daysThisWeek };
-  if (count > daysStillFree) return { key: 'outOfReach', count: TRAINING_DAYS_NEEDED_A_WEEK };
+  if (count > daysStillFree) {
+    return { key: weeks > 0 ? 'endsNow' : 'startsNextWeek', count: TRAINING_DAYS_NEEDED_A_WEEK };
+  }
   return { key: weeks > 0 ? 'keeps' : 'starts', count };
 }
 
-function Streak({ history, today }) {
+function Streak({ history, today, profile }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const streak = useSelector(selectStreak);
   const monday = firstDayOfWeek(today);
-  const thisWeek = between(history, monday, lastBelievableDay(today));
-  const isTrained = (weekday) => thisWeek.some(({ day }) => day === monday + weekday);
-  const daysStillFree = WEEKDAYS.filter(
-    (weekday) => monday + weekday >= today && !isTrained(weekday),
+  const thisWeek = listTrainingDays(between(history, monday, lastBelievableDay(today)), profile);
+  const shades = WEEKDAYS.map((weekday) =>
+    shadeOfDay(thisWeek.find(({ day }) => day === monday + weekday)),
   );
+  const daysStillFree = WEEKDAYS.filter((weekday) => monday + weekday >= today && !shades[weekday]);
   const { key, count } = outlookOf(streak, daysStillFree.length);
-  const title = t('home.streak', streak);
+  const title = t('home.streak', { count: streak.weeks });
   const outlook = t(`home.week.${key}`, { count });
   const label = t('home.streakLabel', { title, count: streak.daysThisWeek, outlook });
   return (
@@ -48,16 +51,16 @@ function Streak({ history, today }) {
         {WEEKDAYS.map((weekday) => (
           <View
             key={weekday}
-            testID={isTrained(weekday) ? 'trained-day' : undefined}
+            testID={shades[weekday] && 'trained-day'}
             style={[
               styles.day,
               monday + weekday === today && styles.today,
-              isTrained(weekday) && styles.trained,
+              styles[shades[weekday]],
             ]}
           >
             <Text
               variant="small"
-              color={isTrained(weekday) ? 'onOutcome' : 'text'}
+              color={shades[weekday] === 'onTarget' ? 'onOutcome' : 'text'}
               allowFontScaling={false}
             >
               {t(`calendar.initials.${weekday}`)}
@@ -74,7 +77,8 @@ function Streak({ history, today }) {
 
 export function Today() {
   const { t } = useTranslation();
-  const { dailyTarget } = useSelector(selectProfile);
+  const profile = useSelector(selectProfile);
+  const { dailyTarget } = profile;
   const [history, today] = [useSelector(selectHistory), useSelector(selectToday)];
   const score = scoreOf(between(history, today, today));
   const { shots, goals } = score;
@@ -107,7 +111,7 @@ export function Today() {
                   })}
             </Text>
           </Stack>
-          <Streak history={history} today={today} />
+          <Streak {...{ history, today, profile }} />
         </Stack>
       </Inline>
     </Tile>
@@ -128,5 +132,6 @@ const useStyles = themedStyles((roles) => ({
     borderColor: roles.grid,
   },
   today: { borderColor: roles.primary },
-  trained: { borderColor: roles.goalButton, backgroundColor: roles.goalButton },
+  trained: { backgroundColor: roles.trainedDay },
+  onTarget: { borderColor: roles.goalButton, backgroundColor: roles.goalButton },
 }));

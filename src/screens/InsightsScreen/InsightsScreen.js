@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Caption, HelpButton, Note } from '../../components';
-import { selectFollowUps } from '../../redux';
-import { Screen, useFreshInsights, useSessionStart } from '../parts';
+import { selectFollowUps, selectInsights } from '../../redux';
+import { Screen, useFindings, useSessionStart } from '../parts';
 import { FollowUpCard } from './FollowUpCard';
 import { InsightCard } from './InsightCard';
 import { PenaltyCard } from './PenaltyCard';
@@ -13,7 +13,8 @@ const sameSubjectAs = (one) => (other) => one.id === other.id;
 
 export function InsightsScreen() {
   const { t } = useTranslation();
-  const insights = useFreshInsights();
+  useFindings();
+  const insights = useSelector(selectInsights);
   const followUps = useSelector(selectFollowUps);
   const workingOn = followUps.filter((followUp) => !insights.some(sameSubjectAs(followUp)));
   const { start, dialog } = useSessionStart();

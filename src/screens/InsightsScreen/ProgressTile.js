@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { formatDay } from '../../clock';
 import { nameOfConditions } from '../../coach';
 import { Heading, Inline, Meter, Text, Tile } from '../../components';
+import { formatDay } from '../../i18n';
 import { selectHasDipInForm, selectProgress } from '../../redux';
 
 function Third({ third: { firstDay, lastDay, accuracy }, color }) {
   const { t } = useTranslation();
-  const [first, last] = [firstDay, lastDay].map((day) => formatDay(day, 'short'));
+  const [first, last] = [firstDay, lastDay].map((day) => formatDay(t, day, 'short'));
   return (
     <Inline accessible>
       <Text variant="detail" color="quiet" tight style={styles.dates}>

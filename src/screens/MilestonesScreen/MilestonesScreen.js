@@ -2,16 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { dayOf, formatDay } from '../../clock';
 import { Caption, Icon, Inline, Meter, Text, Tile } from '../../components';
+import { formatDay } from '../../i18n';
 import { selectMilestones } from '../../redux';
 import { SPACE } from '../../theme';
-import { Screen } from '../parts';
+import { Screen, useFindings } from '../parts';
 import { Records } from './Records';
 
-function Milestone({ milestone: { key, icon, needed, reached, unlock } }) {
+function Milestone({ milestone: { key, icon, needed, reached, unlockedOn } }) {
   const { t } = useTranslation();
-  const date = unlock && formatDay(dayOf(unlock.unlockedAt, unlock.utcOffset), 'full');
+  const unlock = unlockedOn !== null;
+  const date = unlock && formatDay(t, unlockedOn, 'full');
   return (
     <Tile testID={`milestone-${key}`} accessible style={styles.tile}>
       <Icon name={unlock ? icon : 'lock-outline'} size={32} color={unlock ? 'good' : 'quiet'} />
@@ -31,7 +32,8 @@ function Milestone({ milestone: { key, icon, needed, reached, unlock } }) {
 export function MilestonesScreen() {
   const { t } = useTranslation();
   const milestones = useSelector(selectMilestones);
-  const count = milestones.filter(({ unlock }) => unlock).length;
+  const count = milestones.filter(({ unlockedOn }) => unlockedOn !== null).length;
+  useFindings();
   return (
     <Screen title={t('milestones.title')}>
       <Caption>{t('records.title')}</Caption>

@@ -2,11 +2,10 @@ import { sum } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { formatDay } from '../../clock';
 import { SHOTS_FOR_A_RECORD } from '../../coach';
 import { Note, Row, Text, Tile } from '../../components';
+import { formatDay, joinFacts } from '../../i18n';
 import { selectBestDrillResults, selectRecords } from '../../redux';
-import { joinFacts } from '../parts';
 
 const ICONS = { run: 'fire', keeper: 'hand-back-left', empty: 'soccer-field', stars: 'star' };
 
@@ -17,10 +16,10 @@ export function Records() {
   const describeSession = (key, { goals, shots, accuracy, day }) => ({
     key,
     value: t('common.percent', { value: accuracy }),
-    description: joinFacts(t, [t('records.score', { goals, shots }), formatDay(day, 'full')]),
+    description: joinFacts(t, [t('common.score', { goals, shots }), formatDay(t, day, 'full')]),
   });
   const rows = [
-    run.goals > 1 && { key: 'run', value: run.goals, description: formatDay(run.day, 'full') },
+    run.goals > 1 && { key: 'run', value: run.goals, description: formatDay(t, run.day, 'full') },
     keeper && describeSession('keeper', keeper),
     empty && describeSession('empty', empty),
     stars > 0 && { key: 'stars', value: stars },

@@ -1,10 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { PROFILE_CHOICES, PROFILE_NUMBERS, parseProfileNumber } from '../../coach';
-import { Button, Heading, Inline, Stack, Text } from '../../components';
+import { Button, Heading, Inline, Stack, Text, useBackPress } from '../../components';
 import { createProfile } from '../../redux';
 import { SPACE, themedStyles, useCompact } from '../../theme';
 import { ProfileChoices, ProfileNumberField, Screen } from '../parts';
@@ -40,15 +40,8 @@ export function OnboardingScreen() {
   const typing = raised && step === LAST;
   const dailyTarget = parseProfileNumber('dailyTarget', typed);
 
-  // The steps are one screen, so Android's back button would otherwise close the app.
-  useEffect(() => {
-    if (Platform.OS !== 'android' || step === 0) return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStep(step - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [step]);
+  // The steps are one screen, so Back would otherwise close the app.
+  useBackPress(() => setStep(step - 1), step > 0);
 
   const footer = (
     <Stack key={step} gap="s">

@@ -41,7 +41,7 @@ function Ready({ layout }) {
           key={value}
           role="radio"
           testID={`timer-${value}`}
-          label={t('profile.pressureSeconds.value', { value })}
+          label={t('profile.pressureSeconds.value', { count: value })}
           on={value === seconds}
           onPress={() => dispatch(editProfile({ pressureSeconds: value }))}
         />

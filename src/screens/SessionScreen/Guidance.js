@@ -4,7 +4,9 @@ import { useSelector } from 'react-redux';
 import { hintedZone, phaseOf } from '../../coach';
 import { AnnouncedText, Stack, Text, kickInWords, useAnnouncement } from '../../components';
 import { selectWaitingKicks } from '../../redux';
-import { drillWords } from '../parts';
+import { drillWords, phaseLabel } from '../parts';
+import { useCountWarning } from '../patterns';
+import { DrillComplete } from './DrillComplete';
 
 // The words above the crossbar, which tell the player what comes next.
 
@@ -13,7 +15,8 @@ const ONE_LINE = { ...CENTERED, numberOfLines: 1, adjustsFontSizeToFit: true };
 
 function Unsaved({ pad: { failedStep, keeper }, isTiny }) {
   const { t } = useTranslation();
-  const kick = kickInWords(t, failedStep, keeper);
+  const isUndo = failedStep.type === 'undo';
+  const kick = !isUndo && kickInWords(t, failedStep, keeper);
   const waiting = useSelector(selectWaitingKicks).filter((step) => step !== failedStep).length;
   return (
     <AnnouncedText
@@ -23,35 +26,45 @@ function Unsaved({ pad: { failedStep, keeper }, isTiny }) {
       numberOfLines={2}
       {...CENTERED}
     >
-      {t('session.unsaved', { kick, count: waiting })}
+      {t(isUndo ? 'session.notUndone' : 'session.unsaved', { kick, count: waiting })}
     </AnnouncedText>
   );
 }
 
-export function TimedOut({ style }) {
+const Warning = (props) => (
+  <Text variant="label" color="warning" numberOfLines={2} tight {...props} />
+);
+
+function TimedOut(props) {
   const { t } = useTranslation();
   return (
-    <Text testID="timed-out" variant="label" color="warning" numberOfLines={2} tight style={style}>
+    <Warning testID="timed-out" {...props}>
       {t('session.timedOut')}
-    </Text>
+    </Warning>
   );
 }
+
+const CountWarning = (props) => <Warning testID="count-warning" {...props} />;
 
 function DrillTarget({ pad: { drill, hint, kickCount, keptGoing }, layout, isAskingAboutTimeout }) {
   const { t } = useTranslation();
   const phase = phaseOf(drill, kickCount);
-  const place = (zone) => t(`zone.place.${zone}`);
-  const target = t('session.target', { zone: hint, place: t(`zone.name.${hint}`) });
+  const warning = useCountWarning();
+  const place = (zone) => t(`zone.brief.${zone}`);
+  const target = t('session.target', { zone: hint, place: t(`zone.short.${hint}`) });
   // No target is named beyond the drill's end, until the player has chosen to go on.
   const next = [1, 2]
     .filter((ahead) => keptGoing || kickCount + ahead < drill.shotCount)
     .map((ahead) => place(hintedZone(drill, kickCount + ahead)));
-  useAnnouncement(t('session.nextTarget', { target }), kickCount);
+  useAnnouncement(
+    t('session.nextTarget', { zone: hint, place: t(`zone.place.${hint}`) }),
+    kickCount,
+  );
   return (
     <Stack accessible role="status">
       {phase && !layout.isTiny && (
         <Text testID="drill-phase" variant="caption" color="quiet" {...ONE_LINE}>
-          {t('session.phase', { ...phase, count: phase.to - phase.from + 1 })}
+          {t('session.phase', { ...phase, label: phaseLabel(t, phase) })}
         </Text>
       )}
       <Text
@@ -68,10 +81,15 @@ function DrillTarget({ pad: { drill, hint, kickCount, keptGoing }, layout, isAsk
             {t(`session.then.${next.length}`, { first: next[0], second: next[1] })}
           </Text>
           {isAskingAboutTimeout ? (
-            <TimedOut style={{ textAlign: 'center' }} />
+            <TimedOut center />
           ) : (
-            <Text testID="drill-cue" variant="detail" {...ONE_LINE}>
-              {drillWords(t, drill.id).cue}
+            <Text
+              testID={warning ? 'count-warning' : 'drill-cue'}
+              variant="detail"
+              color={warning ? 'warning' : 'text'}
+              {...ONE_LINE}
+            >
+              {warning ?? drillWords(t, drill.id).cue}
             </Text>
           )}
         </>
@@ -83,6 +101,7 @@ function DrillTarget({ pad: { drill, hint, kickCount, keptGoing }, layout, isAsk
 export function Guidance({ pad, layout }) {
   const { t } = useTranslation();
   const { keeper, pressure, drill, countdown, litZone: zone, isZoneMissing } = pad;
+  const warning = useCountWarning();
   // With room, the question has a line of its own beside Undo.
   const isAskingAboutTimeout = pad.isCorrecting && !layout.isRoomy;
 
@@ -94,15 +113,11 @@ export function Guidance({ pad, layout }) {
       </AnnouncedText>
     );
   }
-  if (pad.isDrillComplete) {
-    return (
-      <AnnouncedText testID="drill-complete" variant="value" color="good" {...CENTERED}>
-        {t('session.drillComplete')}
-      </AnnouncedText>
-    );
-  }
+  if (pad.isDrillComplete) return <DrillComplete layout={layout} />;
   if (drill) return <DrillTarget {...{ pad, layout, isAskingAboutTimeout }} />;
-  if (isAskingAboutTimeout) return <TimedOut style={{ textAlign: 'center' }} />;
+  if (isAskingAboutTimeout) return <TimedOut center />;
+  if (warning && !(pressure && layout.hasTallActions))
+    return <CountWarning center>{warning}</CountWarning>;
   if (pressure && layout.hasTallActions) return null;
 
   const question = zone === null ? 'pickZone' : keeper ? 'pickOutcome' : 'pickOutcomeEmpty';
@@ -110,7 +125,7 @@ export function Guidance({ pad, layout }) {
   return (
     <Text testID="advice" variant={layout.isTiny ? 'detail' : 'body'} {...CENTERED}>
       {t(`session.${pressure ? underPressure : question}`, {
-        place: zone && t(`zone.name.${zone}`),
+        place: zone && t(`zone.short.${zone}`),
       })}
     </Text>
   );
@@ -120,6 +135,7 @@ export function Guidance({ pad, layout }) {
 export function StatusLine({ pad, style }) {
   const { t } = useTranslation();
   const { pressure, countdown, isZoneMissing, failedStep } = pad;
+  const warning = useCountWarning();
   if (isZoneMissing && pressure && !failedStep) {
     return (
       <AnnouncedText testID="advice" variant="strong" color="error" tight style={style}>
@@ -128,6 +144,8 @@ export function StatusLine({ pad, style }) {
     );
   }
   if (pad.isCorrecting) return <TimedOut style={style} />;
+  if (warning && pressure && !pad.drill)
+    return <CountWarning style={style}>{warning}</CountWarning>;
   const tip = pad.kickCount > 0 ? 'tapToChange' : pressure ? 'beforeReady' : 'noShots';
   return (
     <Text variant="detail" color="quiet" numberOfLines={2} tight style={style}>

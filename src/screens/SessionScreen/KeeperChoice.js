@@ -2,16 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useStore } from 'react-redux';
 
-import { dayOf } from '../../clock';
+import { dayOfSession } from '../../coach';
 import { Dialog, KeeperSwitch, Text } from '../../components';
+import { setUpOf } from '../../records';
 import { cancelCountdown, selectOpenSession, setKeeper, startSession } from '../../redux';
 import { useUnsavedShotsGuard } from '../parts';
 
 /** A session like this one, with or without a keeper. */
 function twinOf(session, keeper) {
-  const { pressure, drillId, subjectId, targetZones, loggedAfterwards } = session;
-  const day = loggedAfterwards ? dayOf(session.startedAt, session.utcOffset) : undefined;
-  return { pressure, drillId, subjectId, targetZones, day, keeper };
+  const day = session.loggedAfterwards ? dayOfSession(session) : undefined;
+  return { ...setUpOf(session), day, keeper };
 }
 
 /** The switch. With shots logged, it asks whether they change too. */

@@ -9,14 +9,13 @@ import { SPACE } from '../../theme';
 
 const onEveryButton = (note) => Object.fromEntries(OUTCOMES.map((outcome) => [outcome, note]));
 
-function notesFor(
-  t,
-  { keeper, drill, litZone: zone, hint, isCorrecting, isDrillComplete, kickCount },
-) {
-  if (isCorrecting) return onEveryButton(t('session.fixKick', { number: kickCount }));
-  if (isDrillComplete && zone === null) return null;
-  const target = zone ?? hint;
-  const place = target && t(`zone.place.${target}`);
+function notesFor(t, pad) {
+  const { keeper, drill, namedZone, kickCount: number } = pad;
+  const place = namedZone && t(`zone.brief.${namedZone}`);
+  if (pad.isCorrecting) {
+    return onEveryButton(t(place ? 'session.fixKickAt' : 'session.fixKick', { number, place }));
+  }
+  if (pad.isDrillComplete && pad.litZone === null) return null;
   if (keeper) return drill ? onEveryButton(place) : null;
   return {
     goal: place ? t('session.emptyGoal.goalIn', { place }) : t('session.emptyGoal.goal'),

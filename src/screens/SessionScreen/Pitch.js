@@ -16,11 +16,17 @@ import { useCountdown } from './useCountdown';
 
 const SIGNALLED_SECONDS = 3;
 
-function Undo({ disabled, isTiny }) {
+/** While a countdown runs, it only stops that. */
+function Undo({ pad: { countdown, kickCount, failedStep }, isTiny }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const onPress = () => void dispatch(undoLast());
-  const props = { testID: 'undo', icon: 'undo', label: t('session.undo'), disabled, onPress };
+  const props = {
+    testID: 'undo',
+    icon: countdown ? 'close' : 'undo',
+    label: t(countdown ? 'common.cancel' : 'session.undo'),
+    disabled: kickCount === 0 && !countdown && !failedStep,
+    onPress: () => void dispatch(undoLast()),
+  };
   return isTiny ? <IconButton {...props} /> : <Button kind="plain" tight {...props} />;
 }
 
@@ -33,7 +39,7 @@ function ScoredZones(props) {
 /** All of Session that a shot changes. */
 export function Pitch({ focused, onEnd }) {
   const pad = useLastPresent(selectPad);
-  const { drill, kickCount } = pad;
+  const { drill } = pad;
   const layout = useSessionLayout(pad);
   const { isRoomy, isTiny } = layout;
   const secondsLeft = useCountdown(pad.countdown);
@@ -79,7 +85,7 @@ export function Pitch({ focused, onEnd }) {
         {!isRoomy && !(isTiny && needsDecision(pad)) && keeperChoice}
         {isTiny && <Stack fill>{actions}</Stack>}
         {!isRoomy && !isTiny && <KeeperName keeper={pad.keeper} />}
-        <Undo disabled={kickCount === 0} isTiny={isTiny} />
+        <Undo pad={pad} isTiny={isTiny} />
       </Inline>
       <Outcomes pad={pad} layout={layout} />
     </>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { KickStrip, Text } from '../../components';
+import { KickStrip, Tappable, Text } from '../../components';
 import { selectOpenSession, selectOpenSummary, selectWaitingKicks } from '../../redux';
 import { COLUMN_WIDTH, SPACE, TOUCH, themedStyles } from '../../theme';
 import { TotalsTile, useLastPresent } from '../parts';
@@ -22,6 +22,17 @@ function LastKicks() {
   return <KickStrip stored={shots} {...{ waiting, room, keeper }} onChoose={openEditor} />;
 }
 
+/** What a tap on the totals does: it lists the session's kicks, where any can be changed. */
+function useKickList() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: sessionId, shots } = useLastPresent(selectOpenSession);
+  return {
+    accessibilityHint: t('session.listKicks'),
+    onPress: () => shots.length > 0 && navigation.navigate('PastSession', { sessionId }),
+  };
+}
+
 /** The totals, and under them the last kicks. */
 export function Scoreboard({ outOf, layout }) {
   const styles = useStyles();
@@ -31,6 +42,7 @@ export function Scoreboard({ outOf, layout }) {
       name="shot"
       summary={summary}
       outOf={outOf}
+      button={useKickList()}
       compact={!layout.isRoomy}
       style={[styles.tile, layout.hasStrip && styles.withStrip]}
     >
@@ -48,19 +60,17 @@ export function ShotCount({ outOf }) {
   const { t } = useTranslation();
   const { shots } = useLastPresent(selectOpenSummary);
   return (
-    <Text
-      testID="shot-count"
-      variant="value"
-      tight
-      aria-label={t('common.shots', { count: shots })}
-    >
-      {outOf ? t('totals.outOf', { shots, outOf }) : shots}
-    </Text>
+    <Tappable style={useStyles().count} {...useKickList()}>
+      <Text testID="shot-count" variant="value" tight>
+        {outOf ? t('totals.outOf', { shots, outOf }) : shots}
+      </Text>
+    </Tappable>
   );
 }
 
 const useStyles = themedStyles((roles) => ({
   tile: { marginTop: SPACE.s, marginHorizontal: SPACE.s },
+  count: { justifyContent: 'center' },
   withStrip: { paddingBottom: SPACE.xs },
   strip: {
     marginTop: SPACE.xs,

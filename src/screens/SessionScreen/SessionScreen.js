@@ -1,26 +1,32 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
-import { dayOf, formatDay } from '../../clock';
+import { dayOfSession } from '../../coach';
 import { Button, KeepAwake } from '../../components';
+import { formatDay, joinFacts } from '../../i18n';
 import { selectOpenSession } from '../../redux';
-import { Screen, joinFacts, sessionTitle, useLastPresent, useSessionEnd } from '../parts';
+import { Screen, sessionTitle, useLastPresent, useSessionEnd } from '../parts';
 import { Pitch } from './Pitch';
 
-/** What the title is made of, so that a shot does not render the header. */
-function selectTitleFacts(state) {
-  const session = selectOpenSession(state);
-  if (!session) return null;
-  const { drillId, pressure, loggedAfterwards, startedAt, utcOffset } = session;
-  return { drillId, pressure, pastDay: loggedAfterwards ? dayOf(startedAt, utcOffset) : null };
+/** Goes Home if the session was deleted from its list, or ended in another browser tab. */
+function useLeavingWithSession(navigation, focused) {
+  const isGone = useSelector((state) => selectOpenSession(state) === null);
+  useEffect(() => {
+    // End leads on to the summary before the timer fires.
+    const timer = isGone && focused && setTimeout(() => navigation.popToTop(), 0);
+    return () => clearTimeout(timer);
+  }, [navigation, isGone, focused]);
 }
 
-export function SessionScreen() {
+export function SessionScreen({ navigation }) {
   const { t } = useTranslation();
   const focused = useIsFocused();
-  const facts = useLastPresent(selectTitleFacts);
-  const day = facts.pastDay !== null && formatDay(facts.pastDay, 'weekday');
-  const title = joinFacts(t, [day, sessionTitle(t, facts)]);
+  useLeavingWithSession(navigation, focused);
+  const session = useLastPresent(selectOpenSession);
+  const day = session.loggedAfterwards && formatDay(t, dayOfSession(session), 'weekday');
+  const title = joinFacts(t, [day, sessionTitle(t, session)]);
   const { end, dialog } = useSessionEnd();
   const action = (
     <Button kind="plain" testID="end" color="onBar" tight label={t('session.end')} onPress={end} />

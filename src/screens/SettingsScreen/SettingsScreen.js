@@ -4,14 +4,22 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { PROFILE_CHOICES } from '../../coach';
 import { Caption, Row, SwitchRow, Text, Tile } from '../../components';
+import { LANGUAGES } from '../../i18n';
 import { editProfile, selectProfile } from '../../redux';
 import { ResetDialog, Screen } from '../parts';
-import { ChoiceDialog, NumberDialog } from './fieldDialogs';
+import { ChoiceDialog, LanguageDialog, NumberDialog } from './fieldDialogs';
 
 const GROUPS = {
   profile: { foot: 'shoe-cleat', level: 'stairs-up', goal: 'bullseye-arrow' },
   training: { dailyTarget: 'calendar-check', pressureSeconds: 'timer-outline' },
+  app: { language: 'translate' },
 };
+
+function valueInWords(t, field, value) {
+  if (field === 'language') return LANGUAGES[value]?.name ?? t('profile.language.phone');
+  if (field in PROFILE_CHOICES) return t(`profile.${field}.${value}.title`);
+  return t(`profile.${field}.value`, { count: value });
+}
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -20,14 +28,10 @@ export function SettingsScreen() {
   const [editing, setEditing] = useState(null);
   const close = () => setEditing(null);
   const save = async (value) => (await dispatch(editProfile({ [editing]: value }))) && close();
-  const EditDialog = editing in PROFILE_CHOICES ? ChoiceDialog : NumberDialog;
+  const FieldDialog = editing in PROFILE_CHOICES ? ChoiceDialog : NumberDialog;
+  const EditDialog = editing === 'language' ? LanguageDialog : FieldDialog;
 
   function settingRow([field, icon]) {
-    const value = profile[field];
-    const shown = t(
-      field in PROFILE_CHOICES ? `profile.${field}.${value}.title` : `profile.${field}.value`,
-      { value },
-    );
     return (
       <Row
         key={field}
@@ -37,7 +41,7 @@ export function SettingsScreen() {
         description={t(`settings.about.${field}`)}
         trailing={
           <Text variant="label" color="primary" tight>
-            {shown}
+            {valueInWords(t, field, profile[field])}
           </Text>
         }
         onPress={() => setEditing(field)}
@@ -55,6 +59,7 @@ export function SettingsScreen() {
       ])}
       <Caption>{t('settings.groups.data')}</Caption>
       <Tile flush>
+        <Row testID="only-here" icon="cellphone-lock" title={t('settings.onlyHere')} />
         <SwitchRow
           testID="analytics"
           icon="chart-box-outline"

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { parseProfileNumber } from '../../coach';
-import { Dialog } from '../../components';
+import { Choices, Dialog } from '../../components';
+import { LANGUAGES } from '../../i18n';
 import { ProfileChoices, ProfileNumberField } from '../parts';
 
 /** `value` is what Save would store, or null while there is nothing valid. */
@@ -23,6 +24,25 @@ export function ChoiceDialog({ initial, ...props }) {
     <FieldDialog value={value} {...props}>
       <ProfileChoices field={props.field} chosen={value} onChoose={setValue} />
     </FieldDialog>
+  );
+}
+
+/** A choice applies at once. Each language has its own name, for a player who cannot read this one. */
+export function LanguageDialog({ initial, onSave, onCancel }) {
+  const { t } = useTranslation();
+  const options = [
+    { value: 'phone', title: t('profile.language.phone') },
+    ...Object.entries(LANGUAGES).map(([value, { name }]) => ({ value, title: name })),
+  ];
+  return (
+    <Dialog title={t('profile.language.name')} onCancel={onCancel}>
+      <Choices
+        label={t('profile.language.name')}
+        options={options}
+        chosen={initial ?? 'phone'}
+        onChoose={(value) => onSave(value === 'phone' ? null : value)}
+      />
+    </Dialog>
   );
 }
 

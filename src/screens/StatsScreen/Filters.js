@@ -21,10 +21,9 @@ function FilterSelector({ name, chosen, onChoose }) {
   );
 }
 
-/** Every filter but `against`, which matters only to a player who has both kinds of session. */
 export function FilterSelectors({ filters, inBody, onChoose }) {
   const styles = useStyles();
-  const names = Object.keys(FILTERS).filter((name) => name !== 'against');
+  const names = Object.keys(FILTERS).filter((name) => !FILTERS[name].hasOwnControl);
   return (
     <View style={[styles.selectors, inBody && styles.inBody]}>
       {names.map((name) => (

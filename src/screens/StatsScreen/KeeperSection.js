@@ -1,31 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { KEEPER_MEMORY, keeperVerdictOf } from '../../coach';
+import { KEEPER_MEMORY, keeperVerdictOf, keeperView } from '../../coach';
 import { Button, KeeperStrip, Section } from '../../components';
 import { SPACE } from '../../theme';
 import { drillWords, showDrillFor } from '../parts';
-import { Sentences } from './Sentences';
+import { Paragraph } from './Paragraph';
 
 /** The last shots, whatever the filters. Only a player who has faced a keeper is told about one. */
-export function KeeperSection({ view, against, insights }) {
+export function KeeperSection({ history, today, against, insights }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const view = keeperView(history, today);
   const { directions, direction, hits, shots, shotsNeeded } = view;
-  const verdict = t(`keeper.${keeperVerdictOf(view)}`, {
+  // It gives the count, and leaves it to the card on Insights to say whether that is a habit.
+  const kind = keeperVerdictOf(view);
+  const verdict = t(kind === 'oneWay' ? `keeper.oneWay.${direction}` : `keeper.${kind}`, {
     hits,
     shots,
     count: shotsNeeded,
-    unzoned: directions.filter((band) => !band).length,
-    way: direction && t(`way.${direction}`),
   });
   const insight = insights.find(({ type }) => type === 'predictable');
   return (
     <Section
       title={t('keeper.title', { context: against })}
-      help={t('keeper.help', { context: against, memory: KEEPER_MEMORY })}
+      help={t('keeper.help', { memory: KEEPER_MEMORY })}
     >
-      <Sentences testID="keeper-verdict" sentences={[verdict]} />
+      <Paragraph testID="keeper-verdict" sentences={[verdict]} />
       {direction && (
         <KeeperStrip directions={directions} solidDirection={direction} slots={KEEPER_MEMORY} />
       )}

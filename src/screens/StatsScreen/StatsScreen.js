@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { UNFILTERED, againstOf, countFiltered, keeperView } from '../../coach';
+import { UNFILTERED, againstOf, countFiltered } from '../../coach';
 import { Note } from '../../components';
-import { selectHistory, selectToday } from '../../redux';
+import { selectHistory, selectInsights, selectToday } from '../../redux';
 import { SPACE, useCompact } from '../../theme';
-import { AllInsightsRow, Screen, TotalsTile, useFreshInsights } from '../parts';
+import { Screen, TotalsTile, useFindings } from '../parts';
+import { AllInsightsRow } from './AllInsightsRow';
 import { FilterChips, FilterSelectors } from './Filters';
 import { KeeperSection } from './KeeperSection';
 import { SpreadSection } from './SpreadSection';
@@ -18,7 +19,8 @@ export function StatsScreen() {
   const compact = useCompact();
   const history = useSelector(selectHistory);
   const today = useSelector(selectToday);
-  const insights = useFreshInsights();
+  const insights = useSelector(selectInsights);
+  useFindings();
   const [chosen, setChosen] = useState(UNFILTERED);
   const choose = (name, option) => setChosen((current) => ({ ...current, [name]: option }));
 
@@ -27,7 +29,6 @@ export function StatsScreen() {
   // The chips go when the last session of one kind does, and their choice must go with them.
   const filters = hasBothKinds ? chosen : { ...chosen, against: 'all' };
   const filtered = countFiltered(history, filters, today);
-  const view = keeperView(history, today);
   const { shots } = filtered;
   const empty = history.length === 0 ? 'stats.noShots' : 'stats.noMatch';
 
@@ -51,11 +52,11 @@ export function StatsScreen() {
       {shots === 0 && (
         <Note testID="stats-empty" title={t(`${empty}.title`)} text={t(`${empty}.text`)} />
       )}
-      {shots > 0 && <ZonesSection zones={filtered.zones} />}
-      {shots > 0 && <SpreadSection {...{ history, today, filtered, view, insights }} />}
-      {history.length > 0 && <KeeperSection {...{ view, against, insights }} />}
-      {shots > 0 && <TrendSection {...{ filtered, today }} />}
-      {history.length > 0 && <AllInsightsRow testID="stats-insights" />}
+      {shots > 0 && <ZonesSection {...{ filtered, insights }} />}
+      {shots > 0 && <SpreadSection {...{ history, today, filtered, insights }} />}
+      {history.length > 0 && <KeeperSection {...{ history, today, against, insights }} />}
+      {shots > 0 && <TrendSection {...{ filtered, history, today }} />}
+      {history.length > 0 && <AllInsightsRow count={insights.length} />}
     </Screen>
   );
 }

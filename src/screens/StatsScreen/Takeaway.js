@@ -1,25 +1,26 @@
 import { useTranslation } from 'react-i18next';
 
 import { takeawayOf } from '../../coach';
-import { Sentences } from './Sentences';
+import { namesOfZone } from '../patterns';
+import { Paragraph } from './Paragraph';
 
-export function Takeaway({ spread, view }) {
+function costInWords(t, { band, zone, cause, isEarly, goalsLost, accuracy, elsewhere }) {
+  if (cause) return t(`spread.cause.${cause}`);
+  if (band) return t(`spread.cost.${band}`, { accuracy, elsewhere });
+  const values = { ...namesOfZone(t, zone), count: goalsLost };
+  return t(isEarly ? 'spread.cost.earlyZone' : 'spread.cost.zone', values);
+}
+
+/** What costs the player goals, and then which way they lean or else where those goals go. */
+export function Takeaway({ spread, history, today, insights }) {
   const { t } = useTranslation();
-  const { habit, costs } = takeawayOf(spread, view);
-  const sentences = [
-    habit &&
-      t(`spread.habit.${habit.kind}`, {
-        way: habit.band && t(`spread.leanWay.${habit.band}`),
-        hits: habit.hits,
-        shots: habit.shots,
-        lastWay: view.direction && t(`way.${view.direction}`),
-        lastHits: view.hits,
-        lastShots: view.shots,
-      }),
-    habit?.accuracies && t('spread.leanAccuracy', habit.accuracies),
-    ...costs.map((cost) => t(`spread.cost.${cost.band}`, cost)),
-    // With two costs the paragraph is long enough, and each bar's detail gives its cause.
-    costs.length === 1 && costs[0].cause !== 'mixed' && t(`stats.cause.${costs[0].cause}`),
+  const { cost, lean, isTooSoon } = takeawayOf(spread, history, today, insights);
+  const found = [
+    cost && costInWords(t, cost),
+    lean
+      ? t(`spread.lean.${lean.kind}.${lean.band}`, lean)
+      : cost?.loss && t(`stats.loss.${cost.loss}`),
   ];
-  return <Sentences testID="takeaway" sentences={sentences} />;
+  const nothing = [t(isTooSoon ? 'spread.tooSoon' : 'spread.noCost')];
+  return <Paragraph testID="takeaway" sentences={cost || lean ? found : nothing} />;
 }

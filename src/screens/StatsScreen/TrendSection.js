@@ -2,10 +2,10 @@ import { greatest, least } from 'd3-array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatDay } from '../../clock';
 import { trendOf } from '../../coach';
 import { Section, TrendChart, TrendLegend } from '../../components';
-import { Footnote } from './Sentences';
+import { formatDay, joinFacts } from '../../i18n';
+import { Footnote } from './Paragraph';
 import { DAYS_WITHOUT_YEAR, TrendStepper } from './TrendStepper';
 
 // Up to a week is read out day by day. More than that is outlined.
@@ -13,8 +13,8 @@ const SPOKEN_IN_FULL = 7;
 
 function describeTrend(t, points, dateStyle) {
   const say = ({ day, accuracy }) =>
-    t('trend.point', { date: formatDay(day, dateStyle), accuracy });
-  if (points.length <= SPOKEN_IN_FULL) return points.map(say).join(t('common.dot'));
+    t('trend.point', { date: formatDay(t, day, dateStyle), accuracy });
+  if (points.length <= SPOKEN_IN_FULL) return joinFacts(t, points.map(say));
   return t('trend.outline', {
     first: say(points[0]),
     last: say(points[points.length - 1]),
@@ -23,22 +23,11 @@ function describeTrend(t, points, dateStyle) {
   });
 }
 
-function notesOf(t, { points, before, after, weeksPerPoint }) {
-  const strayDays = before.length + after.length;
-  return [
-    weeksPerPoint && t('trend.grouped', { count: weeksPerPoint }),
-    strayDays > 0 && t('trend.strays', { count: strayDays }),
-    strayDays === 0 && points.length === 1 && t('trend.oneDay'),
-  ]
-    .filter(Boolean)
-    .join(' ');
-}
-
 /** The chart and its stepper. It opens on the latest point, and returns there with a new `trend`. */
 function ChoosableTrend({ trend, today }) {
   const { t } = useTranslation();
   const [choice, setChoice] = useState(null);
-  const { points, before, after, ticks } = trend;
+  const { points, before, after, ticks, weeksPerPoint } = trend;
   const steps = [...before, ...points, ...after];
   const hasChosen = choice?.trend === trend;
   const chosenDay = hasChosen ? choice.day : points[points.length - 1].day;
@@ -56,27 +45,31 @@ function ChoosableTrend({ trend, today }) {
         onChoose={choose}
       />
       <TrendChart
-        {...{ points, ticks, chosenDay }}
-        dates={ticks.map((day) => formatDay(day, isLong ? 'monthShort' : 'short'))}
+        {...{ ticks, chosenDay }}
+        // Weeks together are smoother already than five days.
+        points={weeksPerPoint ? points.map((one) => ({ ...one, average: one.accuracy })) : points}
+        dates={ticks.map((day) => formatDay(t, day, isLong ? 'monthShort' : 'short'))}
         label={describeTrend(t, points, isLong ? 'full' : 'short')}
         onChoose={choose}
       />
+      <TrendLegend weeksPerPoint={weeksPerPoint} average={steps[index].average} />
     </>
   );
 }
 
-export function TrendSection({ filtered, today }) {
+export function TrendSection({ filtered, history, today }) {
   const { t } = useTranslation();
-  const trend = trendOf(filtered, today);
-  const notes = notesOf(t, trend);
+  const trend = trendOf(filtered, history, today);
+  const strayDays = trend.before.length + trend.after.length;
   return (
     <Section
       title={t(trend.weeksPerPoint ? 'trend.groupedTitle' : 'trend.title')}
       help={t('trend.help')}
     >
       <ChoosableTrend trend={trend} today={today} />
-      <TrendLegend weeksPerPoint={trend.weeksPerPoint} />
-      {notes !== '' && <Footnote testID="trend-note">{notes}</Footnote>}
+      {strayDays > 0 && (
+        <Footnote testID="trend-note">{t('trend.strays', { count: strayDays })}</Footnote>
+      )}
     </Section>
   );
 }

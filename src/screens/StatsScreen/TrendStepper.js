@@ -2,19 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatDay } from '../../clock';
 import { IconButton, Tappable, Text, useAnnouncement } from '../../components';
+import { formatDay, joinFacts } from '../../i18n';
 import { LEFT_TO_RIGHT, RADIUS, SPACE, themedStyles } from '../../theme';
-import { joinFacts } from '../parts';
-import { Footnote } from './Sentences';
+import { Footnote } from './Paragraph';
 
 export const DAYS_WITHOUT_YEAR = 300;
 
 function datesOf(t, { firstDay, day }, today) {
   const needsYear = Math.abs(today - firstDay) > DAYS_WITHOUT_YEAR;
-  if (firstDay === day) return formatDay(day, needsYear ? 'full' : 'weekday');
-  const last = formatDay(day, needsYear ? 'full' : 'short');
-  return t('trend.span', { first: formatDay(firstDay, 'short'), last });
+  if (firstDay === day) return formatDay(t, day, needsYear ? 'full' : 'weekday');
+  const last = formatDay(t, day, needsYear ? 'full' : 'short');
+  return t('trend.span', { first: formatDay(t, firstDay, 'short'), last });
 }
 
 function Arrow({ direction, icon, target, onChoose }) {

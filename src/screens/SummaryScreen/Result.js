@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { formatDay } from '../../clock';
-import { drillResultOf, goalsForStars, splitByDay, summarise } from '../../coach';
+import { SHOTS_TO_JUDGE, drillResultOf, goalsForStars, splitByDay, summarise } from '../../coach';
 import { Heading, Heatmap, Icon, Stars, Text } from '../../components';
+import { formatDay, joinFacts } from '../../i18n';
 import { selectToday } from '../../redux';
 import { SPACE } from '../../theme';
-import { TotalsTile, joinFacts, sessionTitle, whoWon } from '../parts';
+import { TotalsTile, sessionTitle, whoWon } from '../parts';
 
 const AWARD_SIZE = 44;
 
@@ -46,7 +46,7 @@ export function Result({ session, headline, isBrief }) {
   const about = [
     sessionTitle(t, session),
     t(session.keeper ? 'summary.keeper' : 'summary.emptyGoal'),
-    day !== today && formatDay(day, 'weekday'),
+    day !== today && formatDay(t, day, 'weekday'),
     summary.timedOut > 0 && t('summary.timedOut', { count: summary.timedOut }),
   ];
   const header = (
@@ -68,7 +68,7 @@ export function Result({ session, headline, isBrief }) {
   return (
     <TotalsTile name="summary" summary={summary} header={header} style={styles.tile}>
       <View style={styles.map}>
-        <Heatmap mini name="summary-heat" zones={summary.zones} />
+        <Heatmap mini name="summary-heat" zones={summary.zones} fewestShots={SHOTS_TO_JUDGE} />
       </View>
     </TotalsTile>
   );

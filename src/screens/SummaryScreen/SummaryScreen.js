@@ -5,8 +5,9 @@ import { useSelector } from 'react-redux';
 import { MILESTONES, goodNewsOf, splitByDay } from '../../coach';
 import { Button, Row, Tile } from '../../components';
 import { selectHistory, selectSession, selectToday, selectUnlocks } from '../../redux';
-import { Screen, useGoBack, useLastPresent } from '../parts';
+import { Screen, SessionNote, useGoBack, useLastPresent } from '../parts';
 import { CoachNotes } from './CoachNotes';
+import { KeeperQuestion } from './KeeperQuestion';
 import { NewMilestones } from './NewMilestones';
 import { NextStep } from './NextStep';
 import { Result } from './Result';
@@ -30,6 +31,7 @@ export function SummaryScreen({ route }) {
   return (
     <Screen noBack title={t('summary.title')} footer={done}>
       <Result {...{ session, headline, isBrief }} />
+      <KeeperQuestion session={session} />
       {record && (
         <Tile flush>
           <Row {...record} />
@@ -41,6 +43,7 @@ export function SummaryScreen({ route }) {
         wasToday={splitByDay(session).at(-1).day === today}
         isBrief={isBrief || goodNews.records.length > 0}
       />
+      <SessionNote session={session} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { joinFacts } from '../parts';
+import { joinFacts } from '../../i18n';
 
 const describeRecords = (t, records) => ({
   testID: 'new-record',

@@ -1,21 +1,18 @@
-import { Tile, Totals } from '../../components';
+import { Tappable, Tile, Totals } from '../../components';
 import { SPACE } from '../../theme';
 
-/** Shots, goals and accuracy. Its test ids are `${name}-count`, `-goals` and `-accuracy`. */
-export function TotalsTile({
-  summary: { shots, goals, accuracy },
-  name,
-  compact,
-  outOf,
-  header,
-  style,
-  children,
-}) {
+/**
+ * Shots, goals and accuracy, with the test ids `${name}-count`, `-goals` and `-accuracy`. With
+ * `button`, Tappable props, they can be pressed.
+ */
+export function TotalsTile({ summary, name, compact, outOf, button, header, style, children }) {
+  const { shots, goals, accuracy } = summary;
   const testIDs = { shots: `${name}-count`, goals: `${name}-goals`, accuracy: `${name}-accuracy` };
+  const totals = <Totals {...{ shots, goals, accuracy, outOf, compact, testIDs }} />;
   return (
     <Tile flush style={[{ paddingVertical: compact ? SPACE.xs : SPACE.m }, style]}>
       {header}
-      <Totals {...{ shots, goals, accuracy, outOf, compact, testIDs }} />
+      {button ? <Tappable {...button}>{totals}</Tappable> : totals}
       {children}
     </Tile>
   );

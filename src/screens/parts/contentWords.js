@@ -1,11 +1,5 @@
-import i18next from 'i18next';
-
 import { directionOf, heightOf, ownZoneOf, shootOutsOf } from '../../coach';
 import { findDrill } from '../../content';
-import english from '../../content/english.json';
-import '../../i18n';
-
-i18next.addResourceBundle('en', 'content', english);
 
 /** A drill's { title, cue, purpose }. */
 export function drillWords(t, drillId) {

@@ -3,8 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 
+import { dayOfSession } from '../../coach';
 import { Dialog, Text } from '../../components';
-import { selectOpenSession, selectPad, startSession } from '../../redux';
+import { formatDay } from '../../i18n';
+import { selectOpenSession, selectPad, selectToday, startSession } from '../../redux';
 import { showOverHome } from './routes';
 import { useUnsavedShotsGuard } from './useSessionEnding';
 import { sessionTitle } from './words';
@@ -28,8 +30,10 @@ export function useSessionStart() {
   function start(fields) {
     const pad = selectPad(store.getState());
     if (!(pad?.kickCount > 0)) return guard.run(startSession, fields, resume);
-    const title = sessionTitle(t, selectOpenSession(store.getState()));
-    setQuestion({ fields, title, count: pad.kickCount });
+    const session = selectOpenSession(store.getState());
+    const day = dayOfSession(session);
+    const date = day !== selectToday(store.getState()) && formatDay(t, day, 'weekday');
+    setQuestion({ fields, date, title: sessionTitle(t, session), count: pad.kickCount });
   }
 
   const dialog = question && (
@@ -46,7 +50,7 @@ export function useSessionStart() {
         },
       ]}
     >
-      <Text>{t('openSession.text', question)}</Text>
+      <Text>{t(question.date ? 'openSession.textOfDay' : 'openSession.text', question)}</Text>
     </Dialog>
   );
   return { start, resume, dialog: guard.dialog ?? dialog };

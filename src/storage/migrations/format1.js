@@ -1,9 +1,10 @@
 import { least, sum } from 'd3-array';
 
+import { padRoot } from '../format';
 import { contentsOf } from '../pages';
 import { READ_FAILED, searchKeys } from '../reading';
 import { readSigned, readSignedLine } from '../signedText';
-import { readRecords, readSessions, readShots } from './format1Records';
+import { amend, readRecords, readSessions, readShots } from './format1Records';
 
 // Format 1 kept shots and sessions in two logs of pages, with the newest of each in the root.
 
@@ -19,7 +20,7 @@ const pageKeys = (number) => Object.keys(LOGS).flatMap((log) => keysOf(log, numb
 function readPage(key, value) {
   const [, log, number] = key.split(':');
   const sessions = log in LOGS && readSigned(`${log}:${number}`, value, LOGS[log]);
-  return sessions ? { sessions } : null;
+  return sessions ? { sessions, amend } : null;
 }
 
 function readRoot(value) {
@@ -84,7 +85,13 @@ export default {
   readValue(key, value) {
     const { root, newestShots, isWhole } = readRoot(value);
     if (!isWhole) return readPage(key, value);
-    return { ...root, sessions: [...root.sessions, ...newestShots.sessions] };
+    return { ...root, sessions: [...root.sessions, ...newestShots.sessions], amend };
+  },
+
+  /** Its reserve was padding in the root. Null if there is none to give up. */
+  withoutReserve(root) {
+    const unpadded = root.endsWith(' .') && padRoot([root.slice(0, -1).trimEnd()]);
+    return unpadded && unpadded.length < root.length ? unpadded : null;
   },
 
   async readAll(read, value) {
@@ -98,6 +105,10 @@ export default {
     return {
       root,
       isRootWhole: isWhole,
+      // The root held the shots that had not yet filled a page, those of finished sessions too.
+      lostFromRoot: newestShots.sessions
+        ? { contents: [0] }
+        : { contents: estimateContents(shots.pages, shots.pages.length), isUpperLimit: true },
       fragments: [...sessions.pages, ...shots.pages, newestShots],
       unread: [...sessions.unread, ...shots.unread],
       isCutShort: sessions.isCutShort || shots.isCutShort,

@@ -1,11 +1,17 @@
 import { dayOf } from '../../clock';
-import { UNKNOWN_DRILL_ID, createSession, createShot } from '../../records';
+import { createSession, plainShot } from '../../records';
 import { unpackRows } from './format1Rows';
 
 // Format 1's records, as today's. All of its sessions had a keeper.
 
 // Its own order, which must not follow later changes to the app's list.
 const OUTCOMES_BY_CODE = ['goal', 'saved', 'miss'];
+
+// A shot knew that it was in a drill, and only its session knew which.
+const UNKNOWN_DRILL_ID = 'unknown';
+
+/** Names the drill of a session that was known only from its shots. */
+export const amend = (session, { drillId }) => session.drillId === UNKNOWN_DRILL_ID && { drillId };
 
 /** Packed shots as the sessions that they imply, short of which drill each was. */
 export function readShots(text) {
@@ -21,7 +27,7 @@ export function readShots(text) {
     }
     const outcome = OUTCOMES_BY_CODE[Math.floor((kind % 30) / 10)];
     const kick = { zone: kind % 10 || null, outcome, timedOut: kind % 60 >= 30 };
-    const shot = createShot(idLessRow + row, takenAt, utcOffset, kick);
+    const shot = plainShot(idLessRow + row, takenAt, utcOffset, kick);
     sessions.at(-1).shots.push({ ...shot, responseMs: response === 0 ? null : response - 1 });
   });
   return sessions;

@@ -1,8 +1,12 @@
-import { Text } from '../../components';
+import { useTranslation } from 'react-i18next';
 
-/** Sentences as one paragraph, skipping any that is absent. Words between ** are bold. */
-export function Sentences({ sentences, ...props }) {
-  const pieces = sentences.filter(Boolean).join(' ').split('**');
+import { Text } from '../../components';
+import { joinSentences } from '../../i18n';
+
+/** Whole sentences, skipping any that is absent. Words between ** are bold. */
+export function Paragraph({ sentences, ...props }) {
+  const { t } = useTranslation();
+  const pieces = joinSentences(t, sentences).split('**');
   return (
     <Text {...props}>
       {pieces.map((piece, index) =>

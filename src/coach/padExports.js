@@ -1,2 +1,0 @@
-export { EMPTY_ENTRY, describePad, nextEntry, nextStepOf } from './shotEntry';
-export { kicksAfter } from './shotEntryQueue';

@@ -1,2 +1,0 @@
-export { Goal, GoalThumb, zoneBox, zoneTitle } from './Goal';
-export { Stars } from './Stars';

@@ -1,3 +1,0 @@
-export { selectEntry } from './entrySlice';
-export * from './entryThunks';
-export * from './entrySelectors';

@@ -1,2 +1,0 @@
-export * from './progressSelectors';
-export { selectKnownInsights } from './storedSlice';

@@ -1,2 +1,0 @@
-export { showDrillFor, useGoBack } from './routes';
-export { useLastPresent } from './useLastPresent';

@@ -1,2 +1,0 @@
-export { TotalsTile } from './TotalsTile';
-export { useSessionEnd, useUnsavedShotsGuard } from './useSessionEnding';
