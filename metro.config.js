@@ -5,4 +5,9 @@ const config = getDefaultConfig(__dirname);
 // The web build ships Skia's CanvasKit itself, so nothing comes from a CDN.
 config.resolver.assetExts.push('wasm');
 
+// A module then runs when it is first used, and not at the start.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

@@ -405,7 +405,7 @@ export default {
   },
 
   shot: {
-    title: 'Kick {{number}} of {{count}}',
+    title: 'Kick {{number}} of {{kicks}}',
     question: 'Where did you aim, and what happened?',
     timedOut: 'This kick timed out. If you kicked in time, tap what happened.',
     delete: 'Delete shot',
@@ -1006,10 +1006,10 @@ export default {
     line: 'Before {{before.goals}} of {{before.shots}} · Since {{since.goals}} of {{since.shots}}',
     lineBefore: 'Before {{before.goals}} of {{before.shots}}',
     warning: {
-      keeper: 'To compare with before, you need a keeper.',
-      emptyGoal: 'To compare with before, you need an empty goal.',
-      countdown: 'To compare with before, you need a countdown.',
-      noCountdown: 'To compare with before, you need no countdown.',
+      keeper: 'To compare, you need a keeper.',
+      emptyGoal: 'To compare, you need an empty goal.',
+      countdown: 'To compare, you need a countdown.',
+      noCountdown: 'To compare, you need no countdown.',
     },
     setAside: {
       keeper: '{{goals}} of {{shots}} scored, but comparing needs a keeper.',

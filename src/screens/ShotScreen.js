@@ -85,7 +85,7 @@ export function ShotScreen({ navigation, route }) {
     dayInWords(t, dayOf(takenAt, utcOffset), today),
     shot && timeInWords(t, session, takenAt, utcOffset),
   ];
-  const place = { number: session.shots.indexOf(shot) + 1, count: session.shots.length };
+  const place = { number: session.shots.indexOf(shot) + 1, kicks: session.shots.length };
 
   return (
     <Screen
