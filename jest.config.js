@@ -17,7 +17,15 @@ const shared = {
 };
 // Components are tested as they ship: through React Compiler.
 const AS_METRO = { name: 'metro', bundler: 'metro', platform: 'ios', supportsReactCompiler: true };
-const ON_SCREEN = '<rootDir>/src/(screens|navigation|components|i18n)/';
+const babelFor = (caller, options) => [
+  'babel-jest',
+  {
+    caller: { ...AS_METRO, ...caller },
+    configFile: false,
+    presets: [['babel-preset-expo', options]],
+  },
+];
+const ON_SCREEN = '<rootDir>/src/(screens|navigation|components)/';
 
 module.exports = {
   testTimeout: 120_000,
@@ -33,7 +41,12 @@ module.exports = {
       ...shared,
       displayName: 'screens',
       preset: 'jest-expo',
-      transform: { '\\.(m?js|[jt]sx?)$': ['babel-jest', { caller: AS_METRO }] },
+      transform: {
+        '/node_modules/.+\\.(m?js|[jt]sx?)$': babelFor({ isNodeModule: true }, {}),
+        // A module runs when it is first used, as under Metro's inline requires.
+        '/src/.+(?<!\\.test)\\.js$': babelFor({}, { lazyImports: () => true }),
+        '\\.js$': babelFor({}, {}),
+      },
       testMatch: [`${ON_SCREEN.replace('(', '@(')}**/*.test.js`],
       testEnvironment: '<rootDir>/test/skiaEnvironment.js',
       resolver: 'react-native-worklets/jest/resolver.js',

@@ -1,4 +1,5 @@
 import { DRILLS } from '../src/content';
+import english from '../src/content/english.json';
 import { evenKicks, historyWith, kicks, session } from './histories';
 
 // The twelve acceptance checks, written once. Each takes `launch`, which starts the app on a
@@ -42,9 +43,9 @@ export const ACCEPTANCE_CHECKS = {
   async 'check 2: a beginner is recommended a beginner drill'(launch) {
     const player = await launch();
     await onboard(player);
-    const titles = DRILLS.filter(({ levels }) => levels.includes('beginner')).map(
-      ({ title }) => title,
-    );
+    const titles = DRILLS.filter(
+      ({ levels, goals }) => levels.includes('beginner') && goals.length > 0,
+    ).map(({ id }) => english.drills[id].title);
     await player.sees('recommended', new RegExp(`^(${titles.join('|')})`));
     await player.sees('home-empty', /^No shots yet — start your first session\.$/);
   },

@@ -3,6 +3,9 @@ import * as fc from 'fast-check';
 import { pickFrom, randomFrom } from './histories';
 import { recordsFrom } from './shots';
 
+/** How many times a long random run goes round: `full` under `npm run test:full`, or else `quick`. */
+export const runs = (quick, full) => (process.env.FULL_RUNS ? full : quick);
+
 /** Every property test runs the same cases each time. */
 export const seeded = (numRuns) => ({ seed: 20270106, numRuns });
 

@@ -58,6 +58,43 @@ export const HISTORY_CHECKS = {
     await player.sees('session-row', /1 of 1/);
   },
 
+  async 'a deletion can be undone from whatever screen follows'(launch) {
+    const player = await launch(ONE_SESSION);
+    await player.tap('go-history', 'session-row', 'shot-row', 'shot-delete', 'back', 'back');
+    await player.sees('today', /^2of 20/);
+    await player.tap('toast-undo');
+    await player.sees('today', /^3of 20/);
+    await player.tap(
+      'go-history',
+      'session-row',
+      'session-delete',
+      'confirm',
+      'back',
+      'toast-undo',
+    );
+    await player.sees('today', /^3of 20/);
+  },
+
+  async 'a moved session says so for long enough, and takes its place by time of day'(launch) {
+    const evening = session(kicks(9, 2), { daysAgo: 3 - 8 / 24 });
+    const player = await launch(historyWith([evening, session(kicks(7, 3), { daysAgo: 1 })]));
+    await player.tap('go-history');
+    await player.tapNth('session-row', 1);
+    await player.tap('session-move');
+    await player.sees('confirm', /Sun 3 Jan/);
+    await player.tap('day-2027-01-05', 'confirm');
+    await player.wait(800);
+    await player.sees('toast', /^Session moved$/);
+    await player.tap('back');
+    await player.sees('session-row', /18:00 · 2 of 2/);
+  },
+
+  async 'starting over a session of another day names that day'(launch) {
+    const player = await launch(historyWith([session(kicks(7, 2), { daysAgo: 2, open: true })]));
+    await player.tap('go-free');
+    await player.sees('open-session-text', /from Mon 4 Jan, has 2 shots/);
+  },
+
   async 'the editor says which shot it is, and asks before Back drops a change'(launch) {
     const player = await launch(ONE_SESSION);
     await player.tap('go-history', 'session-row', 'shot-row');

@@ -27,6 +27,8 @@ export const inMode = (shots, mode) =>
 export const against = (shots, option) =>
   shots.filter(({ keeper }) => option === 'all' || keeper === (option === 'keeper'));
 
+export const aimed = (shots, option) => shots.filter(({ drillId }) => option === 'all' || !drillId);
+
 export const BANDS = {
   left: [1, 4, 7],
   center: [2, 5, 8],

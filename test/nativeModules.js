@@ -13,11 +13,15 @@ jest.mock(
 jest.mock('@shopify/react-native-skia', () =>
   require('@shopify/react-native-skia/lib/module/mock').Mock(global.CanvasKit),
 );
-jest.mock('expo-localization', () => ({
-  __esModule: true,
-  getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' }],
-  getCalendars: () => [{ timeZone: 'UTC', uses24hourClock: true }],
-}));
+jest.mock('expo-localization', () => {
+  const phone = { locale: 'en-GB' };
+  function getLocales() {
+    const [languageCode, regionCode] = phone.locale.split('-');
+    return [{ languageTag: phone.locale, languageCode, regionCode }];
+  }
+  const getCalendars = () => [{ timeZone: 'UTC', uses24hourClock: true }];
+  return { __esModule: true, phone, getLocales, useLocales: getLocales, getCalendars };
+});
 jest.mock('expo-keep-awake', () => {
   const { useEffect } = require('react');
   const holders = { count: 0 };

@@ -40,15 +40,20 @@ function find(path, index = 0, options) {
   return element;
 }
 
-const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
+/** Its words and figures. An icon is a character too, from Unicode's private use planes. */
+export const textOf = (node, between = '') =>
+  typeof node === 'string'
+    ? node.replace(/\p{Co}/gu, '')
+    : node.children.map((child) => textOf(child, between)).join(between);
 
 /** Starts the app on `history`, or on a `storage` of the test's own. With no `track`, it has its real one. */
 export async function launch(
   history,
-  { storage, track, window = { width: 390, height: 844 } } = {},
+  { storage, track, locale = 'en-GB', width = 390, height = 844 } = {},
 ) {
+  jest.requireMock('expo-localization').phone.locale = locale;
   jest.useFakeTimers({ now: Date.parse(NOW) });
-  Dimensions.set({ window: { ...window, scale: 3, fontScale: 1 } });
+  Dimensions.set({ window: { width, height, scale: 3, fontScale: 1 } });
   const appStateListeners = { change: new Set(), blur: new Set() };
   AppState.addEventListener.mockImplementation((event, listener) => {
     appStateListeners[event].add(listener);
@@ -56,7 +61,7 @@ export async function launch(
   });
   const emitAppState = (event, state) =>
     act(async () => [...appStateListeners[event]].forEach((listener) => listener(state)));
-  const device = storage ?? failingStorage(history && (await seed(history)));
+  const device = storage ?? failingStorage(history ? await seed(history) : {});
   async function open() {
     render(<App storage={device} track={track} />);
     await wait(0);

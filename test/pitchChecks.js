@@ -4,8 +4,8 @@ import { historyWith, kicks, session } from './histories';
 // The rulings on logging and pressure that need only taps. Like the acceptance checks, they run on
 // the native components and in Chromium.
 
-// A tap that relies on a drill's hint is ignored for 600 ms after the last.
-const BETWEEN_DRILL_SHOTS_MS = 650;
+// The same outcome again within 350 ms is a doubled tap.
+const BETWEEN_DRILL_SHOTS_MS = 400;
 const SHORT_TIMER = { pressureSeconds: 3 };
 
 async function inSession(launch, options = {}, shots = [], profile = {}) {
@@ -103,9 +103,10 @@ export const PITCH_CHECKS = {
     await player.tap('zone-7');
     await timeOut(player);
     await player.sees('toast', /Time ran out/);
-    await player.sees('outcome-goal', /fix kick 1/);
+    await player.sees('outcome-goal', /kick 1, low left/);
     await player.tap('outcome-goal');
     await player.hears('kick', 'Kick 1: Goal, low left');
+    await player.findsEnabled('outcome-miss', false);
     await timeOut(player);
     await player.sees('shot-count', /^2$/);
     await player.tap('outcome-saved');
@@ -115,6 +116,51 @@ export const PITCH_CHECKS = {
     await player.sees('shot-count', /^2$/);
     await player.tap('ready', 'back', 'go-resume');
     await player.findsEnabled('outcome-goal', false);
+  },
+
+  async 'a zone picked after a timeout is the corrected kick’s, and not the next one’s'(launch) {
+    const player = await inSession(launch, { pressure: true }, [], SHORT_TIMER);
+    await player.tap('zone-7');
+    await timeOut(player);
+    await player.tap('zone-3');
+    await player.sees('outcome-goal', /kick 1, top right/);
+    await player.tap('outcome-goal');
+    await player.hears('kick', 'Kick 1: Goal, top right');
+    await player.tap('ready', 'outcome-miss');
+    await player.sees('advice', /Pick a zone first/);
+  },
+
+  async 'while a countdown runs, Undo reads Cancel and only stops it'(launch) {
+    const player = await inSession(launch, { pressure: true }, kicks(7, 1));
+    await player.tap('ready');
+    await player.sees('undo', /Cancel/);
+    await player.tap('undo');
+    await player.counts('countdown', 0);
+    await player.sees('shot-count', /^1$/);
+  },
+
+  async 'a tap on the totals lists the kicks, where any can be changed'(launch) {
+    const player = await inSession(launch, {}, kicks(7, 3));
+    await player.tap('shot-count');
+    await player.counts('shot-row', 3);
+    await player.tap('shot-row', 'outcome-miss', 'confirm', 'back');
+    await player.sees('shot-goals', /^2$/);
+    await player.tap('shot-count', 'session-delete', 'confirm');
+    await player.sees('today', /^0of 20/);
+  },
+
+  async 'a drill with a friend in goal leaves the choice of an empty goal alone'(launch) {
+    const player = await launch(historyWith([session(kicks(7, 1), { keeper: false })]));
+    await player.tap(
+      'go-drills',
+      'drill-group-withFriend',
+      'drill-row-friend-pick-and-stick',
+      'drill-start',
+    );
+    await player.sees('outcome-saved', /Saved/);
+    await player.hears('zone-7', 'Zone 7, low left, next target');
+    await player.tap('end', 'go-free');
+    await player.sees('outcome-saved', /Wrong zone/);
   },
 
   async 'a timed-out shot keeps its timeout through a change of zone, but not of outcome'(launch) {

@@ -1,4 +1,4 @@
-import { greatest, groups, least, sum } from 'd3-array';
+import { groups, least, sum } from 'd3-array';
 
 import { nameOfConditions } from './conditions';
 import { NO_ZONE, addCounts, countOutcomes } from './counts';
@@ -24,6 +24,9 @@ const CAUSES = {
 // Until a player's own sessions say otherwise, good and bad days are taken to double the variance.
 const USUAL_DISPERSION = 2;
 const USUAL_DISPERSION_SESSIONS = 6;
+
+/** Percents closer than this suggest nothing, so they need no cause. */
+export const STRIKING_POINTS = 10;
 
 /** A timeout may be a slow walk back to the phone, so it is no evidence about the kick. */
 export const withoutTimeouts = (count) => ({
@@ -139,16 +142,6 @@ function findCause(pairs, factors, gapLeftBy, points) {
   return chief ? CAUSES[chief][surplusOf(chief) > 0 ? 'more' : 'less'] : null;
 }
 
-function quote(pairs, factors, gap) {
-  const named = factors.filter((factor) => BY_CONDITIONS.includes(factor));
-  const candidates = comparablePairs(pairs, named);
-  const agreeing = candidates.filter((pair) => wholeGapOf(pair) * gap > 0);
-  const pair = greatest(agreeing.length > 0 ? agreeing : candidates, weightOf);
-  if (!pair) return null;
-  const conditions = Object.fromEntries(named.map((factor) => [factor, pair[factor]]));
-  return { conditions, count: pair.own, otherCount: pair.other };
-}
-
 /**
  * Sets one side against another. A side is { history, zones }; with no `zones`, all its shots. To
  * compare something other than goals, give it a `count` of its own, like countOutcomes().
@@ -160,9 +153,8 @@ function quote(pairs, factors, gap) {
  * - `allowsForDays`: for sides from different sessions, which good and bad days push apart.
  *
  * It gives `count`, `otherCount` and the `plainGap` between them; the fair `gap`, or null if too
- * few shots compare, and its `z`; the `finding`, 'higher', 'lower' or null; the `cause` of a plain
- * gap of `points` that the fair one falls short of, which is 'timeouts' or one of CAUSES; and as
- * `quoted`, the { conditions, count, otherCount } that best show the fair gap.
+ * few shots compare, and its `z`; the `finding`, 'higher', 'lower' or null; and the `cause` of a
+ * plain gap of `points` that the fair one falls short of, which is 'timeouts' or one of CAUSES.
  */
 export function compareFairly(own, other, options = {}) {
   const { by = BY_CONDITIONS, limit = Infinity, shotsNeeded = SHOTS_TO_JUDGE } = options;
@@ -190,7 +182,6 @@ export function compareFairly(own, other, options = {}) {
     z,
     finding: isFound ? (z > 0 ? 'higher' : 'lower') : null,
     cause: isMisleading ? findCause(pairs, factors, gapLeftBy, points) : null,
-    quoted: quote(pairs, factors, gap),
   };
 }
 

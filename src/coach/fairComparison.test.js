@@ -44,18 +44,13 @@ test('height by height, aiming lower is no gain', () => {
   expect(compare(lower, higher, { by })).toMatchObject({ finding: null, cause: 'lowerAim' });
 });
 
-test('a gap that the mix hides is found, with numbers that show it', () => {
+test('a gap that the mix hides is found', () => {
   const own = [...evenKicks(20, 4), ...emptyGoal(evenKicks(100, 70))];
   const other = [...evenKicks(100, 50), ...emptyGoal(evenKicks(30, 30))];
   expect(compare(own, other)).toMatchObject({
     plainGap: 0,
     gap: -30,
     finding: 'lower',
-    quoted: {
-      conditions: { keeper: false, pressure: false },
-      count: { goals: 70, shots: 100 },
-      otherCount: { goals: 30, shots: 30 },
-    },
   });
 });
 

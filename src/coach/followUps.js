@@ -5,7 +5,13 @@ import { countOutcomes } from './counts';
 import { SUBJECTS, detectorOf } from './detectors';
 import { drillOf } from './drillPlan';
 import { evidenceFor } from './evidence';
-import { compareFairly, countSide, isDownToHeight, withoutTimeouts } from './fairComparison';
+import {
+  STRIKING_POINTS,
+  compareFairly,
+  countSide,
+  isDownToHeight,
+  withoutTimeouts,
+} from './fairComparison';
 import { withoutFuture } from './history';
 import { accuracyOf } from './numbers';
 import { RECENT_DAYS } from './recent';
@@ -28,7 +34,9 @@ function judge(earlier, later, { before, since }, measuresAim) {
   const lean = rise === 0 ? 'same' : rise > 0 ? 'higher' : 'lower';
   const points = Math.abs(rise) / 2;
   const { finding, cause } = compareFairly(later, earlier, { ...VERDICT_TEST, points });
-  if (finding !== lean) return { verdict: 'unchanged', lean, cause: rise === 0 ? null : cause };
+  if (finding !== lean) {
+    return { verdict: 'unchanged', lean, cause: Math.abs(rise) >= STRIKING_POINTS ? cause : null };
+  }
   if (!measuresAim && isDownToHeight(later, earlier, points)) {
     return { verdict: 'unchanged', lean, cause: 'targets' };
   }

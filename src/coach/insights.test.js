@@ -1,8 +1,7 @@
 import { PROFILE, evenKicks, kicks } from '../../test/histories';
-import { TODAY, historyFrom, withAll } from '../../test/shots';
+import { TODAY, ago, historyFrom, withAll } from '../../test/shots';
 import { isOpenInsight, reviewInsights } from './insights';
 
-const ago = (daysAgo, shots) => withAll({ daysAgo }, shots);
 const idsOf = (insights) => insights.map(({ id }) => id);
 const review = (shots, { known = [], shotsChangedOn = TODAY, daysLater = 0 } = {}) =>
   reviewInsights({ known, shotsChangedOn }, historyFrom(shots), PROFILE, TODAY + daysLater);
@@ -24,7 +23,7 @@ test('the order is by strength, then furthest past the threshold, then key', () 
 test('a known insight keeps its identity, with the numbers of today', () => {
   const known = [{ id: 'predictable-left', createdAt: 5, dismissed: true }];
   const [kept] = review(kicks(7, 25), { known, shotsChangedOn: null });
-  expect(kept).toMatchObject({ createdAt: 5, dismissed: true, detail: { hits: 25 } });
+  expect(kept).toMatchObject({ createdAt: 5, dismissed: true, detail: { count: { goals: 25 } } });
   expect(isOpenInsight(kept)).toBe(false);
   expect(review(kicks(7, 25))).toMatchObject([{ createdAt: null, dismissed: false }]);
 });

@@ -2,7 +2,7 @@ import { greatest, min } from 'd3-array';
 
 import { CONDITIONS, inConditions } from './conditions';
 import { countOutcomes } from './counts';
-import { compareFairly } from './fairComparison';
+import { STRIKING_POINTS, compareFairly } from './fairComparison';
 import { groupByDay, numberOfShots } from './history';
 import { accuracyOf, canBeJudged } from './numbers';
 import { recentPartOf } from './recent';
@@ -12,8 +12,6 @@ const TRAINING_DAYS_NEEDED = 6;
 const LATEST_TRAINING_DAYS = 3;
 // High enough for a look after every session of a season.
 const LIMIT = 2.8;
-// Percents closer than this suggest no change, so they need no cause.
-const STRIKING_POINTS = 10;
 
 const VERDICTS = { higher: 'up', lower: 'down' };
 

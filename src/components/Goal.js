@@ -69,12 +69,11 @@ export function Goal({ fillOf, renderZone, size = 'plain', style, ...props }) {
 }
 
 /** A small goal with some `zones` filled in a colour role. It is decoration beside words. */
-export function GoalThumb({ zones, color = 'primary', large, ...props }) {
+export function GoalThumb({ zones, color = 'primary', ...props }) {
   const styles = useStyles();
   const fill = useRoles()[color];
   const fillOf = (zone) => zones.includes(zone) && fill;
-  const box = large ? styles.largeThumbBox : styles.thumbBox;
-  return <Goal aria-hidden size="thumb" fillOf={fillOf} style={box} {...props} />;
+  return <Goal aria-hidden size="thumb" fillOf={fillOf} style={styles.thumbBox} {...props} />;
 }
 
 /** A zone's number and place, as it is read out. */
@@ -95,7 +94,6 @@ const useStyles = themedStyles((roles) => ({
   },
   thumbFrame: { borderWidth: 3, marginHorizontal: 2 },
   thumbBox: { width: 60, height: 40 },
-  largeThumbBox: { width: 76, height: 50 },
   row: { flex: 1, flexDirection: 'row' },
   grass: {
     backgroundColor: roles.grass,

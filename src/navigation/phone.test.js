@@ -86,7 +86,7 @@ describe('a screen reader', () => {
     expectToHear(/zone/i);
     player.storage.failing = true;
     await player.tap('zone-7', 'outcome-goal');
-    expectToHear(/Not saved/);
+    expectToHear(/Not logged/);
   });
 
   test('is told each target of a drill', async () => {
@@ -94,7 +94,7 @@ describe('a screen reader', () => {
     await player.tap('go-insights', 'do-drill', 'drill-start');
     announce.mockClear();
     await player.tap('outcome-goal');
-    expectToHear(player.find('drill-hint').props.children);
+    expectToHear(/^Next target: low center, zone 8$/);
   });
 
   test('is told a bar’s detail and a field’s error', async () => {

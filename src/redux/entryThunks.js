@@ -35,7 +35,7 @@ const storeStep = (step) => async (dispatch, getState, services) => {
   const change = inSession(selectOpenSession(getState()), STEPS[type].change);
   const { zone, outcome, timedOut } = input;
   function onStored(before, after) {
-    const kick = { zone, outcome, keeper: after.openSession.keeper };
+    const kick = outcome && { zone, outcome, keeper: after.openSession.keeper };
     dispatch(
       noticeShown(timedOut ? { message: 'timedOut', tone: 'warning' } : { message: done, kick }),
     );

@@ -2,12 +2,14 @@ import { DateTime, FixedOffsetZone } from 'luxon';
 
 import * as redux from '.';
 import { memoryStorage } from '../../test/adapters';
+import { runs } from '../../test/arbitraries';
 import { DAY_MS, PROFILE, pickFrom, randomFrom } from '../../test/histories';
 import * as naive from '../../test/naive';
 import { dataIn, openStore, shotsIn, testClock } from '../../test/openStore';
 import { FILTERS, applyFilters, summarise } from '../coach';
 
 const STEPS = 260;
+const SEEDS = runs([1], [1, 2, 3, 4]);
 const TIME_ZONES = ['Europe/Berlin', 'America/Los_Angeles', 'Pacific/Auckland', 'Asia/Kathmandu'];
 const ZONES = [1, 2, 3, 4, 5, 6, 7, 8, 9];
 const FIELDS = ['id', 'sessionId', 'zone', 'outcome', 'timedOut', 'pressure', 'keeper'];
@@ -38,6 +40,7 @@ async function createPlayer(seed) {
     logged: 0,
     keeper: true,
     unlocked: new Set(),
+    unjudgedIds: [],
   };
   const targets = new Map([['', 10]]);
   let target = 10;
@@ -48,10 +51,22 @@ async function createPlayer(seed) {
     expect([true, 'done', undefined]).toContain(await store.dispatch(thunk));
   const targetOn = (date) =>
     targets.get([...targets.keys()].sort().findLast((from) => from <= date));
-  function unlock(setIds) {
+  function holdToTarget() {
     if (targetOn(today()) !== target) targets.set(today(), target);
-    naive.milestonesMet(model.shots, targetOn, setIds).forEach((key) => model.unlocked.add(key));
   }
+  function milestonesMet(setIds) {
+    const tomorrow = time.plus({ days: 1 }).toISODate();
+    const believable = model.shots.filter((shot) => naive.dateOf(shot) <= tomorrow);
+    return naive.milestonesMet(believable, targetOn, [...model.unjudgedIds, ...setIds]);
+  }
+  function judge(...editedIds) {
+    milestonesMet(editedIds).forEach((key) => model.unlocked.add(key));
+    model.unjudgedIds = [];
+  }
+  function beforeRemoving() {
+    if (!milestonesMet([]).includes('goal_run_10')) model.unjudgedIds = [];
+  }
+  const judgeAtEnd = () => shotsOf(model.open?.sessionId).length > 0 && judge();
   const change = (matches, edit) =>
     (model.shots = model.shots.map((shot) => (matches(shot) ? { ...shot, ...edit(shot) } : shot)));
   const shotsOf = (sessionId) => model.shots.filter((shot) => shot.sessionId === sessionId);
@@ -70,6 +85,7 @@ async function createPlayer(seed) {
     async start(date = today()) {
       const pressure = date === today() && random() < 0.3;
       await send(redux.startSession({ pressure, day: dayNumber(date) }));
+      judgeAtEnd();
       const when = date === today() ? null : onDate(date, now());
       model.open = {
         sessionId: String((model.sessions += 1)),
@@ -82,7 +98,6 @@ async function createPlayer(seed) {
     async shoot() {
       if (!model.open) await moves.start();
       const [favourite, chance] = [any([1, 5, 7, 9]), any([0.3, 0.7, 0.95])];
-      const ids = [];
       for (let left = any([1, 3, 8, 20, 45]); left > 0; left -= 1) {
         const timedOut = model.open.pressure && random() < 0.1;
         const zone = timedOut ? null : any([favourite, any(ZONES)]);
@@ -90,10 +105,9 @@ async function createPlayer(seed) {
         if (model.open.pressure) await send(redux.startCountdown());
         if (zone) await send(redux.pickZone(zone));
         await send(timedOut ? redux.runOutOfTime() : redux.tapOutcome(outcome));
-        ids.push(add({ ...now(), ...model.open, zone, outcome, timedOut }));
-        if (!model.unlocked.has('goal_run_10')) unlock(ids.slice(-1));
+        model.unjudgedIds.push(add({ ...now(), ...model.open, zone, outcome, timedOut }));
       }
-      unlock();
+      holdToTarget();
     },
     async undo() {
       await send(redux.undoLast());
@@ -102,7 +116,12 @@ async function createPlayer(seed) {
     },
     async end() {
       await send(redux.endSession());
+      judgeAtEnd();
       model.open = null;
+    },
+    async goHome() {
+      await send(redux.recordFindings());
+      judge();
     },
     async edit() {
       const { id, sessionId } = any(model.shots);
@@ -112,24 +131,29 @@ async function createPlayer(seed) {
         (shot) => shot.id === id,
         ({ timedOut }) => ({ ...edit, timedOut: timedOut && !edit.outcome }),
       );
-      unlock([id]);
+      holdToTarget();
+      judge(id);
     },
     async addForgottenShot() {
       const { sessionId } = finishedShot() ?? {};
       if (!sessionId) return;
       const kick = { zone: any(ZONES), outcome: any(['goal', 'saved']) };
       await send(redux.addForgottenShot({ sessionId, ...kick }));
-      unlock([add({ ...shotsOf(sessionId).at(-1), ...kick, timedOut: false })]);
+      holdToTarget();
+      judge(add({ ...shotsOf(sessionId).at(-1), ...kick, timedOut: false }));
     },
     async moveSession() {
       const [{ sessionId } = {}, date] = [finishedShot(), pastDate()];
       if (!sessionId) return;
       await send(redux.moveSession({ sessionId, day: dayNumber(date) }));
+      const days = dayNumber(date) - dayNumber(shotsOf(sessionId).map(naive.dateOf).sort()[0]);
+      if (days === 0) return;
+      beforeRemoving();
       change(
         (shot) => shot.sessionId === sessionId,
-        (shot) => onDate(date, shot),
+        ({ takenAt }) => ({ takenAt: takenAt + days * DAY_MS }),
       );
-      naive.milestonesMet(model.shots, targetOn).forEach((key) => model.unlocked.add(key));
+      judge();
     },
     async switchKeeper() {
       const { sessionId, keeper } = any(model.shots);
@@ -143,19 +167,20 @@ async function createPlayer(seed) {
     async deleteShot() {
       const { id, sessionId } = any(model.shots);
       await send(redux.deleteShot({ sessionId, shotId: id }));
+      beforeRemoving();
       if (random() < 0.5) return (model.shots = model.shots.filter((shot) => shot.id !== id));
-      await send(redux.restoreShot(redux.selectNotice(store.getState()).deleted));
-      unlock([id]);
+      await send(redux.restoreDeleted(redux.selectNotice(store.getState()).deleted));
     },
     async deleteSession() {
       const { sessionId } = any(model.shots);
       await send(redux.deleteSession(sessionId));
+      beforeRemoving();
       if (model.open?.sessionId === sessionId) model.open = null;
       model.shots = model.shots.filter((shot) => shot.sessionId !== sessionId);
     },
     async retarget() {
       await send(redux.editProfile({ dailyTarget: (target = any([5, 12, 30])) }));
-      unlock();
+      holdToTarget();
     },
     restart: async () => (store = await openStore(storage, { clock })),
     wait: () => move(time.plus({ hours: any([3, 14, 24, 30, 50]) })),
@@ -210,7 +235,7 @@ async function createPlayer(seed) {
 
 test('random logging, back-dating, moving, deleting and restarts agree with a naive model', async () => {
   const unlocked = new Set();
-  for (const seed of [1, 2, 3, 4]) {
+  for (const seed of SEEDS) {
     const player = await createPlayer(seed);
     for (let step = 0; step < STEPS; step += 1) {
       await player.step();
@@ -219,6 +244,6 @@ test('random logging, back-dating, moving, deleting and restarts agree with a na
     player.model.unlocked.forEach((key) => unlocked.add(key));
   }
   expect([...unlocked]).toEqual(
-    expect.arrayContaining(['shots_500', 'streak_4', 'daily_goal_7', 'goal_run_10']),
+    expect.arrayContaining(['daily_goal_7', 'goal_run_10', ...runs([], ['shots_500', 'streak_4'])]),
   );
 });

@@ -41,12 +41,13 @@ describe('an unsaved shot', () => {
     const before = contentOf(storage);
     storage.failing = true;
     await send(...kick());
-    expect([shotsIn(store), milestone('first_shot').unlock]).toEqual([[], null]);
+    expect([shotsIn(store), milestone('first_shot').unlockedOn]).toEqual([[], null]);
     expect(contentOf(storage)).toEqual(before);
     storage.failing = false;
     await send(redux.retryUnsaved(), redux.retryUnsaved());
     expect(shotsIn(await openStore(storage))).toMatchObject([GOAL]);
-    expect(milestone('first_shot').unlock).toMatchObject({ sessionId: '1' });
+    await send(redux.endSession());
+    expect(dataIn(store).milestones).toMatchObject([{ key: 'first_shot', sessionId: '1' }]);
   });
 
   test.each([
@@ -96,10 +97,52 @@ describe('milestones', () => {
       session(kicks(9, 5)),
       session(kicks(9, 1, 0), { open: true }),
     ]);
-    expect(milestone('goal_run_10')).toMatchObject({ unlock: null, reached: 5 });
+    expect(milestone('goal_run_10')).toMatchObject({ unlockedOn: null, reached: 5 });
     await send(redux.editShot({ sessionId: '1', shotId: 250, outcome: 'goal' }));
-    expect(milestone('goal_run_10').unlock).toMatchObject({ sessionId: null });
-    expect(notice()).toMatchObject({ message: 'shotEdited', unlocked: ['goal_run_10'] });
+    expect(milestone('goal_run_10').unlockedOn).toBe(TODAY);
+    expect(notice().unlocked).toEqual(['goal_run_10']);
+  });
+
+  test('the pad unlocks nothing, so a slip that is undone earns nothing', async () => {
+    const runAfter = async (...steps) => {
+      const { send, milestone } = await open([session(kicks(7, 9), { open: true })]);
+      await send(...kick(), redux.editProfile({ pressureSeconds: 10 }), ...steps);
+      return milestone('goal_run_10').unlockedOn;
+    };
+    expect(await runAfter()).toBeNull();
+    expect(await runAfter(redux.undoLast(), redux.endSession())).toBeNull();
+    expect(
+      await runAfter(redux.deleteShot({ sessionId: '1', shotId: 10 }), redux.endSession()),
+    ).toBeNull();
+    expect(await runAfter(redux.endSession())).toBe(TODAY);
+    expect(await runAfter(redux.recordFindings())).toBe(TODAY);
+    expect(
+      await runAfter(
+        ...kick({ zone: 1, outcome: 'miss' }),
+        redux.deleteShot({ sessionId: '1', shotId: 11 }),
+        redux.endSession(),
+      ),
+    ).toBe(TODAY);
+  });
+
+  test('deleting a miss between kicks that are not judged yet earns no run', async () => {
+    const { send, milestone } = await open([session([], { open: true })]);
+    await send(...[...kicks(7, 6, 5), ...kicks(9, 5)].flatMap(kick));
+    await send(redux.deleteShot({ sessionId: '1', shotId: 6 }), redux.endSession());
+    expect(milestone('goal_run_10').unlockedOn).toBeNull();
+  });
+
+  test('deleting a goal and undoing that earns no run', async () => {
+    const { send, milestone, notice } = await open(brokenRun);
+    await send(redux.deleteSession('2'), redux.deleteShot({ sessionId: '1', shotId: 2 }));
+    await send(redux.restoreDeleted(notice().deleted), redux.recordFindings());
+    expect(milestone('goal_run_10').unlockedOn).toBeNull();
+  });
+
+  test('kicks logged afterwards unlock on their own day', async () => {
+    const { send, milestone } = await open();
+    await send(redux.startSession({ day: TODAY - 4 }), ...kick(), redux.endSession());
+    expect(milestone('first_shot').unlockedOn).toBe(TODAY - 4);
   });
 
   test('a run made by a deletion unlocks nothing until a goal adds to it', async () => {
@@ -110,33 +153,36 @@ describe('milestones', () => {
         redux.editProfile({ foot: 'left' }),
         redux.startSession({}),
       );
-      await send(...shots.flatMap(kick));
+      await send(...shots.flatMap(kick), redux.endSession());
       return milestone('goal_run_10');
     };
-    expect(await unlockAfter()).toMatchObject({ unlock: null, reached: 9 });
-    expect((await unlockAfter({ zone: 1, outcome: 'miss' }, GOAL)).unlock).toBeNull();
-    expect((await unlockAfter(GOAL)).unlock).not.toBeNull();
+    expect(await unlockAfter()).toMatchObject({ unlockedOn: null, reached: 9 });
+    expect((await unlockAfter({ zone: 1, outcome: 'miss' }, GOAL)).unlockedOn).toBeNull();
+    expect((await unlockAfter(GOAL)).unlockedOn).toBe(TODAY);
   });
 
   test('those of a session that gets no summary are announced as the next one starts', async () => {
-    const { send, notice } = await open([session(kicks(7, 1), { open: true })]);
-    await send(redux.startSession({}));
+    const { send, notice } = await open([session([], { open: true })]);
+    await send(...kick(), redux.startSession({}));
     expect(notice().unlocked).toEqual(['first_shot']);
   });
 
   test('reading every lesson unlocks one, and reading a lesson twice counts once', async () => {
     const { send, milestone, notice } = await open();
     await send(...[LESSONS[1], ...LESSONS.slice(1)].map(({ id }) => redux.markLessonRead(id)));
-    expect(milestone('all_lessons')).toMatchObject({ unlock: null, reached: LESSONS.length - 1 });
+    expect(milestone('all_lessons')).toMatchObject({
+      unlockedOn: null,
+      reached: LESSONS.length - 1,
+    });
     await send(redux.markLessonRead(LESSONS[0].id));
     expect(notice().unlocked).toEqual(['all_lessons']);
   });
 
   test('the 1000th shot unlocks one', async () => {
     const { send, milestone } = await open([session(evenKicks(999, 500), { open: true })]);
-    expect(milestone('shots_1000').unlock).toBeNull();
-    await send(...kick());
-    expect(milestone('shots_1000').unlock).not.toBeNull();
+    expect(milestone('shots_1000').unlockedOn).toBeNull();
+    await send(...kick(), redux.endSession());
+    expect(milestone('shots_1000').unlockedOn).toBe(TODAY);
   });
 });
 
@@ -193,13 +239,44 @@ describe('logging afterwards', () => {
     expect(redux.selectHistory((await openStore(storage)).getState())[0].shots).toHaveLength(2);
   });
 
-  test('a session that crossed midnight is on both days, and moves to one', async () => {
+  test('a session that crossed midnight is on both days, and moves with both', async () => {
     const { send, days } = await open([session(kicks(7, 1), { daysAgo: 2, open: true })]);
     await send(...kick(), redux.endSession());
     expect(days()).toEqual([2, 0]);
+    await send(redux.moveSession({ sessionId: '1', day: TODAY - 2 }));
+    expect(days()).toEqual([2, 0]);
     await send(redux.moveSession({ sessionId: '1', day: TODAY - 9 }));
     await send(redux.addForgottenShot({ sessionId: '1', ...GOAL }));
-    expect(days()).toEqual([9]);
+    expect(days()).toEqual([9, 7]);
+  });
+
+  test('an open session takes its kicks where it is moved to, and in real time once moved back', async () => {
+    const { clock, send, days } = await open([session(kicks(7, 1), { open: true })]);
+    await send(redux.moveSession({ sessionId: '1', day: TODAY - 1 }), ...kick());
+    expect(days()).toEqual([1]);
+    await send(redux.moveSession({ sessionId: '1', day: TODAY }));
+    clock.set(daysFromNow(2));
+    await send(...kick());
+    expect(days()).toEqual([0, -2]);
+  });
+
+  test('a deleted session comes back whole, and open if it was and no other is', async () => {
+    const { store, send, notice } = await open([
+      session(kicks(1, 2), { note: 'Wet' }),
+      session(kicks(7, 1), { open: true }),
+    ]);
+    const { finishedSessions, openSession } = dataIn(store);
+    for (const id of ['1', '2']) {
+      await send(redux.deleteSession(id));
+      await send(redux.restoreDeleted(notice().deleted));
+      expect(dataIn(store)).toMatchObject({ finishedSessions, openSession });
+    }
+    await send(redux.deleteSession('2'), redux.startSession({}));
+    await send(redux.restoreDeleted(notice().deleted));
+    expect(dataIn(store)).toMatchObject({
+      finishedSessions: [{}, { id: '2' }],
+      openSession: { id: '3' },
+    });
   });
 
   test('a deleted shot comes back in its place, and brings back a session that went with it', async () => {
@@ -211,7 +288,7 @@ describe('logging afterwards', () => {
     ]) {
       await send(redux.deleteShot(shot));
       expect(shotsIn(store)).toHaveLength(3);
-      await send(redux.restoreShot(notice().deleted));
+      await send(redux.restoreDeleted(notice().deleted));
       expect(dataIn(store).finishedSessions).toEqual(before);
     }
   });
@@ -227,6 +304,70 @@ test('a new session takes the last choice of keeper, which a change in History i
   expect(await keeperOfNext()).toBe(true);
   await send(redux.setKeeper({ sessionId: '2', keeper: false }), redux.endSession());
   expect(await keeperOfNext()).toBe(false);
+  await send(redux.startSession({ drillId: 'friend-pick-and-stick' }));
+  expect(dataIn(store).openSession.keeper).toBe(true);
+  expect(await keeperOfNext()).toBe(false);
+});
+
+test('Home under a wrong clock forgets no insight', async () => {
+  const { store, clock, send } = await open([
+    session(evenKicks(30, 27), { daysAgo: 8 }),
+    session(evenKicks(30, 9)),
+  ]);
+  const idsOn = async (day) => {
+    clock.set(daysFromNow(day));
+    await send(redux.checkDay(), redux.recordFindings());
+    return redux.selectInsights(store.getState()).map(({ id }) => id);
+  };
+  expect([await idsOn(10), await idsOn(0)]).toEqual([[], ['declining_form']]);
+});
+
+describe('a second tab', () => {
+  async function openTwo() {
+    const first = await open([session(kicks(9, 1)), session(kicks(7, 1), { open: true })]);
+    const second = await openStore(first.storage);
+    const inSecond = async (...thunks) => {
+      for (const thunk of thunks) await second.dispatch(thunk);
+    };
+    const stored = async () => dataIn(await openStore(first.storage));
+    return { ...first, second, inSecond, stored };
+  }
+  const MISS = { zone: 1, outcome: 'miss' };
+
+  test('reads again and carries on, so that neither tab loses a kick', async () => {
+    const { send, inSecond, store, stored } = await openTwo();
+    await inSecond(...kick(MISS));
+    await send(...kick(), redux.undoLast(), ...kick());
+    expect(dataIn(store).openSession.shots).toMatchObject([{ zone: 7 }, MISS, GOAL]);
+    expect(await stored()).toEqual(dataIn(store));
+  });
+
+  test('that has ended the session does not take the other’s kick with it', async () => {
+    const { send, inSecond, stored } = await openTwo();
+    await inSecond(redux.startSession({}), ...kick(MISS));
+    await send(...kick());
+    expect(await stored()).toMatchObject({
+      openSession: { id: '2', shots: [{ zone: 7 }, GOAL] },
+      finishedSessions: [{ id: '1' }, { id: '3', shots: [MISS] }],
+    });
+  });
+
+  test('that has deleted a session leaves the other’s edit of it undone, and shown so', async () => {
+    const { store, inSecond, notice } = await openTwo();
+    await inSecond(redux.deleteSession('1'));
+    expect(await store.dispatch(redux.editShot({ sessionId: '1', shotId: 1, zone: 2 }))).toBe(
+      false,
+    );
+    expect([dataIn(store).finishedSessions, notice().tone]).toEqual([[], 'failure']);
+  });
+
+  test('can reset, and nothing comes back', async () => {
+    const { storage, store, send, inSecond } = await openTwo();
+    await send(...kick());
+    await inSecond(redux.resetEverything());
+    await send(...kick());
+    expect([dataIn(store).profile, contentOf(storage)]).toEqual([null, {}]);
+  });
 });
 
 test('an insight keeps its date and stays hidden while it holds, and a review with no news writes nothing', async () => {
@@ -238,7 +379,7 @@ test('an insight keeps its date and stays hidden while it holds, and a review wi
     { id, createdAt, dismissed: true },
   ]);
   const write = jest.spyOn(storage, 'setItem');
-  await send(redux.recordInsights());
+  await send(redux.recordFindings());
   expect(write).not.toHaveBeenCalled();
 });
 
@@ -259,8 +400,8 @@ describe('analytics', () => {
     storage.failing = true;
     await send(redux.endSession());
     expect(events).toEqual([
-      ['milestone_unlocked', { unlocked: 1 }],
       ['session_finished', { shots: 1, goals: 1 }],
+      ['milestone_unlocked', { unlocked: 1 }],
     ]);
   });
 });

@@ -11,7 +11,8 @@ import { dataIn, openStore, shotsIn, storeEnd, storeShot, storeStart } from '../
 import { expectWriteFailures } from '../../test/quietConsole';
 import { dayOf } from '../clock';
 import * as redux from '../redux';
-import { ROOT_KEYS, VERSION } from './format';
+import { ROOT_KEYS, VERSION, encodePage, pageKeys } from './format';
+import secondRelease from './samples/version-2.stored.json';
 import { sign } from './signedText';
 
 expectWriteFailures();
@@ -127,6 +128,16 @@ test('a damaged root on full storage opens, and sessions can be deleted', async 
   expect(dataIn(await openStore(storage))).toEqual(dataIn(store));
 });
 
+test('pages that 1.1.0 never committed are removed at the start', async () => {
+  const store = await openStore(memoryStorage(secondRelease));
+  const stray = encodePage(0, { revision: 99, lines: [] });
+  const [inUse] = Object.keys(secondRelease).filter((key) => key.includes(':page:0:'));
+  const otherSlot = pageKeys(0).find((key) => key !== inUse);
+  const storage = memoryStorage({ ...secondRelease, [otherSlot]: stray });
+  expect(dataIn(await openStore(storage))).toEqual(dataIn(store));
+  expect(contentOf(storage)).toEqual(secondRelease);
+});
+
 test('a session deleted just before a kill stays deleted when the index is then damaged', async () => {
   for (const deleted of [['1'], ['1', '2']]) {
     const disk = memoryStorage(VALUES);
@@ -192,10 +203,42 @@ describe('reads that fail', () => {
       if (reads++ === 0) throw new Error('The read failed');
       return null;
     });
-    const store = await openStore(storage);
+    const store = await openStore(storage, { hidesFailedReads: true });
     expect(status(store)).toBe('unreadable');
     await carryOn(store);
     expect(status(store)).toBe('unreadable');
+  });
+
+  test('on a fresh install are over with Retry, where storage does not hide them', async () => {
+    const storage = storageWithFailingReads({}, (key) => key === 'penalties:reserve');
+    const store = await openStore(storage);
+    expect(status(store)).toBe('unreadable');
+    storage.isUnreadable = () => false;
+    await retry(store);
+    expect(status(store)).toBe('ready');
+  });
+
+  test('of the root cost no past target, hidden insight or setting once it reads again', async () => {
+    const known = DATA.insights.known.map((one) => ({ ...one, dismissed: true }));
+    const targetChanges = [
+      { fromDay: 20_000, target: 5 },
+      { fromDay: 20_800, target: 40 },
+    ];
+    const profile = { ...DATA.profile, targetChanges, dailyTarget: 40, language: 'es' };
+    const values = await valuesFor({ ...DATA, profile, insights: { ...DATA.insights, known } });
+    const storage = storageWithFailingReads(values, (key) => key === ROOT_KEY);
+    const store = await openStore(storage);
+    await carryOn(store);
+    await logOneShot(store);
+    storage.isUnreadable = () => false;
+    const healed = dataIn(await openStore(storage));
+    expect(known.length).toBeGreaterThan(0);
+    expect(healed.insights.known).toEqual(expect.arrayContaining(known));
+    expect(healed.profile).toMatchObject({
+      dailyTarget: 20,
+      language: 'es',
+      targetChanges: [...targetChanges, { target: 20 }],
+    });
   });
 });
 

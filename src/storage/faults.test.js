@@ -1,6 +1,14 @@
 import { dataFor, valuesFor } from '../../scripts/seeding';
 import { contentOf, faultyStorage, intercepted, memoryStorage } from '../../test/adapters';
-import { evenKicks, historyWith, pickFrom, randomFrom, session } from '../../test/histories';
+import { runs } from '../../test/arbitraries';
+import {
+  evenKicks,
+  historyWith,
+  pickFrom,
+  randomHistory,
+  randomFrom,
+  session,
+} from '../../test/histories';
 import {
   dataIn,
   openStore,
@@ -102,9 +110,9 @@ async function failAt({ step, values, before, after }, fault) {
   expect(await onDisk(contentOf(storage))).toBe(after);
 }
 
-test('over 10,000 crashes and failures, no confirmed change is lost and none is doubled', async () => {
+test('over thousands of crashes and failures, no confirmed change is lost and none is doubled', async () => {
   let faults = 0;
-  for (let seed = 1; faults <= 10_000; seed += 1) {
+  for (let seed = 1; faults <= runs(1000, 10_000); seed += 1) {
     for (const stage of await rehearse(workload(seed))) {
       // A reset's search for keys is a long run of reads that are all alike.
       for (let nth = 1; nth <= stage.calls; nth += nth > 4 && nth < stage.calls - 20 ? 9 : 1) {
@@ -117,6 +125,47 @@ test('over 10,000 crashes and failures, no confirmed change is lost and none is 
     }
   }
 }, 600_000);
+
+describe('a kill and then damage', () => {
+  const ROOT = 'penalties:root';
+  const finishedShots = (data) =>
+    data.finishedSessions
+      .flatMap(({ shots }) => shots)
+      .map(({ id, zone }) => `${id}:${zone}`)
+      .join();
+  const HARMS = {
+    'one character of the root': (root) => `#${root.slice(1)}`,
+    'the whole root': () => '?',
+  };
+  async function readAfter(harm, values) {
+    const storage = memoryStorage({ ...values, [ROOT]: harm(values[ROOT]) });
+    return finishedShots((await createEngine(storage).carryOn((data) => data)).data);
+  }
+
+  // Each of these lengthens a line until it has to change page.
+  test.each([
+    ['a deletion', redux.deleteShot({ sessionId: '1', shotId: 5 })],
+    ['a forgotten kick', redux.addForgottenShot({ sessionId: '1', zone: 2, outcome: 'goal' })],
+  ])('neither loses a shot nor brings back %s that was never committed', async (_name, step) => {
+    const values = await valuesFor(dataFor(randomHistory({ shots: 2000 })));
+    const before = finishedShots(dataIn(await openStore(memoryStorage(values))));
+    for (let nth = 1, isDone = false; !isDone; nth += 1) {
+      const { store, storage } = await storeFailingAt(values, { nth, lasting: true });
+      isDone = (await store.dispatch(step)) && !storage.values.has('penalties:pending');
+      const killed = contentOf(storage);
+      const restarted = memoryStorage(killed);
+      const later = await openStore(restarted);
+      const committed = finishedShots(dataIn(later));
+      for (const more of [storeStart({}), storeShot({ zone: 1, outcome: 'goal' }), storeEnd()]) {
+        await later.dispatch(more);
+      }
+      for (const harm of Object.values(HARMS)) {
+        expect(isDone ? [committed] : [before, committed]).toContain(await readAfter(harm, killed));
+        expect(await readAfter(harm, contentOf(restarted))).toBe(finishedShots(dataIn(later)));
+      }
+    }
+  });
+});
 
 test('a reset that is interrupted anywhere leaves everything, or after the next start no key', async () => {
   const [{ values, calls, before }] = await rehearse([redux.resetEverything]);
@@ -170,11 +219,11 @@ describe.each([
     );
     const [[tried], [next]] = [await rehearse([() => first]), await rehearse([() => second])];
 
-    for (let crashAfter = 0; crashAfter <= 5; crashAfter += 1) {
+    for (let crashAfter = 0; crashAfter <= 7; crashAfter += 1) {
       const disk = memoryStorage(tried.values);
       const cache = new Map();
-      // The page, the root and its repair; then the second edit's writes up to the crash.
-      const script = ['ok', 'lands', 'fails', ...Array(crashAfter).fill('ok')];
+      // The list of pages, the page, the root and its repair; then the second edit's writes.
+      const script = ['ok', 'ok', 'lands', 'fails', ...Array(crashAfter).fill('ok')];
       const storage = intercepted(disk, async ({ method, key, value }, perform) => {
         if (method === 'getItem') return caching && cache.has(key) ? cache.get(key) : perform();
         const turn = script.shift() ?? 'fails';

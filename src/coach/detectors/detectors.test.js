@@ -1,19 +1,22 @@
 import * as fc from 'fast-check';
 
-import { anyShots, seeded } from '../../../test/arbitraries';
+import { anyShots, runs, seeded } from '../../../test/arbitraries';
 import { NOW, evenKicks, kicks } from '../../../test/histories';
 import * as naive from '../../../test/naive';
-import { TODAY, historyFrom, withAll } from '../../../test/shots';
+import {
+  TODAY,
+  ago,
+  emptyGoal,
+  historyFrom,
+  pressed,
+  timeouts,
+  withAll,
+} from '../../../test/shots';
 import { findPatterns } from '../insights';
 
 const found = (shots, id) => findPatterns(historyFrom(shots), TODAY).find((one) => one.id === id);
 const strengthOf = (shots, id) => found(shots, id)?.strength ?? 'none';
-const ago = (daysAgo, shots) => withAll({ daysAgo }, shots);
-const pressed = (shots) => withAll({ pressure: true }, shots);
-const emptyGoal = (shots) => withAll({ keeper: false }, shots);
 const drilled = (shots) => withAll({ drillId: 'zones-four-corners' }, shots);
-const timeouts = (count, zone = null) =>
-  pressed(withAll({ timedOut: true }, kicks(zone, count, 0)));
 /** The same session on each of some days. */
 const onDays = (days, shots) => days.flatMap((daysAgo) => ago(daysAgo, shots));
 
@@ -48,7 +51,31 @@ describe('weak zone', () => {
     ['weak in session after session', onDays([2, 1, 0], session(3, 24)), 'clear'],
     ['tried only on one bad day', [...ago(1, evenKicks(90, 80)), ...session(1, 4)], 'early'],
     ['weak long ago, and not tried since', long(3, 24), 'early'],
-    ['mended, on 9 attempts', [...long(2, 24), ...kicks(5, 9)], 'early'],
+    ['mended, on 3 attempts', [...long(2, 24), ...kicks(5, 3)], 'early'],
+    [
+      'Clear, then 21 goals in a row',
+      [...onDays([9, 7, 5, 3, 2], session(1, 24)), ...kicks(5, 21)],
+      'better',
+    ],
+    [
+      'higher lately, but still well below the rest',
+      [...long(0, 27), ...onDays([1, 0], session(5, 27))],
+      'early',
+    ],
+    [
+      'level with the rest lately, but only as they fell',
+      [...long(3, 27), ...onDays([1, 0], session(4, 12))],
+      'early',
+    ],
+    [
+      'no better against a keeper, who comes less often',
+      [
+        ...long(2, 24),
+        ...ago(9, session(0, 24)),
+        ...emptyGoal([...ago(65, session(8, 24)), ...onDays([4, 2], session(8, 24))]),
+      ],
+      'early',
+    ],
     ['mended, on 10 attempts', [...long(2, 24), ...session(8, 24)], 'better'],
     ['worse, while all else fell too', [...long(4, 27), ...session(2, 8)], 'early'],
     ['weak only lately', [...long(10, 24), ...onDays([2, 1, 0], session(3, 24))], 'clear'],
@@ -58,7 +85,7 @@ describe('weak zone', () => {
     const shots = [...long(10, 24), ...onDays([2, 1, 0], session(3, 24))];
     expect(found(shots, 'weak_zone-5').detail).toMatchObject({
       count: { goals: 9, shots: 30 },
-      allTime: { goals: 49, shots: 70 },
+      isRecent: true,
     });
   });
 });
@@ -76,6 +103,12 @@ describe('pressure drop', () => {
     ['lower week after week', onDays([14, 7, 0], week(8)), 'clear'],
     ['lower long ago', long, 'early'],
     ['level lately', [...long, ...week(16)], 'better'],
+    ['level lately, but only at an empty goal', [...long, ...emptyGoal(week(16))], 'early'],
+    [
+      'lower over all days, and level lately by too little to tell',
+      [...onDays([90, 80, 70], week(11)), ...week(14)],
+      'early',
+    ],
     [
       'hardly higher lately, with no normal shots',
       [...long, ...pressed(evenKicks(20, 8))],
@@ -116,6 +149,13 @@ describe('another cause', () => {
     ['weak_zone-5', 'keeper', [...emptyGoal([...high, ...high]), ...low, ...kicks(5, 10, 5)]],
     ['declining_form', 'timeouts', [...ago(8, high), ...high, ...timeouts(30)]],
     ['declining_form', 'keeper', [...ago(8, emptyGoal(high)), ...low]],
+    ['declining_form', 'countdown', [...ago(8, [...high, ...pressed(low)]), ...pressed(low)]],
+    [
+      'declining_form',
+      'targets',
+      [...ago(8, [...high, ...kicks(1, 10, 3)]), ...evenKicks(10, 9), ...kicks(1, 60, 18)],
+    ],
+    ['weak_zone-5', 'countdown', [...high, ...high, ...pressed([...low, ...kicks(5, 10, 5)])]],
     [
       'pressure_drop',
       null,
@@ -137,6 +177,6 @@ test('the detectors fire as a shot-by-shot reading of the rules does, and add on
       expect(added).toMatchObject({ type: 'weak_zone', strength: 'clear' });
     }
   });
-  fc.assert(property, seeded(200));
+  fc.assert(property, seeded(runs(80, 200)));
   expect(seen.size).toBe(4);
 });

@@ -5,7 +5,8 @@ import { recentPartOf } from '../recent';
 // The strength of a gap that the rule finds over all shots, however old they are.
 
 const LATEST_ATTEMPTS = 18;
-const BETTER_LIMIT = 2.6;
+// At 2.6, 8 in 100 players whose zone never mends are told so within a season.
+const BETTER_LIMIT = 2.75;
 
 /** A side's history as [earlier, latest], cut within a session if need be. */
 function cutBeforeLatest(side) {

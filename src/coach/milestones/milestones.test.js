@@ -11,14 +11,11 @@ const playerWith = (shots) => ({
 });
 const onDays = (days, shots) => days.flatMap((daysAgo) => withAll({ daysAgo }, shots));
 
-/** What the shot with this id unlocks. */
-function unlockedBy(shots, id) {
-  const player = playerWith(shots);
-  const { day, shots: thatDay } = player.history.find((one) =>
-    one.shots.some((shot) => shot.id === id),
+/** What is unlocked when only the shot with this id is new. */
+const unlockedBy = (shots, id) =>
+  findNewMilestones({ ...playerWith(shots), isEarning: (shot) => shot.id === id }, []).map(
+    ({ key }) => key,
   );
-  return findNewMilestones(player, [], { day, shot: thatDay.find((shot) => shot.id === id) });
-}
 
 test('a run of ten goals counts across days, from any shot in it and no other', () => {
   const shots = [
@@ -27,7 +24,7 @@ test('a run of ten goals counts across days, from any shot in it and no other', 
   ];
   const unlocks = (id) => unlockedBy(shots, id).includes('goal_run_10');
   expect([3, 4, 5, 9, 14].map(unlocks)).toEqual([false, false, true, true, true]);
-  expect(findNewMilestones(playerWith(shots), [])).not.toContain('goal_run_10');
+  expect(unlocks(null)).toBe(false);
 });
 
 test('all nine zones need a goal in each', () => {
@@ -39,7 +36,25 @@ test('all nine zones need a goal in each', () => {
 test('a streak that has ended still unlocks, but shows as the current one while locked', () => {
   const weeks = (count) =>
     Array.from({ length: count }, (_, week) => [0, 1, 2].map((day) => 70 + 7 * week + day)).flat();
-  expect(findNewMilestones(playerWith(onDays(weeks(4), kicks(7, 1))), [])).toContain('streak_4');
+  expect(unlockedBy(onDays(weeks(4), kicks(7, 1)), null)).toContain('streak_4');
   const shown = describeMilestones(playerWith(onDays(weeks(3), kicks(7, 1))), []);
-  expect(shown.find(({ key }) => key === 'streak_4')).toMatchObject({ reached: 0, unlock: null });
+  expect(shown.find(({ key }) => key === 'streak_4')).toMatchObject({
+    reached: 0,
+    unlockedOn: null,
+  });
+});
+
+test('shots dated in the future unlock nothing', () => {
+  const threeWeeks = [16, 15, 14, 9, 8, 7, 2, 1, 0];
+  expect(unlockedBy(onDays([...threeWeeks, -5, -6, -7], kicks(7, 1)), null)).not.toContain(
+    'streak_4',
+  );
+  expect(unlockedBy(onDays([-2], kicks(7, 100)), 100)).toEqual([]);
+});
+
+test('a date in the future is worked out afresh, and the milestone stays unlocked', () => {
+  const unlocks = [{ key: 'first_shot', unlockedAt: Date.parse('2031-01-01'), utcOffset: 0 }];
+  const unlockedOn = (days) =>
+    describeMilestones(playerWith(onDays(days, kicks(7, 1))), unlocks)[0].unlockedOn;
+  expect([unlockedOn([-1456]), unlockedOn([3, -1456])]).toEqual([TODAY, TODAY - 3]);
 });

@@ -1,6 +1,7 @@
 import { greatest } from 'd3-array';
 
 import { addCounts } from '../counts';
+import { STRIKING_POINTS } from '../fairComparison';
 import { accuracyOf, canBeJudged } from '../numbers';
 import { recentPartOf } from '../recent';
 import { DIRECTIONS, zonesOf } from '../zones';
@@ -12,8 +13,6 @@ const BAND_LIMIT = 2.65;
 const ZONE_LIMIT = 3.1;
 // Thousands of shots can prove a difference that is too small to matter.
 const POINTS = 5;
-// Bars closer than this suggest no cost, so they need no cause.
-const STRIKING_POINTS = 15;
 
 /**
  * Whether a comparison finds a cost that the plain percents do not overstate, and that the last eight

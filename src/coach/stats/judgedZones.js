@@ -42,7 +42,8 @@ export function rankZones({ history, zones }, insights) {
 export function zoneMostShort(history, zones, usual = history) {
   const shortZones = zones.filter(canBeJudged).flatMap((zone) => {
     const { gap, plainGap } = compareFairly({ history, zones: [zone.zone] }, { history: usual });
-    return gap < 0 && plainGap < 0 ? { ...zone, goalsShort: (-gap * zone.shots) / 100 } : [];
+    // One point can be rounding.
+    return gap < -1 && plainGap < 0 ? { ...zone, goalsShort: (-gap * zone.shots) / 100 } : [];
   });
   return greatest(shortZones, ({ goalsShort }) => goalsShort) ?? null;
 }

@@ -1,10 +1,11 @@
 import * as fc from 'fast-check';
 
-import { anyShots, seeded } from '../../../test/arbitraries';
+import { anyShots, runs, seeded } from '../../../test/arbitraries';
 import { NOW, kicks } from '../../../test/histories';
 import * as naive from '../../../test/naive';
-import { TODAY, historyFrom, withAll } from '../../../test/shots';
-import { FILTERS, UNFILTERED } from '../filters';
+import { TODAY, ago, emptyGoal, historyFrom, withAll } from '../../../test/shots';
+import { EVERY_FILTER } from '../../../test/statsShown';
+import { UNFILTERED } from '../filters';
 import { COMPARISONS, countFiltered, findBarDrillReason, rankZones, spreadOf } from '.';
 
 const DATE = NOW.slice(0, 10);
@@ -18,7 +19,7 @@ function spread(shots, { filters, ...options } = {}) {
 
 /** The shots that the bars should show, and those of the outline. */
 function naiveSides(all, { period, mode, against }, { freeOnly, comparison }) {
-  const shots = naive.against(all, against).filter(({ drillId }) => !(freeOnly && drillId));
+  const shots = naive.aimed(naive.against(all, against), freeOnly ? 'free' : 'all');
   const inPeriod = period === 'all' ? shots : naive.inDays(shots, DATE, period);
   const own = naive.inMode(inPeriod, mode);
   const [normal, pressure] = ['normal', 'pressure'].map((one) => naive.inMode(inPeriod, one));
@@ -33,11 +34,7 @@ function naiveSides(all, { period, mode, against }, { freeOnly, comparison }) {
 }
 
 test('every filter, comparison and the drill switch agree with a shot-by-shot count', () => {
-  const everyFilter = Object.entries(FILTERS).reduce(
-    (partial, [name, { options }]) =>
-      partial.flatMap((filters) => options.map((option) => ({ ...filters, [name]: option }))),
-    [{}],
-  );
+  const everyFilter = EVERY_FILTER.filter(({ aim }) => aim === 'all');
   const everyOption = [null, ...COMPARISONS].flatMap((comparison) =>
     [false, true].map((freeOnly) => ({ comparison, freeOnly, foot: 'right' })),
   );
@@ -53,7 +50,7 @@ test('every filter, comparison and the drill switch agree with a shot-by-shot co
         const countOf = (side, { band }) => naive.count(naive.inZones(side, naive.BANDS[band]));
         expect(result.otherName !== null).toBe(compared);
         expect(result.obstacle !== null).toBe(options.comparison !== null && !compared);
-        expect(result.unzonedShots).toBe(own.length - zoned(own).length);
+        expect(result.shown.unzonedShots).toBe(own.length - zoned(own).length);
         expect(bars).toMatchObject(bars.map((bar) => countOf(own, bar)));
         if (other) expect(bars).toMatchObject(bars.map((bar) => ({ other: countOf(other, bar) })));
         const shareError = ({ share, shots: attempts }) =>
@@ -62,14 +59,14 @@ test('every filter, comparison and the drill switch agree with a shot-by-shot co
       }
     }
   });
-  fc.assert(property, seeded(20));
+  fc.assert(property, seeded(runs(6, 20)));
 });
 
 test('the word for a stopped shot follows the sessions in the bars', () => {
   const shots = [...kicks(7, 3), ...withAll({ keeper: false, drillId: 'any' }, kicks(9, 3))];
-  expect(spread(shots).against).toBe('both');
-  expect(spread(shots, { freeOnly: true }).against).toBe('keeper');
-  expect(spread(shots, { filters: { against: 'empty' } }).against).toBe('empty');
+  expect(spread(shots).shown.against).toBe('both');
+  expect(spread(shots, { freeOnly: true }).shown.against).toBe('keeper');
+  expect(spread(shots, { filters: { against: 'empty' } }).shown.against).toBe('empty');
 });
 
 test('a bar has a likely range from five attempts', () => {
@@ -102,49 +99,82 @@ test.each([
   },
 );
 
+const insight = (type, subject, strength = 'early', more) => ({ type, subject, strength, ...more });
+const RANKED = [
+  ...kicks(2, 4),
+  ...kicks(3, 5, 2),
+  ...kicks(6, 4, 0),
+  ...kicks(7, 5, 4),
+  ...kicks(9, 10, 8),
+];
+
 test.each([
-  [[...kicks(4, 4), ...kicks(6, 1, 0)], { kind: 'noneJudged' }],
-  [[...kicks(4, 5), ...kicks(6, 1, 0)], { kind: 'oneJudged', only: 4 }],
-  [[...kicks(4, 5), ...kicks(5, 9), ...kicks(6, 1, 0)], { kind: 'allEqual' }],
+  ['one zone with five shots', [...kicks(4, 5), ...kicks(6, 4, 0)], [], { kind: 'tooFew' }],
+  ['equal zones', [...kicks(4, 5), ...kicks(5, 9), ...kicks(6, 1, 0)], [], { kind: 'unclear' }],
   [
-    [...kicks(2, 4), ...kicks(3, 5, 2), ...kicks(6, 4, 0), ...kicks(7, 5, 4), ...kicks(9, 10, 8)],
-    { kind: 'ranked', best: 9, weakest: 3 },
+    'a keeper at one of them',
+    [...emptyGoal(kicks(4, 9)), ...kicks(6, 9, 3)],
+    [],
+    { kind: 'unclear' },
   ],
-])('only zones with five shots are ranked: case %#', (shots, ranking) => {
-  expect(rankZones(countFiltered(historyFrom(shots), UNFILTERED, TODAY).zones)).toEqual(ranking);
+  ['a real spread', RANKED, [], { kind: 'ranked', best: 9, weakest: 3 }],
+  [
+    'a weakest that has mended',
+    RANKED,
+    [insight('weak_zone', 3, 'better')],
+    { kind: 'bestOnly', best: 9 },
+  ],
+  ['a best that has gone weak', RANKED, [insight('weak_zone', 9)], { kind: 'unclear' }],
+])('the zones’ ranking, with %s', (_name, shots, insights, ranking) => {
+  expect(rankZones(countFiltered(historyFrom(shots), UNFILTERED, TODAY), insights)).toEqual(
+    ranking,
+  );
 });
 
 describe('a bar’s drill', () => {
-  const reasonForLeft = (shots, insights = []) =>
-    findBarDrillReason(spread(shots).directions[0], insights);
-  const insight = (type, subject, strength = 'early') => ({ type, subject, strength });
+  function reasonForLeft(shots, insights = [], filters = {}) {
+    const { directions, shown } = spread(shots, { filters });
+    return findBarDrillReason(directions[0], shown, historyFrom(shots), insights);
+  }
+  const OTHERS = kicks(9, 50, 40);
 
   test.each([
     ['an empty bar', kicks(9, 5, 0), 'noShots'],
     ['0 of 1', kicks(1, 1, 0), 'noneJudged'],
-    ['8 of 8', kicks(4, 8), 'nothingLost'],
-    ['8 of 8 beside 0 of 4', [...kicks(4, 8), ...kicks(1, 4, 0)], 'nothingLost'],
+    ['8 of 8 beside 0 of 4', [...kicks(4, 8), ...kicks(1, 4, 0)], 'noneShort'],
+    [
+      'a zone that loses goals, but fewer than the rest',
+      [...kicks(4, 40, 36), ...OTHERS],
+      'noneShort',
+    ],
   ])('is not offered for %s', (_name, shots, kind) => {
     expect(reasonForLeft(shots).kind).toBe(kind);
   });
 
-  test('is for the zone that loses most goals, and knows what it loses them to', () => {
-    const shots = [...kicks(1, 4, 0), ...kicks(4, 5, 3), ...kicks(7, 20, 17, 'saved')];
+  test('is for the zone most goals short, and knows what it loses them to', () => {
+    const shots = [...kicks(7, 42, 32), ...kicks(1, 14, 5, 'saved'), ...OTHERS];
     expect(reasonForLeft(shots)).toMatchObject({
-      kind: 'losingZone',
-      zone: { zone: 7, shots: 20, goals: 17 },
-      cause: 'saves',
-      skipsZones: true,
+      kind: 'shortZone',
+      zone: { zone: 1 },
+      loss: 'saves',
     });
-    expect(reasonForLeft(withAll({ keeper: false }, shots)).cause).toBe('wrongZone');
+    expect(reasonForLeft(emptyGoal(shots)).loss).toBe('wrongZone');
+    expect(reasonForLeft(shots, [insight('weak_zone', 1, 'better')]).kind).toBe('mended');
   });
 
-  test('is the live insight’s, and an overused side comes before a weak zone in it', () => {
+  test('sets a zone that is all of the period against the other days', () => {
+    const shots = [...ago(20, kicks(7, 50)), ...kicks(7, 10, 2)];
+    expect(reasonForLeft(shots, [], { period: 7 })).toMatchObject({
+      zone: { goals: 2, shots: 10 },
+    });
+  });
+
+  test('is the open insight’s, and an overused side comes before a weak zone in it', () => {
     const shots = [...kicks(1, 5, 1), ...kicks(7, 30, 20)];
-    const [weak, overused] = [insight('weak_zone', 1), insight('predictable', 'left')];
-    expect(reasonForLeft(shots, [weak])).toMatchObject({ insight: weak, zone: { shots: 5 } });
+    const [weak, overused] = [insight('weak_zone', 7), insight('predictable', 'left')];
+    expect(reasonForLeft(shots, [weak]).insight).toBe(weak);
     expect(reasonForLeft(shots, [weak, overused]).insight).toBe(overused);
-    const notLiveHere = [insight('weak_zone', 1, 'better'), insight('weak_zone', 3)];
-    expect(reasonForLeft(shots, notLiveHere)).toMatchObject({ zone: { zone: 7 } });
+    const notOpenHere = [{ ...weak, dismissed: true }, insight('weak_zone', 3)];
+    expect(reasonForLeft(shots, notOpenHere)).toMatchObject({ zone: { zone: 1 } });
   });
 });

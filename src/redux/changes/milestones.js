@@ -13,9 +13,11 @@ function playerIn(data, now, editedId) {
   };
 }
 
-function unlock(data, now, player, sessionId) {
+/** `isForSummary(sessionDay)` says whether the open session's summary is to show an unlock. */
+function unlock(data, now, player, isForSummary) {
   const unlocks = findNewMilestones(player, data.milestones).map(({ key, sessionDay }) => {
     const { takenAt = now.at, utcOffset } = sessionDay?.shots.at(-1) ?? now;
+    const sessionId = (isForSummary(sessionDay) && data.openSession?.id) || null;
     return { key, unlockedAt: takenAt, utcOffset, sessionId };
   });
   if (unlocks.length === 0 && data.firstUnjudgedShotId === null) return data;
@@ -39,14 +41,16 @@ export const settleRuns = (data, now) =>
  * the open session if it `isEnding`, or has kicks that were not judged yet.
  */
 export function judgeMilestones(data, now, { editedId, isEnding } = {}) {
-  const isForSummary = isEnding || data.firstUnjudgedShotId !== null;
-  const sessionId = (isForSummary && data.openSession?.id) || null;
-  return unlock(data, now, playerIn(data, now, editedId), sessionId);
+  const isForSummary = () => isEnding || data.firstUnjudgedShotId !== null;
+  return unlock(data, now, playerIn(data, now, editedId), isForSummary);
 }
 
 /** Works lost unlocks out again from all the shots. */
-export const rebuildMilestones = (data, now) =>
-  data.profile ? unlock(data, now, { ...playerIn(data, now), isEarning: null }, null) : data;
+export function rebuildMilestones(data, now) {
+  if (!data.profile) return data;
+  const player = { ...playerIn(data, now), isEarning: null };
+  return unlock(data, now, player, (sessionDay) => sessionDay?.session === data.openSession);
+}
 
 export function markLessonRead(data, now, lessonId) {
   if (data.lessonReads.some((read) => read.lessonId === lessonId)) return data;

@@ -6,12 +6,13 @@ import { recordTodaysTarget } from './profile';
 import { putSession } from './sessions';
 
 const putShots = (data, now, session, shots) =>
-  recordTodaysTarget(noteShotsChanged(putSession(data, { ...session, shots }), now), now);
+  noteShotsChanged(putSession(data, { ...session, shots }), now);
 
 function addShot(data, now, session, { at, utcOffset }, kick) {
   const id = data.lastIds.shot + 1;
   const shots = [...session.shots, createShot(id, at, utcOffset, kick)];
-  return putShots({ ...data, lastIds: { ...data.lastIds, shot: id } }, now, session, shots);
+  const counted = { ...data, lastIds: { ...data.lastIds, shot: id } };
+  return recordTodaysTarget(putShots(counted, now, session, shots), now);
 }
 
 /** For a kick whose own time is not known: that of the session's last shot, and so its day. */
@@ -24,7 +25,7 @@ function latestMomentOf(session) {
 function changeShot(data, now, session, { shotId, zone, outcome }) {
   const edits = { ...(zone && { zone }), ...(outcome && { outcome, timedOut: false }) };
   const shots = session.shots.map((shot) => (shot.id === shotId ? { ...shot, ...edits } : shot));
-  return putShots(data, now, session, shots);
+  return recordTodaysTarget(putShots(data, now, session, shots), now);
 }
 
 function removeShot(data, now, session, shotId) {

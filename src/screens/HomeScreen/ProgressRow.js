@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { nameOfConditions } from '../../coach';
-import { Icon, Tile } from '../../components';
+import { Tile } from '../../components';
 import { selectHasDipInForm, selectProgress } from '../../redux';
-import { PictureRow } from '../patterns';
+import { PatternPicture, PictureRow } from '../patterns';
 
 /** Says that the player is getting better, and otherwise shows nothing. */
 export function ProgressRow() {
@@ -19,11 +18,7 @@ export function ProgressRow() {
     <Tile flush>
       <PictureRow
         testID="home-progress"
-        picture={
-          <View style={styles.picture}>
-            <Icon name="trending-up" size={32} color="good" />
-          </View>
-        }
+        picture={<PatternPicture picture={{ icon: 'trending-up', color: 'good' }} />}
         title={t(hasDip ? 'progress.besideDip.up' : 'progress.headline.up')}
         description={t(`progress.rise.${nameOfConditions(quoted.conditions)}`, {
           before: quoted.before.accuracy,
@@ -34,6 +29,3 @@ export function ProgressRow() {
     </Tile>
   );
 }
-
-// As wide as the small goals of the rows beneath it.
-const styles = StyleSheet.create({ picture: { width: 76, alignItems: 'center' } });

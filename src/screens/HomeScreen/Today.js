@@ -102,14 +102,11 @@ export function Today() {
                 ? t('home.goalMet')
                 : t(shots === 0 ? 'home.toTake' : 'home.toGo', { count: dailyTarget - shots })}
             </Text>
-            <Text variant="detail" color="quiet">
-              {shots === 0
-                ? t('home.noneToday')
-                : t(isDone ? 'home.scored' : 'home.soFar', {
-                    count: goals,
-                    accuracy: accuracyOf(score),
-                  })}
-            </Text>
+            {shots > 0 && (
+              <Text variant="detail" color="quiet">
+                {t('home.scored', { count: goals, accuracy: accuracyOf(score) })}
+              </Text>
+            )}
           </Stack>
           <Streak {...{ history, today, profile }} />
         </Stack>

@@ -1,7 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { Caption, HelpButton, Note } from '../../components';
+import { Caption, HelpButton, Icon, Note, Row, Tile } from '../../components';
 import { selectFollowUps, selectInsights } from '../../redux';
 import { Screen, useFindings, useSessionStart } from '../parts';
 import { FollowUpCard } from './FollowUpCard';
@@ -9,7 +10,41 @@ import { InsightCard } from './InsightCard';
 import { PenaltyCard } from './PenaltyCard';
 import { ProgressTile } from './ProgressTile';
 
+// Past this many cards, those that are only being worked on fold into a row.
+const MOST_CARDS = 4;
+
 const sameSubjectAs = (one) => (other) => one.id === other.id;
+const isGoodNews = ({ verdict }) => verdict === 'better';
+
+function WorkingOn({ followUps, room, onStart }) {
+  const { t } = useTranslation();
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const [goodNews, rest] = [true, false].map((kind) =>
+    followUps.filter((one) => isGoodNews(one) === kind),
+  );
+  const shown = [...goodNews, ...rest].slice(
+    0,
+    isUnfolded ? Infinity : Math.max(room, goodNews.length),
+  );
+  const count = followUps.length - shown.length;
+  return (
+    <>
+      {shown.map((followUp) => (
+        <FollowUpCard key={followUp.id} followUp={followUp} onStart={onStart} />
+      ))}
+      {count > 0 && (
+        <Tile flush>
+          <Row
+            testID="more-working-on"
+            title={t('followUp.folded', { count })}
+            trailing={<Icon name="chevron-down" color="quiet" />}
+            onPress={() => setIsUnfolded(true)}
+          />
+        </Tile>
+      )}
+    </>
+  );
+}
 
 export function InsightsScreen() {
   const { t } = useTranslation();
@@ -33,9 +68,7 @@ export function InsightsScreen() {
           followUp={followUps.find(sameSubjectAs(insight))}
         />
       ))}
-      {workingOn.map((followUp) => (
-        <FollowUpCard key={followUp.id} followUp={followUp} onStart={start} />
-      ))}
+      <WorkingOn followUps={workingOn} room={MOST_CARDS - insights.length} onStart={start} />
       <Caption>{t('penalty.title')}</Caption>
       <PenaltyCard onStart={start} />
       {dialog}

@@ -35,7 +35,7 @@ export function CoachNotes({ session, insightIdsBefore }) {
             {wasTry ? describeTry(t, lastTry) : describeFollowUp(t, followUp).title}
           </Heading>
           {hasLadder && <Ladder insight={insight} />}
-          <FollowUp {...{ followUp, insight }} brief={hasLadder} />
+          <FollowUp {...{ followUp, insight }} brief={hasLadder} afterSession />
         </Tile>
       )}
       {appeared && !wasTry && <InsightRow testID={`appeared-${appeared.id}`} insight={appeared} />}

@@ -50,7 +50,9 @@ export function useSessionStart() {
         },
       ]}
     >
-      <Text>{t(question.date ? 'openSession.textOfDay' : 'openSession.text', question)}</Text>
+      <Text testID="open-session-text">
+        {t(question.date ? 'openSession.textOfDay' : 'openSession.text', question)}
+      </Text>
     </Dialog>
   );
   return { start, resume, dialog: guard.dialog ?? dialog };

@@ -5,9 +5,10 @@ import { describeFollowUp } from './wording';
 
 /**
  * Before, Since and the verdict. On a card that has its picture already, it is `brief`: small print
- * in place of meters. `renderVerdict(text)` lays the verdict out, if it is not to stand alone.
+ * in place of meters. `renderVerdict(text)` lays the verdict out, if it is not to stand alone. Kicks
+ * that were set aside are told of `afterSession`, and otherwise only while no others count.
  */
-export function FollowUp({ followUp, insight, brief, renderVerdict }) {
+export function FollowUp({ followUp, insight, brief, afterSession, renderVerdict }) {
   const { t } = useTranslation();
   const { meters, line, verdict, setAside } = describeFollowUp(t, followUp);
   // Since covers more than the latest attempts, and must not argue with what they show.
@@ -17,7 +18,9 @@ export function FollowUp({ followUp, insight, brief, renderVerdict }) {
   return (
     <Stack testID={`working-${followUp.id}`} gap={brief ? undefined : 's'}>
       {brief ? <Text {...print}>{line}</Text> : <Meters rows={meters} />}
-      {setAside && <Text {...print}>{setAside}</Text>}
+      {setAside && (afterSession || !brief || followUp.since.shots === 0) && (
+        <Text {...print}>{setAside}</Text>
+      )}
       {renderVerdict ? renderVerdict(said) : said && <Text {...print}>{said}</Text>}
     </Stack>
   );

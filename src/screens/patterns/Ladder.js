@@ -3,7 +3,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { aimDrillFor } from '../../coach';
+import { aimDrillFor, heightOf } from '../../coach';
 import { GoalThumb, Icon, Inline, Tappable, Text } from '../../components';
 import { selectProfile } from '../../redux';
 import { LEFT_TO_RIGHT, RADIUS, SPACE, themedStyles } from '../../theme';
@@ -29,7 +29,7 @@ function Step({ insight: { id, subject, ladder }, zone }) {
       <Inline style={styles.name}>
         {isPassed && <Icon name="check-bold" size={16} color="good" />}
         <Text variant={isCurrent ? 'label' : 'detail'} center tight style={styles.words}>
-          {t(`zone.short.${zone}`)}
+          {t(isCurrent ? `zone.short.${zone}` : `ladder.heights.${heightOf(zone)}`)}
         </Text>
       </Inline>
     </Tappable>

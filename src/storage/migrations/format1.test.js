@@ -6,6 +6,7 @@ import {
   nearlyFullStorage,
   storageWithFailingReads,
 } from '../../../test/adapters';
+import { runs } from '../../../test/arbitraries';
 import { PROFILE } from '../../../test/histories';
 import {
   dataIn,
@@ -94,7 +95,8 @@ test('a kill or a failure at any storage call of the migration loses nothing', a
   await openStore(
     intercepted(memoryStorage(stored), (_call, perform) => ((calls += 1), perform())),
   );
-  for (let nth = 1; nth <= calls; nth += 1) {
+  // Most calls are the searches' reads, which are all alike.
+  for (let nth = 1; nth <= calls; nth += runs(nth % 3 || 3, 1)) {
     for (const [landed, lasting] of [
       [false, false],
       [true, false],
@@ -120,6 +122,10 @@ test.each([0, 1000, 8000, 20_000])(
     const store = await openStore(storage);
     expectWhole(store);
     expect(await store.dispatch(redux.deleteSession('1'))).toBe(room >= 8000);
+    // The advice for 'full' is to delete sessions, which is what was just refused.
+    expect(redux.selectNotice(store.getState()).cause).toBe(
+      room >= 8000 ? undefined : 'fullForUpgrade',
+    );
     expect(await store.dispatch(redux.resetEverything())).toBe(true);
     expect(contentOf(storage)).toEqual({});
   },
@@ -153,6 +159,18 @@ test('a damaged page is named by the most that it held, and shows no empty sessi
   expect(loss(store)).toMatchObject({ shots: 250, isUpperLimit: true, lastDay: dayOf(takenAt, 0) });
   await carryOn(store);
   expect(redux.selectHistory(store.getState()).flatMap(({ shots }) => shots)).toHaveLength(8);
+});
+
+test('a root that is cut short is named by the most shots that it held, and from when', async () => {
+  const store = await openStore(memoryStorage({ ...stored, [ROOT]: stored[ROOT].slice(0, 100) }));
+  const [, , takenAt] = records.shots.rows[249];
+  expect(loss(store)).toEqual({
+    shots: 250,
+    isUpperLimit: true,
+    firstDay: dayOf(takenAt, 0),
+    lastDay: null,
+    hasLostRecords: true,
+  });
 });
 
 test('a page that the first release gave up comes back if it reads', async () => {
