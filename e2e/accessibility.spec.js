@@ -1,78 +1,8 @@
 import axe from 'axe-core';
 
-import { evenKicks, historyWith, kicks, session } from '../test/histories';
+import { historyWith } from '../test/histories';
+import { TOURS, TRAINED, takeTour } from '../test/tours';
 import { expect, test } from './player';
-
-// All four kinds of insight, every colour of the heatmap, and an open session with a timeout.
-const TRAINED = historyWith([
-  session([...evenKicks(240, 220), ...kicks(1, 10, 7), ...kicks(2, 10, 5)], { daysAgo: 8 }),
-  session([...kicks(3, 8, 1), ...kicks(7, 20, 12)], { daysAgo: 1 }),
-  session([...kicks(7, 11, 3), { zone: null, outcome: 'miss', timedOut: true }], {
-    pressure: true,
-    open: true,
-  }),
-]);
-
-// Each stop is the taps that lead to it from the one before.
-const TOURS = {
-  'a new player': [
-    null,
-    [
-      [],
-      ['choice-right', 'next'],
-      ['choice-beginner', 'next'],
-      ['choice-accuracy', 'next'],
-      ['finish'],
-    ],
-    [
-      ['go-stats'],
-      ['back', 'go-insights'],
-      ['back', 'go-history'],
-      ['back', 'go-free', 'outcome-goal'],
-    ],
-  ],
-  'stats and insights': [
-    TRAINED,
-    [
-      [],
-      ['go-stats'],
-      ['compare-worldCup', 'bar-left'],
-      ['bar-close', 'help'],
-      ['cancel', 'stats-insights'],
-      ['more'],
-    ],
-    [
-      ['toggle-hidden', 'do-drill'],
-      ['drill-start'],
-      ['confirm', 'zone-2'],
-      ['outcome-goal', 'end'],
-    ],
-  ],
-  'the rest': [
-    TRAINED,
-    [
-      ['go-resume'],
-      ['ready'],
-      ['kick'],
-      ['zone-2', 'back'],
-      ['shot-discard', 'keeper-off'],
-      ['cancel', 'back', 'go-drills'],
-      ['back', 'go-lessons'],
-    ],
-    [
-      ['lesson-the-run-up'],
-      ['back', 'back', 'go-milestones'],
-      ['back', 'go-history'],
-      ['session-row'],
-    ],
-    [['session-move'], ['back', 'session-delete'], ['cancel', 'back', 'month-choose']],
-    [['cancel', 'back', 'go-settings'], ['setting-goal']],
-    [
-      ['cancel', 'setting-dailyTarget'],
-      ['cancel', 'reset'],
-    ],
-  ],
-};
 
 async function seriousFindings(player) {
   // Lets a press, a dialog and a toast finish fading, since axe measures contrast as it finds it.
@@ -103,20 +33,13 @@ for (const colorScheme of ['light', 'dark']) {
   test.describe(colorScheme, () => {
     test.use({ colorScheme });
 
-    for (const [name, [history, ...legs]] of Object.entries(TOURS)) {
-      test(`axe finds nothing serious, and no target is under 48: ${name}`, async ({ launch }) => {
-        const player = await launch(history);
-        for (const taps of legs.flat()) {
-          await player.tap(...taps);
+    for (const [name, tour] of Object.entries(TOURS)) {
+      test(`axe finds nothing serious, and no target is under 48: ${name}`, ({ launch }) =>
+        takeTour(launch, tour, async (player, taps) => {
           await player.find('page-body').waitFor();
-          expect
-            .soft(
-              [...(await seriousFindings(player)), ...(await smallTargets(player))],
-              `after ${taps}`,
-            )
-            .toEqual([]);
-        }
-      });
+          const findings = [...(await seriousFindings(player)), ...(await smallTargets(player))];
+          expect.soft(findings, `after ${taps}`).toEqual([]);
+        }));
     }
 
     test('axe finds nothing serious when the log is damaged', async ({ launch }) => {

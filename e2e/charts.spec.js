@@ -125,7 +125,7 @@ test('until the chart engine arrives, plain marks stand in for it', async ({ con
 test('a bar’s detail is in view on the smallest screen, and moves no bar', async ({ launch }) => {
   const player = await launch(HISTORY);
   await player.page.setViewportSize({ width: 320, height: 568 });
-  await player.tap('go-stats', 'compare-worldCup');
+  await player.tap('go-stats', 'spread-options', 'compare-worldCup');
   const before = await boxOf(player, 'bar-low');
   await player.tap('bar-low');
   for (const id of ['bar-detail', 'bar-close', 'bar-drill']) {
@@ -174,7 +174,7 @@ test('100,000 shots open, with the trend grouped', async ({ launch }) => {
   await player.tap('go-stats');
   await player.sees('stats-count', /^100000$/);
   await player.hears('trend', /^First, .*Latest, .*2027: \d+%\. Highest, .*Lowest, /);
-  await player.sees('trend-note', /each dot covers 9 weeks/);
+  await player.sees('trend-dot', /9 weeks/);
   await player.tap('trend-day');
   await player.find('session-row').waitFor();
   expect(await player.page.getByTestId('session-row').count()).toBeLessThan(100);

@@ -37,13 +37,15 @@ async function expectToFit(player, controls, texts = []) {
   });
 }
 
-for (const [width, height] of WINDOWS) {
-  test(`at ${width}×${height} a pressure drill fits, stays still and is never covered`, async ({
+const CASES = [...WINDOWS.map((size) => ['en', ...size]), ['es', 320, 568], ['es', 360, 640]];
+
+for (const [language, width, height] of CASES) {
+  test(`${language} at ${width}×${height}: a pressure drill fits, stays still and is never covered`, async ({
     launch,
   }) => {
     const drill = { open: true, pressure: true, drillId: 'composure-best-of-five' };
     const player = await launch(
-      historyWith([session(kicks(7, 13), drill)], { pressureSeconds: 3 }),
+      historyWith([session(kicks(7, 13), drill)], { pressureSeconds: 3, language }),
     );
     await player.page.setViewportSize({ width, height });
     await player.tap('go-resume');
@@ -70,6 +72,13 @@ for (const [width, height] of WINDOWS) {
     ]);
   });
 }
+
+test('at 260 wide, which is 150% zoom, History shows both arrows', async ({ launch }) => {
+  const player = await launch(historyWith([session(kicks(7, 3), { daysAgo: 120 })]));
+  await player.page.setViewportSize({ width: 260, height: 563 });
+  await player.tap('go-history');
+  await expectToFit(player, ['month-previous', 'month-choose', 'month-next']);
+});
 
 for (const [width, height] of WINDOWS.slice(4, 7)) {
   test(`at ${width}×${height} the editor shows all its buttons`, async ({ launch }) => {

@@ -24,7 +24,7 @@ export async function serveExport() {
 /** Puts stored values into a page's storage before the app first starts. A reload keeps changes. */
 export function preload(page, values) {
   return page.addInitScript((entries) => {
-    if (sessionStorage.getItem('preloaded')) return;
+    if (location.protocol === 'about:' || sessionStorage.getItem('preloaded')) return;
     sessionStorage.setItem('preloaded', 'yes');
     for (const [key, value] of entries) localStorage.setItem(key, value);
   }, Object.entries(values));

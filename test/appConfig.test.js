@@ -34,6 +34,11 @@ test('iOS has the scene manifest that a build from Xcode 27 needs to launch', ()
   expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(1);
 });
 
+test('both platforms are told the app’s languages', () => {
+  expect(ios.infoPlist.CFBundleLocalizations).toEqual(['en', 'es']);
+  expect(manifest.application[0].$['android:localeConfig']).toBe('@xml/locales_config');
+});
+
 test('neither platform mirrors the app for a right-to-left language', () => {
   expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
   const strings = android.strings.resources.string;

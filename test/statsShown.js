@@ -8,18 +8,17 @@ export const EVERY_FILTER = Object.entries(coach.FILTERS).reduce(
 );
 
 /** What Stats works out for some filters, without drawing it. */
-export function statsShown(history, today, filters, comparison = null) {
+export function statsShown({ history, today, insights }, filters, comparison = null) {
   const filtered = coach.countFiltered(history, filters, today);
   const { history: _, ...totals } = filtered;
   if (totals.shots === 0) return { totals };
   const spread = coach.spreadOf(history, today, filtered, { comparison, foot: 'right' });
-  const view = coach.keeperView(history, today);
+  const { directions, heights, zonedShots, obstacle } = spread;
   return {
     totals,
-    spread,
-    view,
-    takeaway: spread.zonedShots > 0 && coach.takeawayOf(spread, view),
-    ranking: coach.rankZones(totals.zones),
-    trend: coach.trendOf(filtered, today),
+    spread: { directions, heights, zonedShots, obstacle },
+    takeaway: zonedShots > 0 && coach.takeawayOf(spread, history, today, insights),
+    ranking: coach.rankZones(filtered, insights),
+    trend: coach.trendOf(filtered, history, today),
   };
 }

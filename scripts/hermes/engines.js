@@ -29,7 +29,6 @@ function bundle(entryFile) {
     bundle: true,
     write: false,
     define: { 'process.env.NODE_ENV': '"production"' },
-    alias: { 'expo-localization': join(__dirname, 'localization.js') },
   }).outputFiles[0].text;
 }
 

@@ -1,25 +1,30 @@
-import { t } from 'i18next';
-
 import * as clock from '../../src/clock';
 import * as coach from '../../src/coach';
-import '../../src/i18n';
+import { LANGUAGES, formatDay, formatTime, setLanguage, setRegion } from '../../src/i18n';
 import english from '../../src/i18n/english';
 import * as redux from '../../src/redux';
 import { contentOf, memoryStorage } from '../../test/adapters';
 import { PROFILE } from '../../test/histories';
 import { dataIn, openStore, sessionsIn, testClock } from '../../test/openStore';
 import { EVERY_FILTER, statsShown } from '../../test/statsShown';
+import { t } from '../../test/translation';
 import { seed } from '../seeding';
 
 // What a player does with each history, and everything that the screens would then read.
+
+const inEachLanguage = (word) =>
+  Object.keys(LANGUAGES).map((code) => {
+    setLanguage(code);
+    return word();
+  });
 
 function datesOf(at, utcOffset) {
   const day = clock.dayOf(at, utcOffset);
   const nextMonth = clock.addMonths(clock.firstDayOfMonth(day), 1);
   const inRegion = (regionCode, uses24hourClock) => {
-    clock.setRegion({ regionCode, uses24hourClock });
-    const days = ['full', 'headingWithYear'].map((style) => clock.formatDay(day, style));
-    return [...days, clock.formatTime(at, utcOffset)];
+    setRegion({ regionCode, uses24hourClock });
+    const days = ['full', 'headingWithYear'].map((style) => formatDay(t, day, style));
+    return [...days, formatTime(t, at, utcOffset)];
   };
   const isoDates = [clock.firstDayOfWeek(day), nextMonth].map(clock.isoDate);
   return [...isoDates, ...inRegion('US', false), ...inRegion('GB', true)];
@@ -29,20 +34,30 @@ function everythingShown(store) {
   const state = store.getState();
   const [history, today] = [redux.selectHistory(state), redux.selectToday(state)];
   const sessions = sessionsIn(dataIn(store));
+  const insights = redux.selectInsights(state);
+  const comparisonAt = (index) => coach.COMPARISONS[index % coach.COMPARISONS.length];
   return {
     data: dataIn(store),
     stats: EVERY_FILTER.map((filters, index) =>
-      statsShown(history, today, filters, coach.COMPARISONS[index % coach.COMPARISONS.length]),
+      statsShown({ history, today, insights }, filters, comparisonAt(index)),
     ),
     streak: redux.selectStreak(state),
-    insights: redux.selectInsights(state),
+    insights,
+    progress: redux.selectProgress(state),
+    records: redux.selectRecords(state),
     followUps: redux.selectFollowUps(state),
     penalty: redux.selectPenalty(state),
     recommendation: redux.selectRecommendation(state),
     milestones: redux.selectMilestones(state),
     days: coach.listTrainingDays(history, redux.selectProfile(state)),
-    drills: sessions.slice(-9).map((session) => coach.compareWithEarlierDrills(history, session)),
-    dates: sessions.map(({ startedAt, utcOffset }) => datesOf(startedAt, utcOffset)),
+    stars: [...redux.selectBestDrillResults(state)],
+    goodNews: sessions
+      .filter(({ shots }) => shots.length > 0)
+      .slice(-9)
+      .map((session) => coach.goodNewsOf(history, session, today)),
+    dates: inEachLanguage(() =>
+      sessions.map(({ startedAt, utcOffset }) => datesOf(startedAt, utcOffset)),
+    ),
   };
 }
 
@@ -53,11 +68,15 @@ const keysOf = (strings, prefix = '') =>
       : keysOf(value, `${prefix}${key}.`),
   );
 
+const COUNTS = [0, 1, 2, 100_000];
+const everyString = () =>
+  keysOf(english).map((key) => COUNTS.map((count) => t(key, { count, skipInterpolation: true })));
+
 /** `start` is a history, or the `values` that a release stored. */
 async function play(start) {
   const storage = memoryStorage(start.values ?? (await seed(start)));
   const steps = {
-    strings: keysOf(english).map((key) => [0, 1, 2].map((count) => t(key, { count }))),
+    strings: inEachLanguage(everyString),
     typed: [' 020 ', '၂၅', '𝟛𝟘', '2.5'].map((text) =>
       coach.parseProfileNumber('dailyTarget', text),
     ),
@@ -89,6 +108,7 @@ async function play(start) {
   await change(
     redux.deleteShot({ sessionId, shotId: shots[0].id }),
     redux.addForgottenShot({ sessionId, zone: 3, outcome: 'goal' }),
+    redux.setNote({ sessionId, note: ' “Césped” mojado ⚽👨‍👩‍👧\n{{count}} ' }),
     redux.moveSession({ sessionId, day: today - 1 }),
     redux.deleteSession(finishedSessions.at(-1).id),
   );

@@ -13,7 +13,7 @@ export function nameOfConditions({ keeper, pressure }) {
   return pressure ? 'emptyCountdown' : 'empty';
 }
 
-export const hasConditions = (session, { keeper = session.keeper, pressure = session.pressure }) =>
+const hasConditions = (session, { keeper = session.keeper, pressure = session.pressure }) =>
   session.keeper === keeper && session.pressure === pressure;
 
 export const inConditions = (history, conditions) =>

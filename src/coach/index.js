@@ -1,4 +1,4 @@
-export { CONDITIONS, hasConditions, nameOfConditions } from './conditions';
+export { nameOfConditions } from './conditions';
 export { againstOf, countOutcomes, lostTo, scoreOf, summarise } from './counts';
 export { findSubject, subjectIdOf } from './detectors';
 export { groupDrills } from './drillGroups';
@@ -31,7 +31,6 @@ export { progressOf } from './progress';
 export { recommendDrill } from './recommendation';
 export { rehearsalZones } from './rehearsal';
 export { EMPTY_ENTRY, describePad, nextEntry, nextStepOf } from './shotEntry';
-export { kicksAfter } from './shotEntryQueue';
 export { bestDrillResults, drillResultOf, goalsForStars, shootOutsOf } from './stars';
 export * from './stats';
 export { TRAINING_DAYS_NEEDED_A_WEEK, streakOf } from './streak';

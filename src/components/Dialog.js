@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog as PaperDialog } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 
 import { RADIUS, SPACE, themedStyles } from '../theme';
 import { AboveKeyboard } from './AboveKeyboard';
@@ -28,12 +28,14 @@ export function Dialog(props) {
     <Overlay>
       <AboveKeyboard style={StyleSheet.absoluteFill}>
         <View role="dialog" aria-modal aria-busy={isBusy} aria-label={title} style={styles.fill}>
-          <PaperDialog
+          {/* Paper's Dialog names its backdrop in English, and takes no other name. */}
+          <Modal
+            overlayAccessibilityLabel={t('common.close')}
             visible
             dismissable={!typing && !isBusy}
             dismissableBackButton={!isBusy}
             onDismiss={onBack}
-            style={styles.dialog}
+            contentContainerStyle={styles.dialog}
           >
             <ScrollView
               tabIndex={0}
@@ -61,7 +63,7 @@ export function Dialog(props) {
                 />
               ))}
             </Inline>
-          </PaperDialog>
+          </Modal>
         </View>
       </AboveKeyboard>
     </Overlay>
@@ -75,8 +77,6 @@ const useStyles = themedStyles((roles) => ({
     width: '90%',
     maxWidth: 440,
     maxHeight: '90%',
-    marginHorizontal: 0,
-    marginVertical: 0,
     borderRadius: RADIUS.tile,
     borderWidth: 1,
     borderColor: roles.line,

@@ -1,15 +1,17 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import { TIGHT_TEXT, useRoles } from '../theme';
 import { IconButton } from './Button';
 import { useSingleTap } from './DoubleTapGuard';
+import { Icon } from './Icon';
 import { useBackPress } from './useBackPress';
 
 function Item({ isOn, onPress, ...props }) {
   const option = isOn !== undefined && {
-    leadingIcon: isOn ? 'checkbox-marked' : 'checkbox-blank-outline',
+    leadingIcon: () => <Icon name={isOn ? 'checkbox-marked' : 'checkbox-blank-outline'} />,
     accessibilityState: { checked: isOn },
   };
   return (
@@ -25,6 +27,7 @@ function Item({ isOn, onPress, ...props }) {
 
 /** Three dots that hold rare actions: { title, onPress, testID }, and `isOn` for one that switches. */
 export function MoreMenu({ label, items, testID = 'more' }) {
+  const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   // Paper closes the menu on Back but lets the press go on, to leave the screen as well.
   useBackPress(() => setOpen(false), open);
@@ -41,7 +44,7 @@ export function MoreMenu({ label, items, testID = 'more' }) {
   if (!open) return button;
   return (
     // Edge to edge, the anchor's place already counts the status bar, which Paper would add again.
-    <Menu visible statusBarHeight={0} anchor={button} onDismiss={() => setOpen(false)}>
+    <Menu visible statusBarHeight={0} anchor={button} overlayAccessibilityLabel={t('common.close')} onDismiss={() => setOpen(false)}>
       <Items items={items} onChosen={() => setOpen(false)} />
     </Menu>
   );

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { seed } from '../../scripts/seeding';
 import { NEW_PLAYER } from '../../test/acceptance';
 import { contentOf, intercepted, memoryStorage } from '../../test/adapters';
-import { evenKicks, historyWith, kicks, session } from '../../test/histories';
+import { historyWith, kicks, session } from '../../test/histories';
 import { launch } from '../../test/nativePlayer';
 import { expectWriteFailures } from '../../test/quietConsole';
 

@@ -30,7 +30,7 @@ function cutBeforeRecent({ history }, today) {
 }
 
 /** The latest attempts, if they no longer show the gap and beat the earlier ones beyond luck. */
-export function findRecovery(allAttempts, rest, rule, today) {
+function findRecovery(allAttempts, rest, rule, today) {
   const attempts = { ...allAttempts, history: withoutFuture(allAttempts.history, today) };
   const recentRest = { ...rest, history: recentPartOf(rest.history, today) };
   for (const parts of [cutBeforeLatest(attempts), cutBeforeRecent(attempts, today)]) {
