@@ -103,7 +103,7 @@ export const PITCH_CHECKS = {
     await player.tap('zone-7');
     await timeOut(player);
     await player.sees('toast', /Time ran out/);
-    await player.sees('outcome-goal', /kick 1, low left/);
+    await player.sees('outcome-goal', /low left/);
     await player.tap('outcome-goal');
     await player.hears('kick', 'Kick 1: Goal, low left');
     await player.findsEnabled('outcome-miss', false);
@@ -123,7 +123,7 @@ export const PITCH_CHECKS = {
     await player.tap('zone-7');
     await timeOut(player);
     await player.tap('zone-3');
-    await player.sees('outcome-goal', /kick 1, top right/);
+    await player.sees('outcome-goal', /top right/);
     await player.tap('outcome-goal');
     await player.hears('kick', 'Kick 1: Goal, top right');
     await player.tap('ready', 'outcome-miss');

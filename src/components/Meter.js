@@ -1,8 +1,8 @@
 import { max } from 'd3-array';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
-import { SPACE, TIGHT_TEXT, TYPE, themedStyles, useRoles } from '../theme';
+import { SPACE, TYPE, themedStyles, useRoles, useTightScale } from '../theme';
 import { Inline, Stack } from './Stack';
 import { Text } from './Text';
 
@@ -22,7 +22,7 @@ export function Meter({ percent, color = 'primary', style }) {
 /** Labelled meters to compare: { label, percent, color, text }. Long words take a second line. */
 export function Meters({ rows }) {
   const styles = useStyles();
-  const letterWidth = AVERAGE_LETTER_WIDTH * Math.min(useWindowDimensions().fontScale, TIGHT_TEXT);
+  const letterWidth = AVERAGE_LETTER_WIDTH * useTightScale();
   // Every row leaves room for the longest words, so that the bars are the same length.
   const columnFor = (part) => ({
     width: letterWidth * (max(rows, (row) => row[part].length) + SPARE_LETTERS),

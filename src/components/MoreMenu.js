@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import { TIGHT_TEXT, useRoles } from '../theme';
@@ -17,6 +17,8 @@ function Item({ isOn, onPress, ...props }) {
   return (
     <Menu.Item
       onPress={useSingleTap(onPress)}
+      style={styles.item}
+      contentStyle={styles.words}
       titleStyle={{ color: useRoles().text }}
       titleMaxFontSizeMultiplier={TIGHT_TEXT}
       {...option}
@@ -44,11 +46,20 @@ export function MoreMenu({ label, items, testID = 'more' }) {
   if (!open) return button;
   return (
     // Edge to edge, the anchor's place already counts the status bar, which Paper would add again.
-    <Menu visible statusBarHeight={0} anchor={button} overlayAccessibilityLabel={t('common.close')} onDismiss={() => setOpen(false)}>
+    <Menu
+      visible
+      statusBarHeight={0}
+      anchor={button}
+      overlayAccessibilityLabel={t('common.close')}
+      onDismiss={() => setOpen(false)}
+    >
       <Items items={items} onChosen={() => setOpen(false)} />
     </Menu>
   );
 }
+
+// Wider than Paper's own limits, which cut larger text.
+const styles = StyleSheet.create({ item: { maxWidth: 304 }, words: { maxWidth: 236 } });
 
 function Items({ items, onChosen }) {
   return (

@@ -9,6 +9,9 @@ import { describeResult } from './outcomes';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
+// The most at which the longest name fits a third of a small phone.
+const LARGEST_NAME = 1.2;
+
 const OutcomeButton = memo(function OutcomeButton({
   outcome,
   keeper,
@@ -37,7 +40,7 @@ const OutcomeButton = memo(function OutcomeButton({
       <Text
         variant={compact ? 'strong' : 'value'}
         color={ink}
-        tight
+        maxFontSizeMultiplier={LARGEST_NAME}
         numberOfLines={1}
         adjustsFontSizeToFit
       >

@@ -7,6 +7,9 @@ import { Goal, zoneBox, zoneTitle } from './Goal';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
+// The most at which both lines fit the smallest zone.
+const GROWTH = { maxFontSizeMultiplier: 1.15 };
+
 const ZoneButton = memo(function ZoneButton({ zone, picked, hinted, goals, shots, onPick }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -27,11 +30,11 @@ const ZoneButton = memo(function ZoneButton({ zone, picked, hinted, goals, shots
       onPress={() => onPick(zone)}
     >
       {hinted && <View style={styles.hint} />}
-      <Text variant="value" color={color} tight>
+      <Text variant="value" color={color} {...GROWTH}>
         {zone}
       </Text>
       {shots > 0 && (
-        <Text variant="small" color={color} tight>
+        <Text variant="small" color={color} {...GROWTH}>
           {t('common.fraction', { part: goals, whole: shots })}
         </Text>
       )}

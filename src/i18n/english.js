@@ -444,7 +444,7 @@ export default {
     pickOutcomeEmpty: '{{place}}. Did it go there?',
     zoneFirst: 'Pick a zone first',
     emptyGoal: {
-      goal: 'where you aimed',
+      goal: 'in your zone',
       goalIn: 'in {{place}}',
       saved: 'in the net',
       miss: 'wide or over',
@@ -458,7 +458,6 @@ export default {
     secondsLeft_other: '{{count}} seconds left',
     timedOut: 'Timed out. Did you kick in time?',
     fixKick: 'kick {{number}}',
-    fixKickAt: 'kick {{number}}, {{place}}',
     target: '{{place}} · zone {{zone}}',
     nextTarget: 'Next target: {{place}}, zone {{zone}}',
     isNextTarget: 'next target',

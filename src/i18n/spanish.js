@@ -479,7 +479,6 @@ export default {
     secondsLeft_other: 'Quedan {{count}} segundos',
     timedOut: 'Se acabó. ¿Tiraste a tiempo?',
     fixKick: 'tiro {{number}}',
-    fixKickAt: 'tiro {{number}}, {{place}}',
     target: '{{place}} · zona {{zone}}',
     nextTarget: 'Ahora: {{place}}, zona {{zone}}',
     isNextTarget: 'la que toca',

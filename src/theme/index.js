@@ -54,6 +54,10 @@ export function themedStyles(build) {
   };
 }
 
+/** How much larger the phone's setting makes text that is `tight`. */
+export const useTightScale = () =>
+  Math.max(1, Math.min(useWindowDimensions().fontScale, TIGHT_TEXT));
+
 export function useUsableHeight() {
   const { top, bottom } = useSafeAreaInsets();
   return useWindowDimensions().height - top - bottom;

@@ -19,7 +19,7 @@ const style = (weight, fontSize, lineHeight, more) => ({
 });
 
 export const TYPE = {
-  colossal: style('bold', 190, 210),
+  colossal: style('bold', 150, 162),
   giant: style('bold', 80, 84),
   figure: style('bold', 34, 40),
   headline: style('bold', 26, 32),

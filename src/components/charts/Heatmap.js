@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { LEFT_TO_RIGHT, heatOf, useRoles } from '../../theme';
+import { LEFT_TO_RIGHT, heatOf, useRoles, useTightScale } from '../../theme';
 import { Goal, GoalThumb, zoneBox, zoneTitle } from '../Goal';
 import { Inline } from '../Stack';
 import { Text } from '../Text';
@@ -42,6 +42,8 @@ function ZoneWords({ t, name, zone, shots, accuracy, isPale, color }) {
 export function Heatmap({ zones, fewestShots, name, mini }) {
   const { t } = useTranslation();
   const roles = useRoles();
+  const textScale = useTightScale();
+  const size = mini ? [styles.mini, { height: 160 * textScale }] : styles.full;
   const heats = zones.map(({ shots, accuracy }) =>
     shots === 0 ? { fill: roles.noHeat, ink: roles.quiet } : heatOf(accuracy, shots < fewestShots),
   );
@@ -57,7 +59,7 @@ export function Heatmap({ zones, fewestShots, name, mini }) {
     );
   }
   const fillOf = (zone) => heats[zone - 1].fill;
-  return <Goal fillOf={fillOf} renderZone={renderZone} style={mini ? styles.mini : styles.full} />;
+  return <Goal fillOf={fillOf} renderZone={renderZone} style={size} />;
 }
 
 /** One session has few shots at any zone, so here none is pale. */
@@ -97,6 +99,6 @@ export function HeatLegend({ fewestShots }) {
 
 const styles = StyleSheet.create({
   full: { height: 224 },
-  mini: { height: 160, width: '100%', maxWidth: 280, alignSelf: 'center' },
+  mini: { width: '100%', maxWidth: 280, alignSelf: 'center' },
   number: { position: 'absolute', top: 2, left: 6 },
 });

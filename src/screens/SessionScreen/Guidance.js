@@ -11,6 +11,8 @@ import { DrillComplete } from './DrillComplete';
 // The words above the crossbar, which tell the player what comes next.
 
 const CENTERED = { center: true, tight: true };
+// Two lines that fit the row beside Undo.
+const TWO_LINES = { numberOfLines: 2, maxFontSizeMultiplier: 1.25 };
 const ONE_LINE = { ...CENTERED, numberOfLines: 1, adjustsFontSizeToFit: true };
 
 function Unsaved({ pad: { failedStep, keeper }, isTiny }) {
@@ -31,9 +33,7 @@ function Unsaved({ pad: { failedStep, keeper }, isTiny }) {
   );
 }
 
-const Warning = (props) => (
-  <Text variant="label" color="warning" numberOfLines={2} tight {...props} />
-);
+const Warning = (props) => <Text variant="label" color="warning" {...TWO_LINES} {...props} />;
 
 function TimedOut(props) {
   const { t } = useTranslation();
@@ -148,7 +148,7 @@ export function StatusLine({ pad, style }) {
     return <CountWarning style={style}>{warning}</CountWarning>;
   const tip = pad.kickCount > 0 ? 'tapToChange' : pressure ? 'beforeReady' : 'noShots';
   return (
-    <Text variant="detail" color="quiet" numberOfLines={2} tight style={style}>
+    <Text variant="detail" color="quiet" {...TWO_LINES} style={style}>
       {t(`session.${countdown ? 'breathe' : tip}`)}
     </Text>
   );

@@ -71,7 +71,7 @@ export function KeeperChoice({ pad, iconsOnly }) {
 export function KeeperName({ keeper }) {
   const { t } = useTranslation();
   return (
-    <Text aria-hidden variant="detail" color="quiet" tight numberOfLines={1} style={{ flex: 1 }}>
+    <Text aria-hidden variant="small" color="quiet" tight numberOfLines={2} style={{ flex: 1 }}>
       {t(keeper ? 'keeperSwitch.on' : 'keeperSwitch.off')}
     </Text>
   );

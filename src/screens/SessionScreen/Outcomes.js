@@ -12,9 +12,7 @@ const onEveryButton = (note) => Object.fromEntries(OUTCOMES.map((outcome) => [ou
 function notesFor(t, pad) {
   const { keeper, drill, namedZone, kickCount: number } = pad;
   const place = namedZone && t(`zone.brief.${namedZone}`);
-  if (pad.isCorrecting) {
-    return onEveryButton(t(place ? 'session.fixKickAt' : 'session.fixKick', { number, place }));
-  }
+  if (pad.isCorrecting) return onEveryButton(place ?? t('session.fixKick', { number }));
   if (pad.isDrillComplete && pad.litZone === null) return null;
   if (keeper) return drill ? onEveryButton(place) : null;
   return {

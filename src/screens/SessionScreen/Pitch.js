@@ -94,7 +94,7 @@ export function Pitch({ focused, onEnd }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  tinyTop: { height: 38, paddingHorizontal: SPACE.m },
+  tinyTop: { flexBasis: 38, flexGrow: 2, maxHeight: TOUCH, paddingHorizontal: SPACE.m },
   keeper: { marginTop: SPACE.xs },
   stage: {
     flexGrow: 1,

@@ -15,6 +15,8 @@ const GROUPS = {
   app: { language: 'translate' },
 };
 
+const VALUE = { maxWidth: 112, textAlign: 'right' };
+
 function valueInWords(t, field, value) {
   if (field === 'language') return LANGUAGES[value]?.name ?? t('profile.language.phone');
   if (field in PROFILE_CHOICES) return t(`profile.${field}.${value}.title`);
@@ -40,7 +42,7 @@ export function SettingsScreen() {
         title={t(`profile.${field}.name`)}
         description={t(`settings.about.${field}`)}
         trailing={
-          <Text variant="label" color="primary" tight>
+          <Text variant="label" color="primary" tight style={VALUE}>
             {valueInWords(t, field, profile[field])}
           </Text>
         }
