@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { useState } from 'react';
 import { Platform } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
@@ -23,15 +22,13 @@ export default function App({ storage = AsyncStorage, clock = deviceClock, track
   );
   return (
     <Provider store={store}>
-      <GestureHandlerRootView>
-        <SafeAreaProvider>
-          <DoubleTapGuard>
-            <ThemeProvider>
-              <Root />
-            </ThemeProvider>
-          </DoubleTapGuard>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <SafeAreaProvider>
+        <DoubleTapGuard>
+          <ThemeProvider>
+            <Root />
+          </ThemeProvider>
+        </DoubleTapGuard>
+      </SafeAreaProvider>
     </Provider>
   );
 }

@@ -1,29 +1,24 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { Animated, Easing, StyleSheet, View } from 'react-native';
 
 import { SPACE, themedStyles } from '../theme';
+import { animate, useIsStill } from './motion';
 import { Text } from './Text';
 
 /** The `secondsLeft` of a countdown of `seconds` that has just begun, and a bar that drains. */
 export function Countdown({ seconds, secondsLeft, large }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isStill = useReducedMotion();
-  const left = useSharedValue(1);
-  const drain = useAnimatedStyle(() => ({ transform: [{ scaleX: left.get() }] }));
+  const isStill = useIsStill();
+  const [left] = useState(() => new Animated.Value(1));
+  const drain = { transform: [{ scaleX: left }] };
 
   // With reduced motion the bar steps down once a second.
   const step = isStill ? secondsLeft / seconds : null;
   useEffect(() => {
-    left.set(step ?? withTiming(0, { duration: seconds * 1000, easing: Easing.linear }));
+    if (step !== null) return left.setValue(step);
+    return animate(left, { toValue: 0, duration: seconds * 1000, easing: Easing.linear });
   }, [left, seconds, step]);
 
   return (

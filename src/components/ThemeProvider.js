@@ -9,6 +9,7 @@ import { PaperProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BAR_HEIGHT, COLUMN_WIDTH, FONT_FILES, THEMES } from '../theme';
+import { MotionProvider } from './motion';
 import { BehindOverlays, OverlayProvider } from './Overlay';
 
 /** The fonts, the system's light or dark mode, and the centred column of a wide screen. */
@@ -35,7 +36,9 @@ export function ThemeProvider({ children }) {
       <View style={[styles.bar, { height: top + BAR_HEIGHT, backgroundColor: bar }]} />
       <OverlayProvider>
         <PaperProvider theme={theme}>
-          {ready && <BehindOverlays style={styles.column}>{children}</BehindOverlays>}
+          <MotionProvider>
+            {ready && <BehindOverlays style={styles.column}>{children}</BehindOverlays>}
+          </MotionProvider>
         </PaperProvider>
       </OverlayProvider>
     </View>

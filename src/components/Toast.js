@@ -1,10 +1,10 @@
-import { useEffect } from 'react';
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useEffect, useState } from 'react';
+import { Animated, View } from 'react-native';
 
 import { RADIUS, SPACE, themedStyles } from '../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { animate, useIsStill } from './motion';
 import { Text } from './Text';
 
 const TONES = {
@@ -19,13 +19,15 @@ const TONES = {
  */
 export function Toast({ id, message, cause, tone = 'success', action }) {
   const styles = useStyles();
-  const arrived = useSharedValue(0);
-  const motion = useAnimatedStyle(() => ({ transform: [{ scale: 0.9 + 0.1 * arrived.get() }] }));
+  const isStill = useIsStill();
+  const [scale] = useState(() => new Animated.Value(1));
+  const motion = { transform: [{ scale }] };
 
   useEffect(() => {
-    arrived.set(0);
-    arrived.set(withTiming(1, { duration: 150 }));
-  }, [id, arrived]);
+    if (isStill) return undefined;
+    scale.setValue(0.9);
+    return animate(scale, { toValue: 1, duration: 150 });
+  }, [id, isStill, scale]);
 
   const { icon, iconColor, ink } = TONES[tone];
   return (

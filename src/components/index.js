@@ -17,6 +17,7 @@ export { KeeperSwitch } from './KeeperSwitch';
 export { KickStrip, TinyGoal } from './KickStrip';
 export { Meter, Meters } from './Meter';
 export { MoreMenu } from './MoreMenu';
+export { useIsStill } from './motion';
 export { OutcomeButtons } from './OutcomeButtons';
 export { describeResult, kickInWords } from './outcomes';
 export { Page } from './Page';

@@ -4,8 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useReducedMotion } from 'react-native-reanimated';
-
+import { useIsStill } from '../components';
 import { ONBOARDING_SCREENS, SCREENS } from '../screens';
 import { useRoles } from '../theme';
 import { useBrowserHistory } from './useBrowserHistory';
@@ -22,7 +21,7 @@ const whileShown = ({ navigation, children }) => (
 
 export function AppStack({ onboarded }) {
   const { background } = useRoles();
-  const still = useReducedMotion();
+  const still = useIsStill();
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } };
   const screens = onboarded ? SCREENS : ONBOARDING_SCREENS;
   const navigation = useNavigationContainerRef();

@@ -44,6 +44,7 @@ export default {
   goalBar: sage(76),
   savedBar: blue(46),
   missBar: coral(63),
+  backdrop: 'rgba(0, 0, 0, 0.5)',
   sheetBackdrop: 'rgba(0, 0, 0, 0.45)',
   chosenBar: slate(18),
   trend: KEYS.sage,

@@ -1,5 +1,5 @@
 import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
-import { MD2DarkTheme, MD2LightTheme, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import dark from './dark';
@@ -24,25 +24,24 @@ export const LEFT_TO_RIGHT = Platform.select({
 
 const ROOMY_HEIGHT = 720;
 
-function paperTheme(base, roles) {
+// Material 2, with every colour given here: importing Paper's own themes bundles all of Paper.
+function paperTheme(roles) {
   const font = (weight) => ({ fontFamily: FONTS[weight], fontWeight: 'normal' });
   const [regular, medium] = [font('regular'), font('medium')];
-  const { primary, background, surface, text, error, quiet } = roles;
-  const colors = { primary, background, surface, text, error, onSurface: text, placeholder: quiet };
+  const { primary, background, surface, text, error, quiet, line, backdrop } = roles;
+  const colors = { primary, background, surface, text, error, backdrop };
   return {
-    ...base,
+    version: 2,
+    dark: roles === dark,
     mode: 'exact',
     roundness: RADIUS.control,
     fonts: { regular, medium, light: regular, thin: regular },
-    colors: { ...base.colors, ...colors },
+    colors: { ...colors, accent: primary, onSurface: text, placeholder: quiet, disabled: line },
     roles,
   };
 }
 
-export const THEMES = {
-  light: paperTheme(MD2LightTheme, light),
-  dark: paperTheme(MD2DarkTheme, dark),
-};
+export const THEMES = { light: paperTheme(light), dark: paperTheme(dark) };
 
 export const useRoles = () => useTheme().roles;
 

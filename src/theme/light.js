@@ -42,6 +42,7 @@ export default {
   goalBar: mint(30),
   savedBar: blue(78),
   missBar: red(27),
+  backdrop: 'rgba(0, 0, 0, 0.5)',
   sheetBackdrop: 'rgba(9, 12, 17, 0.2)',
   chosenBar: blue(95),
   trend: KEYS.mint,

@@ -1,8 +1,15 @@
 import { Barlow_400Regular } from '@expo-google-fonts/barlow/400Regular';
 import { Barlow_500Medium } from '@expo-google-fonts/barlow/500Medium';
 import { Barlow_700Bold } from '@expo-google-fonts/barlow/700Bold';
+import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 
-export const FONT_FILES = { Barlow_400Regular, Barlow_500Medium, Barlow_700Bold };
+// Left to load their own font, the icons would start on it only once Home had been drawn without them.
+export const FONT_FILES = {
+  Barlow_400Regular,
+  Barlow_500Medium,
+  Barlow_700Bold,
+  MaterialDesignIcons,
+};
 
 // Each weight is a family of its own: Android cannot pick a weight from fonts loaded at run time.
 export const FONTS = {

@@ -1,18 +1,15 @@
 import { least } from 'd3-array';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-
 import { LEFT_TO_RIGHT, SPACE, themedStyles } from '../../theme';
 import { Text } from '../Text';
 import { INSET, PLOT_HEIGHT, TrendMarks, heightOfPercent } from './TrendMarks';
+import { usePlots } from './usePlots';
 
 const AXIS_WIDTH = 32;
 const RULED_PERCENTS = [100, 75, 50, 25, 0];
 const RING_SIZE = 16;
 const DOTS_THAT_CROWD = 30;
-const DRAG_START = [-8, 8];
 const AXIS_TEXT = { variant: 'small', color: 'quiet', allowFontScaling: false };
 
 /** Where each point goes, in percents of the plot. A dot's area follows its shots. */
@@ -41,31 +38,6 @@ function PercentAxis() {
   ));
 }
 
-/** Tells `onTouch` how far along the plot a tap or a sideways drag is, as a percent. */
-function TouchArea({ onTouch, children }) {
-  const styles = useStyles();
-  const [width, setWidth] = useState(0);
-  const report = ({ x }) => onTouch((100 * (x - INSET)) / (width - 2 * INSET));
-  // A drag that starts upward or downward is left to the page, which scrolls.
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX(DRAG_START)
-    .failOffsetY(DRAG_START)
-    .onUpdate(report);
-  const tap = Gesture.Tap().runOnJS(true).maxDistance(DRAG_START[1]).onStart(report);
-  return (
-    <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
-      <View
-        collapsable={false}
-        style={styles.plot}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      >
-        {children}
-      </View>
-    </GestureDetector>
-  );
-}
-
 /** Views rather than marks, so that a drag redraws no canvas. */
 function Cursor({ dots, day }) {
   const styles = useStyles();
@@ -84,16 +56,17 @@ function Cursor({ dots, day }) {
 /** The `points` and `ticks` of the coach's trendOf(), with the ticks' `dates` in words. */
 export function TrendChart({ points, ticks, dates, label, chosenDay, onChoose }) {
   const styles = useStyles();
+  const PlotArea = usePlots()?.TouchArea ?? View;
   const dots = dotsOf(points, ticks);
   const chooseNearest = (touched) =>
     onChoose(least(dots, ({ place }) => Math.abs(place - touched)).day);
   return (
     <View testID="trend" accessible role="img" aria-label={label} style={styles.chart}>
       <PercentAxis />
-      <TouchArea onTouch={chooseNearest}>
+      <PlotArea inset={INSET} onTouch={chooseNearest} style={styles.plot}>
         <TrendMarks dots={dots} />
         <Cursor dots={dots} day={chosenDay} />
-      </TouchArea>
+      </PlotArea>
       <View style={styles.dates}>
         {dates.map((date, index) => (
           <Text key={index} {...AXIS_TEXT}>

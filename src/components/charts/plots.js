@@ -12,6 +12,9 @@ import {
 // The only file that touches victory-native, and so Skia. It draws marks and nothing else: labels
 // are real text laid around the canvas, where a screen reader can reach them.
 
+// Here so that on the web Gesture Handler and Reanimated load with the charts, and not at the start.
+export { TouchArea } from './TouchArea';
+
 const NO_AXES = { xAxis: { lineWidth: 0, tickCount: 0 }, yAxis: [{ lineWidth: 0, tickCount: 0 }] };
 const PERCENTS = [0, 100];
 const SCALES_ONLY = {

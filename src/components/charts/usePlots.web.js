@@ -1,4 +1,3 @@
-import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { useEffect, useState } from 'react';
 
@@ -10,6 +9,7 @@ let loading = null;
 let loaded = null;
 
 async function loadPlots() {
+  const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb');
   await LoadSkiaWeb({ locateFile: () => canvasKitUrl });
   drawCanvasesInSoftware();
   loaded = await import('./plots');
