@@ -1,4 +1,5 @@
 import { accuracyOf } from './numbers';
+import { oncePer } from './oncePer';
 import { ZONES } from './zones';
 
 // A count is { shots, goals, saved, missed, wrongZone, timedOut }. `wrongZone` is the part of
@@ -14,12 +15,7 @@ const EVERYWHERE = [ANY_ZONE];
 const [GOAL, SAVED, MISSED, TIMED_OUT, KINDS] = [0, 1, 2, 3, 4];
 const EMPTY_TALLY = Array((ANY_ZONE + 1) * KINDS).fill(0);
 
-// A list of shots never changes in place, so each is read once, however often it is counted.
-const tallies = new WeakMap();
-
-function tallyOf(shots) {
-  const known = tallies.get(shots);
-  if (known) return known;
+const tallyOf = oncePer((shots) => {
   const tally = EMPTY_TALLY.slice();
   for (let index = 0; index < shots.length; index += 1) {
     const { zone, outcome, timedOut } = shots[index];
@@ -29,9 +25,8 @@ function tallyOf(shots) {
     tally[(zone ?? NO_ZONE) * KINDS + kind] += 1;
     tally[ANY_ZONE * KINDS + kind] += 1;
   }
-  tallies.set(shots, tally);
   return tally;
-}
+});
 
 function addZone(count, tally, zone, { keeper }) {
   const at = zone * KINDS;
@@ -47,14 +42,20 @@ function addZone(count, tally, zone, { keeper }) {
 }
 
 /** A count for each zone, by its number. The first is for the shots that had no zone. */
-export function countByZone(history) {
-  const counts = [NO_ZONE, ...ZONES].map(emptyCount);
+export const countByZone = oncePer((history) => {
+  const [withKeeper, without] = [EMPTY_TALLY.slice(), EMPTY_TALLY.slice()];
   for (const { session, shots } of history) {
+    const total = session.keeper ? withKeeper : without;
     const tally = tallyOf(shots);
-    for (let zone = 0; zone < ANY_ZONE; zone += 1) addZone(counts[zone], tally, zone, session);
+    for (let at = 0; at < ANY_ZONE * KINDS; at += 1) total[at] += tally[at];
   }
-  return counts;
-}
+  return [NO_ZONE, ...ZONES].map((zone) => {
+    const count = emptyCount();
+    addZone(count, withKeeper, zone, { keeper: true });
+    addZone(count, without, zone, { keeper: false });
+    return count;
+  });
+});
 
 /** The count of a history's shots at some `zones`, or of all its shots. */
 export function countOutcomes(history, zones = EVERYWHERE) {

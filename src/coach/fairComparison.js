@@ -1,8 +1,9 @@
 import { groups, least, sum } from 'd3-array';
 
 import { nameOfConditions } from './conditions';
-import { NO_ZONE, addCounts, countOutcomes } from './counts';
+import { NO_ZONE, addCounts, countByZone, countOutcomes, countZones } from './counts';
 import { SHOTS_TO_JUDGE, accuracyOf } from './numbers';
+import { oncePer } from './oncePer';
 import { zonesOf } from './zones';
 
 // The comparison behind every conclusion: a shot is only ever set against shots taken in the same
@@ -46,13 +47,22 @@ function split(history, keyOf) {
   return parts;
 }
 
+// Stats and the weak zones compare one history many times over, zones against zones.
+const splitByConditions = oncePer((history) => split(history, nameOfConditions));
+const countAll = oncePer(countOutcomes);
+const countFromZones = (history, zones) =>
+  zones ? countZones(countByZone(history), zones) : countAll(history);
+
 function listPairs(sides, by) {
-  const keyOf = by.includes('session') ? ({ id }) => id : nameOfConditions;
-  const parts = sides.map(({ history }) => split(history, keyOf));
+  const isBySession = by.includes('session');
+  const parts = sides.map(({ history }) =>
+    isBySession ? split(history, ({ id }) => id) : splitByConditions(history),
+  );
+  const usualCount = isBySession ? countOutcomes : countFromZones;
   const rows = by.includes('height') ? ROWS : [null];
   return Object.entries({ ...parts[0], ...parts[1] }).flatMap(([key, [{ session }]]) =>
     rows.map((row, height) => {
-      const [own, other] = sides.map(({ zones, count = countOutcomes }, side) =>
+      const [own, other] = sides.map(({ zones, count = usualCount }, side) =>
         count(
           parts[side][key] ?? [],
           row?.filter((zone) => zones?.includes(zone) ?? true) ?? zones,
@@ -116,7 +126,7 @@ function dispersionOf(sides) {
   let squares = USUAL_DISPERSION * USUAL_DISPERSION_SESSIONS;
   let freedom = USUAL_DISPERSION_SESSIONS;
   for (const side of sides) {
-    for (const alike of Object.values(split(side.history, nameOfConditions))) {
+    for (const alike of Object.values(splitByConditions(side.history))) {
       const scores = alike
         .map((sessionDay) => withoutTimeouts(countSide(side, [sessionDay])))
         .filter(({ shots }) => shots > 0);
