@@ -5,9 +5,10 @@ const config = getDefaultConfig(__dirname);
 // The web build ships Skia's CanvasKit itself, so nothing comes from a CDN.
 config.resolver.assetExts.push('wasm');
 
-// A module then runs when it is first used, and not at the start.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+// On a phone a module then runs when it is first used. A browser's start gains nothing by that, and
+// its first visit to each screen would lose.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform !== 'web' },
 });
 
 module.exports = config;
