@@ -56,7 +56,7 @@ export const COACH_CHECKS = {
     await player.tap('end');
     await player.sees(
       'working-declining_form',
-      /12 of 30Sincenone yet6 of 6 at an empty goal, but Before had a keeper/,
+      /12 of 30Sincenone yet.*6 of 6 at an empty goal, but Before had a keeper/,
     );
   },
 

@@ -40,7 +40,11 @@ function afterTry({ steps, step, passed }, zone, { goals, shots }) {
     const next = steps[Math.max(current, tried + 1)] ?? zone;
     return { step: next, passed: [...passed, zone], move: next === step ? 'passed' : 'up' };
   }
-  if (shots - goals < MISSES_TO_MOVE_DOWN) return { move: 'stayed' };
+  if (shots - goals < MISSES_TO_MOVE_DOWN) {
+    // The top step can be passed and then tried again, and its tick follows the latest whole try.
+    const isLost = zone === step && shots === KICKS_A_STEP;
+    return { move: 'stayed', passed: passed.filter((one) => !isLost || one !== zone) };
+  }
   const next = steps[Math.max(0, Math.min(current, tried - 1))];
   const move = tried === 0 ? 'closer' : next === step ? 'stayed' : 'down';
   return { step: next, passed: passed.filter((one) => isHigher(next, one)), move };

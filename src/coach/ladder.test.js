@@ -26,6 +26,16 @@ function after(tries, { lostAs = 'miss', then = [] } = {}) {
 test.each([
   ['starts at the zone itself', [], 1, [], 'pass'],
   ['stays after 2 of 6', [[1, 2]], 1, [], 'pass'],
+  [
+    'loses its tick when the top is tried again and not passed',
+    [
+      [1, 4],
+      [1, 2],
+    ],
+    1,
+    [],
+    'pass',
+  ],
   ['goes down after 1 of 6', [[1, 1]], 4, [], 'up'],
   [
     'stays after 3 of 6',

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
-import { RadioButton } from 'react-native-paper';
-
-import { RADIUS, SPACE, themedStyles, useRoles } from '../theme';
+import { RADIUS, SPACE, themedStyles } from '../theme';
+import { Icon } from './Icon';
 import { Stack } from './Stack';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -9,7 +8,6 @@ import { Text } from './Text';
 /** One of a few options: { value, title, description }. */
 export function Choices({ label, options, chosen, onChoose }) {
   const styles = useStyles();
-  const { primary, quiet } = useRoles();
   return (
     <Stack gap="s" role="radiogroup" aria-label={label}>
       {options.map(({ value, title, description }) => (
@@ -22,17 +20,10 @@ export function Choices({ label, options, chosen, onChoose }) {
           style={[styles.option, value === chosen && styles.chosen]}
           onPress={() => onChoose(value)}
         >
-          {/* The whole card is the control. */}
-          <View aria-hidden style={styles.drawing}>
-            <RadioButton.Android
-              role="none"
-              tabIndex={-1}
-              value={value}
-              status={value === chosen ? 'checked' : 'unchecked'}
-              color={primary}
-              uncheckedColor={quiet}
-            />
-          </View>
+          <Icon
+            name={value === chosen ? 'radiobox-marked' : 'radiobox-blank'}
+            color={value === chosen ? 'primary' : 'quiet'}
+          />
           <View style={styles.words}>
             <Text variant="heading">{title}</Text>
             {description && (
@@ -51,7 +42,8 @@ const useStyles = themedStyles((roles) => ({
   option: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.s,
+    minHeight: 60,
+    gap: SPACE.m,
     padding: SPACE.m,
     borderRadius: RADIUS.tile,
     borderWidth: 2,
@@ -59,6 +51,5 @@ const useStyles = themedStyles((roles) => ({
     backgroundColor: roles.surface,
   },
   chosen: { borderColor: roles.primary },
-  drawing: { pointerEvents: 'none' },
   words: { flex: 1 },
 }));

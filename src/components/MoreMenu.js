@@ -1,15 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
-import { TIGHT_TEXT, useRoles } from '../theme';
+import { TIGHT_TEXT, themedStyles, useRoles } from '../theme';
 import { IconButton } from './Button';
 import { useSingleTap } from './DoubleTapGuard';
 import { Icon } from './Icon';
 import { useBackPress } from './useBackPress';
 
 function Item({ isOn, onPress, ...props }) {
+  const styles = useStyles();
   const option = isOn !== undefined && {
     leadingIcon: () => <Icon name={isOn ? 'checkbox-marked' : 'checkbox-blank-outline'} />,
     accessibilityState: { checked: isOn },
@@ -30,6 +31,7 @@ function Item({ isOn, onPress, ...props }) {
 /** Three dots that hold rare actions: { title, onPress, testID }, and `isOn` for one that switches. */
 export function MoreMenu({ label, items, testID = 'more' }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [open, setOpen] = useState(false);
   // Paper closes the menu on Back but lets the press go on, to leave the screen as well.
   useBackPress(() => setOpen(false), open);
@@ -50,6 +52,7 @@ export function MoreMenu({ label, items, testID = 'more' }) {
       visible
       statusBarHeight={0}
       anchor={button}
+      contentStyle={styles.menu}
       overlayAccessibilityLabel={t('common.close')}
       onDismiss={() => setOpen(false)}
     >
@@ -57,9 +60,6 @@ export function MoreMenu({ label, items, testID = 'more' }) {
     </Menu>
   );
 }
-
-// Wider than Paper's own limits, which cut larger text.
-const styles = StyleSheet.create({ item: { maxWidth: 304 }, words: { maxWidth: 236 } });
 
 function Items({ items, onChosen }) {
   return (
@@ -77,3 +77,10 @@ function Items({ items, onChosen }) {
     </View>
   );
 }
+
+const useStyles = themedStyles((roles) => ({
+  menu: { borderWidth: 1, borderColor: roles.line },
+  // Wider than Paper's own limits, which cut larger text.
+  item: { maxWidth: 304 },
+  words: { maxWidth: 236 },
+}));

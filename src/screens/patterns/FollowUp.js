@@ -18,10 +18,10 @@ export function FollowUp({ followUp, insight, brief, afterSession, renderVerdict
   return (
     <Stack testID={`working-${followUp.id}`} gap={brief ? undefined : 's'}>
       {brief ? <Text {...print}>{line}</Text> : <Meters rows={meters} />}
+      {renderVerdict ? renderVerdict(said) : said && <Text {...print}>{said}</Text>}
       {setAside && (afterSession || !brief || followUp.since.shots === 0) && (
         <Text {...print}>{setAside}</Text>
       )}
-      {renderVerdict ? renderVerdict(said) : said && <Text {...print}>{said}</Text>}
     </Stack>
   );
 }
