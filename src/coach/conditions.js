@@ -1,3 +1,5 @@
+import { oncePer } from './oncePer';
+
 // Conditions are { keeper, pressure }, as a session has them. One that is left out may be either.
 
 export const CONDITIONS = {
@@ -12,6 +14,15 @@ export function nameOfConditions({ keeper, pressure }) {
   if (keeper) return pressure ? 'keeperCountdown' : 'keeper';
   return pressure ? 'emptyCountdown' : 'empty';
 }
+
+/** A history's parts, by the key that `keyOf` gives each session. */
+export function splitHistory(history, keyOf) {
+  const parts = {};
+  for (const sessionDay of history) (parts[keyOf(sessionDay.session)] ??= []).push(sessionDay);
+  return parts;
+}
+
+export const splitByConditions = oncePer((history) => splitHistory(history, nameOfConditions));
 
 const hasConditions = (session, { keeper = session.keeper, pressure = session.pressure }) =>
   session.keeper === keeper && session.pressure === pressure;

@@ -1,3 +1,4 @@
+import { splitByConditions } from './conditions';
 import { accuracyOf } from './numbers';
 import { oncePer } from './oncePer';
 import { ZONES } from './zones';
@@ -41,21 +42,32 @@ function addZone(count, tally, zone, { keeper }) {
   if (!keeper) count.wrongZone += saved;
 }
 
-/** A count for each zone, by its number. The first is for the shots that had no zone. */
-export const countByZone = oncePer((history) => {
-  const [withKeeper, without] = [EMPTY_TALLY.slice(), EMPTY_TALLY.slice()];
-  for (const { session, shots } of history) {
-    const total = session.keeper ? withKeeper : without;
+const sumOfTallies = oncePer((history) => {
+  const total = EMPTY_TALLY.slice();
+  for (const { shots } of history) {
     const tally = tallyOf(shots);
-    for (let at = 0; at < ANY_ZONE * KINDS; at += 1) total[at] += tally[at];
+    for (let at = 0; at < total.length; at += 1) total[at] += tally[at];
   }
-  return [NO_ZONE, ...ZONES].map((zone) => {
-    const count = emptyCount();
-    addZone(count, withKeeper, zone, { keeper: true });
-    addZone(count, without, zone, { keeper: false });
-    return count;
-  });
+  return total;
 });
+
+/** As countOutcomes(), for sessions in the same conditions. Counting them again costs nothing. */
+export function countAlike(history, zones = EVERYWHERE) {
+  const count = emptyCount();
+  if (history.length === 0) return count;
+  for (const zone of zones) addZone(count, sumOfTallies(history), zone, history[0].session);
+  return count;
+}
+
+/** A count for each zone, by its number. The first is for the shots that had no zone. */
+export function countByZone(history) {
+  const counts = [NO_ZONE, ...ZONES].map(emptyCount);
+  for (const alike of Object.values(splitByConditions(history))) {
+    const tally = sumOfTallies(alike);
+    counts.forEach((count, zone) => addZone(count, tally, zone, alike[0].session));
+  }
+  return counts;
+}
 
 /** The count of a history's shots at some `zones`, or of all its shots. */
 export function countOutcomes(history, zones = EVERYWHERE) {

@@ -1,9 +1,8 @@
 import { groups, least, sum } from 'd3-array';
 
-import { nameOfConditions } from './conditions';
-import { NO_ZONE, addCounts, countByZone, countOutcomes, countZones } from './counts';
+import { splitByConditions, splitHistory } from './conditions';
+import { NO_ZONE, addCounts, countAlike, countOutcomes } from './counts';
 import { SHOTS_TO_JUDGE, accuracyOf } from './numbers';
-import { oncePer } from './oncePer';
 import { zonesOf } from './zones';
 
 // The comparison behind every conclusion: a shot is only ever set against shots taken in the same
@@ -41,28 +40,14 @@ export const withoutTimeouts = (count) => ({
 export const countSide = ({ history, zones, count = countOutcomes }, part = history) =>
   count(part, zones);
 
-function split(history, keyOf) {
-  const parts = {};
-  for (const sessionDay of history) (parts[keyOf(sessionDay.session)] ??= []).push(sessionDay);
-  return parts;
-}
-
-// Stats and the weak zones compare one history many times over, zones against zones.
-const splitByConditions = oncePer((history) => split(history, nameOfConditions));
-const countAll = oncePer(countOutcomes);
-const countFromZones = (history, zones) =>
-  zones ? countZones(countByZone(history), zones) : countAll(history);
-
 function listPairs(sides, by) {
-  const isBySession = by.includes('session');
   const parts = sides.map(({ history }) =>
-    isBySession ? split(history, ({ id }) => id) : splitByConditions(history),
+    by.includes('session') ? splitHistory(history, ({ id }) => id) : splitByConditions(history),
   );
-  const usualCount = isBySession ? countOutcomes : countFromZones;
   const rows = by.includes('height') ? ROWS : [null];
   return Object.entries({ ...parts[0], ...parts[1] }).flatMap(([key, [{ session }]]) =>
     rows.map((row, height) => {
-      const [own, other] = sides.map(({ zones, count = usualCount }, side) =>
+      const [own, other] = sides.map(({ zones, count = countAlike }, side) =>
         count(
           parts[side][key] ?? [],
           row?.filter((zone) => zones?.includes(zone) ?? true) ?? zones,

@@ -2,6 +2,7 @@ import { bisector, groups } from 'd3-array';
 
 import { dayOf, midnightOf } from '../clock';
 import { byId } from '../records';
+import { oncePer } from './oncePer';
 
 // A session day is { day, session, shots }: the shots that one session had on one day. Nearly every
 // session has just one. A history is a list of them, by day and then by session.
@@ -22,14 +23,14 @@ function areOnOneDay(shots) {
 }
 
 /** A session's days, earliest first. A session with no shots has none. */
-export function splitByDay(session) {
+export const splitByDay = oncePer((session) => {
   const { shots } = session;
   if (shots.length === 0) return [];
   if (areOnOneDay(shots)) return [{ day: dayOfShot(shots[0]), session, shots }];
   return groups(shots, dayOfShot)
     .map(([day, shotsThatDay]) => ({ day, session, shots: shotsThatDay }))
     .sort(inHistoryOrder);
-}
+});
 
 /** The day of a session's earliest shot, or with none, of its start. */
 export const dayOfSession = (session) =>
@@ -42,8 +43,11 @@ export const historyOf = (sessions) => sessions.flatMap(splitByDay).sort(inHisto
 export const byDay = bisector(({ day }) => day);
 
 /** The part of a history from `firstDay` to `lastDay`, both included. */
-export const between = (history, firstDay, lastDay) =>
-  history.slice(byDay.left(history, firstDay), byDay.right(history, lastDay));
+export function between(history, firstDay, lastDay) {
+  const [from, to] = [byDay.left(history, firstDay), byDay.right(history, lastDay)];
+  // The whole is not copied, so that what has been counted of it is not counted again.
+  return to - from === history.length ? history : history.slice(from, to);
+}
 
 /** The `length` days that end on `lastDay`. */
 export const inLastDays = (history, lastDay, length) =>

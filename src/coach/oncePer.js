@@ -1,9 +1,9 @@
-/** Remembers what `work` makes of each list. Shots and histories never change in place. */
+/** Remembers what `work` makes of each value. Sessions, shots and histories never change in place. */
 export function oncePer(work) {
   const known = new WeakMap();
-  return (list) => {
-    let result = known.get(list);
-    if (result === undefined) known.set(list, (result = work(list)));
+  return (value) => {
+    let result = known.get(value);
+    if (result === undefined) known.set(value, (result = work(value)));
     return result;
   };
 }
