@@ -17,7 +17,7 @@ const SCENES = [
   { taps: ['go-stats'] },
   { taps: ['go-stats'], scrollTo: 'Direction and height' },
   { taps: ['go-insights'] },
-  { taps: ['go-history'] },
+  { taps: ['go-insights', 'do-drill'] },
 ];
 
 async function photograph(browser, url, { taps, scrollTo }) {
@@ -25,7 +25,7 @@ async function photograph(browser, url, { taps, scrollTo }) {
   await page.clock.setSystemTime(new Date(NOW));
   await preload(page, await seed(history));
   await page.goto(url);
-  for (const id of taps) await page.getByTestId(id).tap();
+  for (const id of taps) await page.getByTestId(id).filter({ visible: true }).first().tap();
   if (scrollTo) {
     const heading = page.getByRole('heading', { name: scrollTo });
     await heading.evaluate((element) => element.parentElement.scrollIntoView());

@@ -3,7 +3,7 @@ import predictable from './predictable';
 import pressureDrop from './pressureDrop';
 import weakZone from './weakZone';
 
-// What each detector provides is set out in docs/insights.md.
+// What each detector provides is set out in docs/extending.md.
 export const DETECTORS = [predictable, weakZone, pressureDrop, decliningForm];
 
 export const subjectIdOf = (type, subject) => (subject === null ? type : `${type}-${subject}`);
