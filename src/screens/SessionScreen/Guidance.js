@@ -113,7 +113,9 @@ export function Guidance({ pad, layout }) {
       </AnnouncedText>
     );
   }
-  if (pad.isDrillComplete) return <DrillComplete layout={layout} />;
+  if (pad.isDrillComplete) {
+    return <DrillComplete layout={layout} question={isAskingAboutTimeout && <TimedOut center />} />;
+  }
   if (drill) return <DrillTarget {...{ pad, layout, isAskingAboutTimeout }} />;
   if (isAskingAboutTimeout) return <TimedOut center />;
   if (warning && !(pressure && layout.hasTallActions))

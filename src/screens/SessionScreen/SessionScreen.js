@@ -20,13 +20,17 @@ function useLeavingWithSession(navigation, focused) {
   }, [navigation, isGone, focused]);
 }
 
+function titleOf(t, session) {
+  if (!session) return null;
+  const day = session.loggedAfterwards && formatDay(t, dayOfSession(session), 'weekday');
+  return joinFacts(t, [day, sessionTitle(t, session)]);
+}
+
 export function SessionScreen({ navigation }) {
   const { t } = useTranslation();
   const focused = useIsFocused();
   useLeavingWithSession(navigation, focused);
-  const session = useLastPresent(selectOpenSession);
-  const day = session.loggedAfterwards && formatDay(t, dayOfSession(session), 'weekday');
-  const title = joinFacts(t, [day, sessionTitle(t, session)]);
+  const title = useLastPresent((state) => titleOf(t, selectOpenSession(state)));
   const { end, dialog } = useSessionEnd();
   const action = (
     <Button kind="plain" testID="end" color="onBar" tight label={t('session.end')} onPress={end} />

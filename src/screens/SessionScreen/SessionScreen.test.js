@@ -285,3 +285,15 @@ describe('a drill', () => {
     await player.sees('summary-count', /^1$/);
   });
 });
+
+test('on a small screen, a drill whose last kick timed out still asks about it', async () => {
+  const timeout = { zone: null, outcome: 'miss', timedOut: true };
+  const drill = { open: true, pressure: true, drillId: 'composure-one-breath' };
+  const history = historyWith([session([...kicks(7, 9), timeout], drill)]);
+  const player = await launch(history, { width: 360, height: 640 });
+  await player.tap('go-resume');
+  await player.sees('drill-complete', /Drill complete.*Did you kick in time\?$/);
+  await player.tap('outcome-goal');
+  await player.counts('timed-out', 0);
+  await player.sees('shot-goals', /^10$/);
+});
