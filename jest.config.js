@@ -29,6 +29,7 @@ const ON_SCREEN = '<rootDir>/src/(screens|navigation|components)/';
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
     {
       ...shared,
