@@ -1,6 +1,6 @@
 import * as clock from '../../src/clock';
 import * as coach from '../../src/coach';
-import { LANGUAGES, formatDay, formatTime, setLanguage, setRegion } from '../../src/i18n';
+import { LANGUAGES, formatDay, formatTime, setRegion, switchLanguage } from '../../src/i18n';
 import english from '../../src/i18n/english';
 import * as redux from '../../src/redux';
 import { contentOf, memoryStorage } from '../../test/adapters';
@@ -14,7 +14,7 @@ import { seed } from '../seeding';
 
 const inEachLanguage = (word) =>
   Object.keys(LANGUAGES).map((code) => {
-    setLanguage(code);
+    switchLanguage(code);
     return word();
   });
 

@@ -1,6 +1,6 @@
 import { DRILLS, LESSONS, LESSON_CATEGORIES, REHEARSAL, findDrill, findLesson } from '.';
 import { t } from '../../test/translation';
-import { LANGUAGES, setLanguage } from '../i18n';
+import { LANGUAGES, switchLanguage } from '../i18n';
 import {
   drillInstructions,
   drillWords,
@@ -26,7 +26,7 @@ const columnOf = (zone) => (zone - 1) % 3;
 const instructionsOf = (drill) => Object.values(drillInstructions(t, drill)).flat().join(' ');
 const bodyOf = ({ id }) => [...lessonWords(t, id).paragraphs, lessonWords(t, id).tryThis].join(' ');
 
-afterEach(() => setLanguage('en'));
+afterEach(() => switchLanguage('en'));
 
 test('every drill that was released is still there, as long and under the same name', () => {
   const now = Object.keys(released).map((id) => [
@@ -103,7 +103,7 @@ test.each(LESSON_CATEGORIES)('%s has at least four lessons', (category) => {
 });
 
 describe.each(Object.keys(LANGUAGES))('in %s', (code) => {
-  beforeEach(() => setLanguage(code));
+  beforeEach(() => switchLanguage(code));
 
   test('titles are unique', () => {
     for (const [items, wordsFor] of [

@@ -1,4 +1,4 @@
 export { formatDay, formatTime, setRegion } from './dates';
 export { joinFacts, joinSentences } from './joining';
 export { default as LANGUAGES } from './languages';
-export { languageOf, setLanguage, startTranslating } from './translator';
+export { languageOf, startTranslating, switchLanguage } from './translator';

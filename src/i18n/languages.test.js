@@ -1,4 +1,4 @@
-import { LANGUAGES, formatDay, formatTime, languageOf, setLanguage, setRegion } from '.';
+import { LANGUAGES, formatDay, formatTime, languageOf, switchLanguage, setRegion } from '.';
 import { takeMissingWords } from '../../test/missingWords';
 import { t } from '../../test/translation';
 import { dayOf } from '../clock';
@@ -18,7 +18,7 @@ function wordsOf(code) {
 
 const marksIn = (text) => (text.match(/{{.*?}}|\*\*/g) ?? []).sort();
 
-afterEach(() => setLanguage('en'));
+afterEach(() => switchLanguage('en'));
 
 describe.each(CODES)('%s', (code) => {
   const [words, english] = [wordsOf(code), wordsOf('en')];
@@ -82,7 +82,7 @@ test.each([
   ['en', ['0 shots', '1 shot', '2 shots']],
   ['es', ['0 tiros', '1 tiro', '2 tiros']],
 ])('plurals in %s work without the engine’s own Intl.PluralRules', (code, forms) => {
-  setLanguage(code);
+  switchLanguage(code);
   expect([0, 1, 2].map((count) => t('common.shots', { count }))).toEqual(forms);
 });
 
@@ -109,7 +109,7 @@ test.each([
   ['es', 'full', '6 ene 2027', 'ene 6, 2027'],
   ['es', 'heading', 'mié 6 de enero', 'mié, enero 6'],
 ])('in %s the %s style follows the region’s order', (code, style, dayFirst, monthFirst) => {
-  setLanguage(code);
+  switchLanguage(code);
   const written = ['GB', 'AR', null, 'US'].map((regionCode) => {
     setRegion({ regionCode, uses24hourClock: true });
     return formatDay(t, dayOf(Date.parse('2027-01-06T12:00Z'), 0), style);
@@ -122,7 +122,7 @@ test.each([
   ['en', true, ['00:05', '12:05', '15:05']],
   ['es', false, ['12:05 a.\u00a0m.', '12:05 p.\u00a0m.', '3:05 p.\u00a0m.']],
 ])('in %s with the 24-hour clock %s', (code, uses24hourClock, times) => {
-  setLanguage(code);
+  switchLanguage(code);
   setRegion({ regionCode: 'US', uses24hourClock });
   const at = (hour) => formatTime(t, Date.UTC(2027, 0, 6, hour - 1, 5), 60);
   expect([0, 12, 15].map(at)).toEqual(times);

@@ -39,7 +39,7 @@ export function startTranslating(code) {
   });
 }
 
-export function setLanguage(code) {
+export function switchLanguage(code) {
   if (code === i18next.language) return;
   if (!i18next.hasResourceBundle(code, 'translation')) {
     for (const [name, words] of Object.entries(resourcesOf(code))) {

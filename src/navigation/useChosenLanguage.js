@@ -2,12 +2,12 @@ import { useLocales } from 'expo-localization';
 import { useLayoutEffect } from 'react';
 import { useSelector } from 'react-redux';
 
-import { languageOf, setLanguage } from '../i18n';
+import { languageOf, switchLanguage } from '../i18n';
 import { selectProfile } from '../redux';
 
 /** Keeps the app in the language that Settings has, or else in the phone's. */
 export function useChosenLanguage() {
   const phoneLanguage = languageOf(useLocales());
   const language = useSelector((state) => selectProfile(state)?.language) ?? phoneLanguage;
-  useLayoutEffect(() => setLanguage(language), [language]);
+  useLayoutEffect(() => switchLanguage(language), [language]);
 }

@@ -6,7 +6,7 @@ import { TODAY, sessionsFrom } from '../../../test/shots';
 import { t } from '../../../test/translation';
 import { historyOf, listFollowUps, reviewInsights } from '../../coach';
 import { SUBJECTS } from '../../coach/detectors';
-import { LANGUAGES, setLanguage } from '../../i18n';
+import { LANGUAGES, switchLanguage } from '../../i18n';
 import { describeFollowUp, describeInsight } from './wording';
 
 const UNFINISHED = /\{\{|undefined|null|NaN| {2}| [.,%]|\b0 of 0/;
@@ -32,7 +32,7 @@ const anyHistory = fc
     return historyOf(sessions);
   });
 
-afterEach(() => setLanguage('en'));
+afterEach(() => switchLanguage('en'));
 
 test('no verdict disagrees with the numbers beside it', () => {
   const verdictsSeen = new Set();
@@ -87,7 +87,7 @@ const KINDS = {
 test.each(Object.keys(LANGUAGES))(
   'in %s, every subject has words for each strength, cause and verdict',
   (code) => {
-    setLanguage(code);
+    switchLanguage(code);
     const count = { shots: 20, goals: 5, saved: 9, missed: 6, wrongZone: 0, timedOut: 2 };
     const texts = SUBJECTS.flatMap((subject) => {
       const { strengths, causes } = KINDS[subject.type];
