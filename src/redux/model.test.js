@@ -9,7 +9,8 @@ import { dataIn, openStore, shotsIn, testClock } from '../../test/openStore';
 import { FILTERS, applyFilters, summarise } from '../coach';
 
 const STEPS = 260;
-const SEEDS = runs([1], [1, 2, 3, 4]);
+// Few random players keep up a four-week streak, and the last of these does.
+const SEEDS = runs([1], [1, 2, 3, 4, 13]);
 const TIME_ZONES = ['Europe/Berlin', 'America/Los_Angeles', 'Pacific/Auckland', 'Asia/Kathmandu'];
 const ZONES = [1, 2, 3, 4, 5, 6, 7, 8, 9];
 const FIELDS = ['id', 'sessionId', 'zone', 'outcome', 'timedOut', 'pressure', 'keeper'];
