@@ -77,7 +77,7 @@ export function HeatLegend({ fewestShots }) {
     </Text>
   );
   return (
-    <Inline spread wrap gap="xs">
+    <Inline spread wrap gap="m">
       {words(t('heatmap.legend', { shots: fewestShots }))}
       <Inline gap="xs" aria-hidden style={LEFT_TO_RIGHT}>
         {words(t('common.percent', { value: 0 }))}
